@@ -1,0 +1,3 @@
+import type { CallServices } from "core/services/calls";
+
+export const createPreviewCallServices = (): CallServices => ({});

@@ -1,0 +1,3 @@
+import type { DeviceServices } from "core/services/device";
+
+export const createPreviewDeviceServices = (): DeviceServices => ({});

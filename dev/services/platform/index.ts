@@ -1,0 +1,3 @@
+import type { PlatformServices } from "core/services/platform";
+
+export const createPreviewPlatformServices = (): PlatformServices => ({});

@@ -1,0 +1,7 @@
+export { expect } from "@playwright/test";
+export * from "./accounts";
+export * from "./capture";
+export * from "./chats";
+export * from "./environment";
+export * from "./fixtures";
+export * from "./phone";

@@ -1,0 +1,3 @@
+import type { CalendarServices } from "core/services/calendar";
+
+export const createNativeCalendarServices = (): CalendarServices => ({});

@@ -1,0 +1,3 @@
+import type { ContactServices } from "core/services/contacts";
+
+export const createNativeContactServices = (): ContactServices => ({});

@@ -1,0 +1,3 @@
+export type ThreadRoutes = {
+  Thread: { conversationId: string; messageId?: string; sequence?: number };
+};

@@ -1,0 +1,12 @@
+import { createContext, useContext } from "react";
+import type { Services } from "./services";
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export const useServices = (): Services => {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error("useServices was called outside ServicesProvider");
+  return services;
+};
