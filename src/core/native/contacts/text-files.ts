@@ -1,0 +1,23 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import type { TextFiles } from "core/services/contacts";
+
+export const createNativeTextFiles = (): TextFiles => ({
+  shareJson: async (fileName, text) => {
+    // Android resolves shareAsync before the receiving app has read the file, so it stays in
+    // the cache directory until the next export replaces it.
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(text);
+    await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+  },
+
+  pickFile: async () => {
+    // No type filter: mail and cloud storage apps often report JSON as application/octet-stream.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (!assets?.[0]) return null;
+    const file = new File(assets[0].uri);
+    return { byteCount: file.size, readText: () => file.text() };
+  }
+});
