@@ -1,0 +1,101 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import type { AppNotification, NotificationPermission, PushGateway } from "core/services/platform";
+
+/** The server names this channel in every message push. */
+const MESSAGE_CHANNEL_ID = "messages";
+
+const toAppNotification = ({ request }: Notifications.Notification): AppNotification => ({
+  id: request.identifier,
+  title: request.content.title,
+  body: request.content.body,
+  data: request.content.data ?? {}
+});
+
+const toPermission = (
+  response: Notifications.NotificationPermissionsStatus
+): NotificationPermission => {
+  if (response.granted) return "granted";
+  return response.canAskAgain ? "undetermined" : "denied";
+};
+
+const getPermission = async () => toPermission(await Notifications.getPermissionsAsync());
+
+/** Android shows no permission prompt until a channel exists. */
+const createChannel = async (): Promise<void> => {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(MESSAGE_CHANNEL_ID, {
+    name: "Messages",
+    importance: Notifications.AndroidImportance.HIGH,
+    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE
+  });
+};
+
+const getToken = async (): Promise<string | null> => {
+  if ((await getPermission()) !== "granted") return null;
+  await createChannel();
+  // On Android this rejects when the build has no push credentials.
+  return Notifications.getDevicePushTokenAsync().then(
+    ({ data }) => data,
+    () => null
+  );
+};
+
+export const createPushGateway = (): PushGateway => ({
+  getPermission,
+  requestPermission: async () => {
+    await createChannel();
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
+  register: async () => ({
+    platform: Platform.OS === "ios" ? "ios" : "android",
+    token: await getToken()
+  }),
+  onTokenChange: (listener) => {
+    // Every request for the token emits it again, so an unfiltered listener would loop.
+    let lastToken: unknown;
+    const subscription = Notifications.addPushTokenListener(({ data }) => {
+      if (data === lastToken) return;
+      lastToken = data;
+      listener();
+    });
+    return () => subscription.remove();
+  },
+  onReceive: (listener) => {
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      listener(toAppNotification(notification))
+    );
+    return () => subscription.remove();
+  },
+  onOpen: (listener) => {
+    const handleResponse = (response: Notifications.NotificationResponse | null) => {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(toAppNotification(response.notification));
+    };
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+  setForegroundFilter: (shouldShow) =>
+    Notifications.setNotificationHandler({
+      handleNotification: async (notification) => {
+        const isShown = shouldShow(toAppNotification(notification));
+        return {
+          shouldShowBanner: isShown,
+          shouldShowList: isShown,
+          shouldPlaySound: isShown,
+          shouldSetBadge: false
+        };
+      }
+    }),
+  setBadgeCount: async (count) => {
+    await Notifications.setBadgeCountAsync(count);
+  },
+  dismiss: async (isMatch) => {
+    const presented = (await Notifications.getPresentedNotificationsAsync()).map(toAppNotification);
+    await Promise.all(
+      presented.filter(isMatch).map(({ id }) => Notifications.dismissNotificationAsync(id))
+    );
+  }
+});

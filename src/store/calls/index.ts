@@ -1,0 +1,7 @@
+import type { PersistedSlice, RegisterListeners } from "../types";
+
+export const callReducers = {};
+
+export const callPersistence: PersistedSlice[] = [];
+
+export const registerCallListeners: RegisterListeners = () => {};

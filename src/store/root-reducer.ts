@@ -1,0 +1,40 @@
+import { combineReducers, type Reducer } from "@reduxjs/toolkit";
+import { calendarReducers } from "./calendar";
+import { callReducers } from "./calls";
+import { connectionReducer } from "./connection/slice";
+import { contactReducers } from "./contacts";
+import { outboxReducer } from "./outbox/slice";
+import { stateRestored } from "./persistence/actions";
+import { signedOut } from "./session/actions";
+import { sessionReducer } from "./session/slice";
+import { settingsReducers } from "./settings";
+
+const combinedReducer = combineReducers({
+  connection: connectionReducer,
+  outbox: outboxReducer,
+  session: sessionReducer,
+  ...calendarReducers,
+  ...callReducers,
+  ...contactReducers,
+  ...settingsReducers
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** At sign-out, every slice except `deviceSliceNames` returns to its initial state. */
+export const createRootReducer =
+  (deviceSliceNames: readonly (keyof RootState)[]): Reducer<RootState> =>
+  (state, action) => {
+    if (state && signedOut.match(action)) {
+      const deviceState = Object.fromEntries(deviceSliceNames.map((name) => [name, state[name]]));
+      return combinedReducer(deviceState, action);
+    }
+    if (state && stateRestored.match(action)) {
+      const restoredSlices = Object.entries(action.payload).map(([name, storedFields]) => [
+        name,
+        { ...state[name as keyof RootState], ...storedFields }
+      ]);
+      return combinedReducer({ ...state, ...Object.fromEntries(restoredSlices) }, action);
+    }
+    return combinedReducer(state, action);
+  };

@@ -1,0 +1,67 @@
+import type { AxiosAdapter } from "axios";
+import type { SecureStorage } from "core/services/platform";
+import { getErrorCode } from "shared/api";
+import { createApi, type Credentials } from "shared/api/api";
+
+type RevocationOptions = { baseUrl: string; adapter?: AxiosAdapter; secureStorage: SecureStorage };
+
+/**
+ * A sign-out works offline, but the server pushes to the phone until it hears of it. The ended
+ * session's tokens are therefore kept, for this purpose only, until the server has revoked them.
+ */
+export type Revocations = {
+  add(credentials: Credentials): Promise<void>;
+  /** Never rejects: what could not be revoked stays for the next call. */
+  flush(): Promise<void>;
+};
+
+export const createRevocations = (options: RevocationOptions): Revocations => {
+  const { baseUrl, adapter, secureStorage } = options;
+  let activeFlush: Promise<void> | undefined;
+
+  const load = async (): Promise<Credentials[]> =>
+    JSON.parse((await secureStorage.getItem("pending-revocations")) ?? "[]");
+  const update = async (change: (pending: Credentials[]) => Credentials[]) =>
+    secureStorage.setItem("pending-revocations", JSON.stringify(change(await load())));
+
+  const revoke = async (credentials: Credentials): Promise<void> => {
+    let { refreshToken } = credentials;
+    const replace = (replacements: Credentials[]) =>
+      update((pending) =>
+        pending.flatMap((item) => (item.refreshToken === refreshToken ? replacements : item))
+      );
+    const api = createApi({
+      baseUrl,
+      adapter,
+      onRevoke: () => {},
+      onRefresh: async (rotated) => {
+        await replace([rotated]);
+        refreshToken = rotated.refreshToken;
+      }
+    });
+    api.setCredentials(credentials);
+    try {
+      await api.client.post({
+        url: "/auth/logout",
+        throwOnError: true,
+        security: [{ scheme: "bearer", type: "http" }]
+      });
+    } catch (error) {
+      if (getErrorCode(error) !== "session_ended") throw error;
+    }
+    await replace([]);
+  };
+
+  const revokeAll = async (): Promise<void> => {
+    let credentials: Credentials | undefined;
+    while (([credentials] = await load()) && credentials) await revoke(credentials);
+  };
+
+  return {
+    add: (credentials) => update((pending) => [...pending, credentials]),
+    flush: () =>
+      (activeFlush ??= revokeAll()
+        .catch(() => {})
+        .finally(() => (activeFlush = undefined)))
+  };
+};

@@ -1,0 +1,35 @@
+import type { OwnProfile } from "shared/api/models";
+import { createAppStore, type AppStore } from "store/create-store";
+import { startSession } from "store/session/thunks";
+import { createFakeHttp } from "./fake-http";
+import { createFakeServices } from "./services";
+
+export const OWN_PROFILE: OwnProfile = {
+  id: "ana",
+  email: "ana@example.com",
+  display_name: "Ana Reyes",
+  avatar_path: null,
+  phone_e164: null
+};
+
+const openStores: AppStore[] = [];
+
+afterEach(() => openStores.splice(0).forEach((store) => store.stop()));
+
+export const signInAs = (store: AppStore, profile = OWN_PROFILE): Promise<void> =>
+  store.dispatch(startSession({ access_token: "access-0", refresh_token: "refresh-0", profile }));
+
+/** Starts a real store on fakes. Passing the `services` of a stopped store simulates a restart. */
+export const createTestStore = async ({
+  services = createFakeServices(),
+  http = createFakeHttp(),
+  isSignedIn = true
+} = {}) => {
+  const store = createAppStore(services, http.adapter);
+  openStores.push(store);
+  await store.start();
+  if (isSignedIn && !store.getState().session.accountId) await signInAs(store);
+  return { store, services, http };
+};
+
+export type TestContext = Awaited<ReturnType<typeof createTestStore>>;
