@@ -9,7 +9,7 @@ export const createNativeTextFiles = (): TextFiles => ({
     // the cache directory until the next export replaces it.
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
   },
 

@@ -1,0 +1,37 @@
+import {
+  createContactAccount,
+  createContacts,
+  createDeviceContact,
+  createMatch
+} from "testing/contacts";
+import { createBulkAudience } from "./bulk-audience";
+
+const NUMBER = "+12025550143";
+const daniel = createContactAccount("Daniel");
+const matches = { [NUMBER]: createMatch(daniel) };
+
+it("sends one message to two contacts with one number", () => {
+  const addressBook = [
+    createDeviceContact("Dan", NUMBER),
+    createDeviceContact("Daniel Kim", "(202) 555-0143")
+  ];
+  expect(createBulkAudience(createContacts(addressBook, { matches })).recipientIds).toEqual([
+    daniel.userId
+  ]);
+});
+
+it("neither messages nor invites the user's own number", () => {
+  const contacts = createContacts([createDeviceContact("Me", NUMBER)], {
+    matches,
+    ownNumber: NUMBER
+  });
+  expect(createBulkAudience(contacts)).toEqual({ recipientIds: [], invitees: [] });
+});
+
+it("offers an invite for a contact without an account", () => {
+  const contacts = createContacts([createDeviceContact("Elena", "(202) 555-0119")], { matches });
+  expect(createBulkAudience(contacts)).toMatchObject({
+    recipientIds: [],
+    invitees: [{ name: "Elena" }]
+  });
+});

@@ -1,0 +1,34 @@
+import Fuse from "fuse.js";
+import { extractDigits } from "shared/utils/phone-number";
+import { foldText } from "store/contacts/entries";
+import type { Contact } from "store/contacts/types";
+
+// Characters that Fuse's extended syntax would read as operators.
+const SEPARATORS = /[\s|"\\]+/;
+const LETTER = /\p{L}/u;
+// The trunk or exit prefix of a number that is long enough to have one.
+const LEADING_ZEROS = /^0+(?=\d{4})/;
+
+/** Builds a Fuse pattern in which every word, or the digits of a number, must occur. */
+const createPattern = (query: string): string => {
+  const words = foldText(query).split(SEPARATORS).filter(Boolean);
+  const wordPattern = words.map((word) => `'${word}`).join(" ");
+  const digits = LETTER.test(query) ? "" : extractDigits(query).replace(LEADING_ZEROS, "");
+  if (!digits) return wordPattern;
+  return words.length > 1 ? `'${digits}` : `'${digits} | ${wordPattern}`;
+};
+
+/** Returns a function that lists the contacts matching a query, in their original order. */
+export const createContactSearch = (contacts: Contact[]): ((query: string) => Contact[]) => {
+  let fuse: Fuse<string> | undefined;
+  return (query) => {
+    const pattern = createPattern(query);
+    if (!pattern) return contacts;
+    // searchText is already folded, which spares Fuse doing so per contact and keystroke.
+    fuse ??= new Fuse(
+      contacts.map((contact) => contact.searchText),
+      { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false }
+    );
+    return fuse.search(pattern).flatMap(({ refIndex }) => contacts[refIndex] ?? []);
+  };
+};

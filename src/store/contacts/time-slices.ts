@@ -1,0 +1,18 @@
+const SLICE_DURATION_MS = 8;
+
+/** Maps `items` in order, and yields to touch and scroll events after each half frame of work. */
+export const mapInTimeSlices = async <Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result
+): Promise<Result[]> => {
+  const results: Result[] = [];
+  let sliceEnd = performance.now() + SLICE_DURATION_MS;
+  for (const item of items) {
+    if (performance.now() > sliceEnd) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceEnd = performance.now() + SLICE_DURATION_MS;
+    }
+    results.push(mapItem(item));
+  }
+  return results;
+};
