@@ -36,7 +36,7 @@ export default defineConfig({
     command: `poetry run python -m dev --port ${PORT} --reset --preview-directory ../dev/dist`,
     cwd: "server",
     url: `${SERVER_URL}/health`,
-    env: { DATABASE_URL },
+    env: { DATABASE_URL, CALL_RING_TIMEOUT_SECONDS: "20" },
     timeout: 120_000,
     gracefulShutdown: { signal: "SIGINT", timeout: 5_000 }
   }
