@@ -1,0 +1,79 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "core/theme";
+import { Icon, type IconComponent } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export type ListRowProps = Omit<TouchableProps, "children" | "feedback" | "onPress"> & {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  onPress?: () => void;
+};
+
+export const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  value,
+  trailing,
+  hasChevron,
+  isDestructive,
+  onPress,
+  style,
+  ...props
+}: ListRowProps) => {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />}
+      <View style={styles.titles}>
+        <Text color={isDestructive ? "error" : "text"}>{title}</Text>
+        {!!subtitle && (
+          <Text variant="label" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color="textMuted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable
+      feedback="highlight"
+      {...props}
+      onPress={() => onPress()}
+      style={[styles.row, props.disabled && styles.disabled, style]}
+    >
+      {content}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    minHeight: 52,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: "50%" },
+  disabled: { opacity: 0.5 }
+});

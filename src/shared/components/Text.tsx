@@ -1,0 +1,41 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  fontFamily,
+  typography,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant
+} from "core/theme";
+
+const MAX_FONT_SCALE = 2;
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+};
+
+export const Text = ({
+  variant = "body",
+  weight,
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps) => {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamily[weight] },
+        style
+      ]}
+    />
+  );
+};

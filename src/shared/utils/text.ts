@@ -1,0 +1,27 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+/** Counts as the server does. `String.length` counts UTF-16 units, so an emoji would be two. */
+export const countCodePoints = (text: string): number => [...text].length;
+
+/** Keeps right-to-left `text` from reordering the words around it. */
+export const isolateBidirectionalText = (text: string): string => `\u2068${text}\u2069`;
+
+/** "1 member", "1,200 members". */
+export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+
+const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+const findInitial = (word: string): string | undefined =>
+  [...splitGraphemes(word)].find(
+    (grapheme) => LETTER_OR_DIGIT.test(grapheme) || EMOJI.test(grapheme)
+  );
+
+/** Returns the initials of the first and last word. A leading emoji stands alone, unbroken. */
+export const getInitials = (name: string): string => {
+  const [first = "", ...others] = name.split(/\s+/).flatMap((word) => findInitial(word) ?? []);
+  if (EMOJI.test(first)) return first;
+  const last = others.filter((initial) => !EMOJI.test(initial)).at(-1) ?? "";
+  return (first + last).toUpperCase();
+};
