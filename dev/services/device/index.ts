@@ -59,7 +59,8 @@ export const createPreviewDeviceServices = (): DeviceServices => {
     screenPrivacy: { setEnabled: async () => undefined },
     sharing: {
       shareText: async (text) => void state.sharedTexts.push(text),
-      shareFile: async ({ uri }) => void state.sharedFileUris.push(uri)
+      shareFile: async ({ uri }) => void state.sharedFileUris.push(uri),
+      shareImage: async ({ url }) => void state.sharedFileUris.push(url)
     }
   };
 };
