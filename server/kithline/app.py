@@ -1,0 +1,99 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import cache, partial
+
+import socketio
+from fastapi import FastAPI
+
+from kithline import health
+from kithline.clock import Clock, SystemClock
+from kithline.context import Context
+from kithline.database import Database
+from kithline.domains import DOMAINS
+from kithline.error_handlers import add_error_handlers
+from kithline.jobs import run_periodically
+from kithline.mail.dispatcher import MailDispatcher
+from kithline.mail.sender import MailSender
+from kithline.media.store import MediaStore
+from kithline.openapi import ERROR_RESPONSES, build_openapi_document, get_operation_id
+from kithline.push.dispatcher import PushDispatcher
+from kithline.push.sender import PushSender
+from kithline.rate_limits.limiter import RateLimiter
+from kithline.realtime.gateway import Gateway
+from kithline.realtime.hub import RealtimeHub
+from kithline.settings import Settings
+
+MAX_BODY_BYTES = 256 * 1024
+
+EVENT_ROUTERS = [router for domain in DOMAINS for router in domain.events]
+JOBS = [job for domain in DOMAINS for job in domain.jobs]
+BADGE_COUNTERS = [domain.count_badges for domain in DOMAINS if domain.count_badges]
+
+
+def create_app(
+    settings: Settings,
+    mail_sender: MailSender,
+    push_sender: PushSender | None,
+    *,
+    clock: Clock | None = None,
+) -> FastAPI:
+    context = create_context(settings, mail_sender, push_sender, clock or SystemClock())
+    Gateway(context, EVENT_ROUTERS).register_handlers()
+    app = create_api()
+    app.state.context = context
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.realtime.server))
+    return app
+
+
+def create_api() -> FastAPI:
+    """Create the HTTP routes alone, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Kithline",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        max_body_size=MAX_BODY_BYTES,
+        # Both documentation pages load scripts from a third party's CDN.
+        docs=None,
+    )
+    add_error_handlers(app)
+    app.include_router(health.router)
+    for domain in DOMAINS:
+        for router in domain.routers:
+            app.include_router(router)
+    app.openapi = cache(partial(build_openapi_document, app, EVENT_ROUTERS))  # type: ignore[method-assign]
+    return app
+
+
+def create_context(
+    settings: Settings, mail_sender: MailSender, push_sender: PushSender | None, clock: Clock
+) -> Context:
+    database = Database(settings)
+    return Context(
+        settings=settings,
+        clock=clock,
+        database=database,
+        realtime=RealtimeHub(redis_url=settings.redis_url),
+        rate_limiter=RateLimiter(secret_key=settings.secret_key, clock=clock),
+        push=PushDispatcher(
+            sender=push_sender, database=database, clock=clock, badge_counters=BADGE_COUNTERS
+        ),
+        media=MediaStore(url=settings.media_store_url, clock=clock),
+        mail=MailDispatcher(mail_sender),
+    )
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: Context = app.state.context
+    jobs = JOBS if context.settings.run_background_jobs else []
+    tasks = [asyncio.create_task(run_periodically(job, context)) for job in jobs]
+    yield
+    for task in tasks:
+        task.cancel()
+    await asyncio.gather(*tasks, return_exceptions=True)
+    await context.realtime.server.shutdown()
+    await asyncio.gather(context.push.close(), context.mail.close())
+    await context.database.close()

@@ -1,0 +1,32 @@
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+
+from kithline.auth.tokens import Identity, decode_token
+from kithline.context import Context
+from kithline.devices.models import Device, RemoteSignOut
+from kithline.errors import UnauthorizedError
+from kithline.profiles.models import Profile
+
+SELECT_DEVICE_ID = select(Device.id).where(col(Device.id) == bindparam("device_id"))
+
+
+async def authenticate_access_token(context: Context, token: object) -> Identity:
+    """Verify the token, and that its device is still signed in."""
+    identity = decode_token(context, token, "access")
+    async with context.database.connect_autocommit() as connection:
+        device_id = await connection.scalar(SELECT_DEVICE_ID, {"device_id": identity.device_id})
+    if device_id is None:
+        raise await explain_missing_device(context, identity)
+    return identity
+
+
+async def explain_missing_device(context: Context, identity: Identity) -> UnauthorizedError:
+    """The app erases the account's local data on account_deleted and device_revoked only."""
+    async with context.database.connect_autocommit() as connection:
+        if not await connection.scalar(select(Profile.id).where(Profile.id == identity.user_id)):
+            return UnauthorizedError("the account was deleted", code="account_deleted")
+        if await connection.scalar(
+            select(RemoteSignOut.device_id).where(RemoteSignOut.device_id == identity.device_id)
+        ):
+            return UnauthorizedError("the device was signed out remotely", code="device_revoked")
+    return UnauthorizedError("the device is signed out", code="signed_out")

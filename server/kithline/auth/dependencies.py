@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from kithline.auth.authentication import authenticate_access_token, explain_missing_device
+from kithline.auth.tokens import Identity
+from kithline.dependencies import ContextDep, SessionDep
+from kithline.profiles.models import Profile
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_identity(context: ContextDep, credentials: BearerCredentials) -> Identity:
+    return await authenticate_access_token(context, credentials and credentials.credentials)
+
+
+CurrentIdentity = Annotated[Identity, Depends(get_identity)]
+
+
+async def get_user_id(identity: CurrentIdentity) -> UUID:
+    return identity.user_id
+
+
+async def get_user(context: ContextDep, session: SessionDep, identity: CurrentIdentity) -> Profile:
+    profile = await session.get(Profile, identity.user_id)
+    if profile is None:
+        raise await explain_missing_device(context, identity)
+    return profile
+
+
+CurrentUserId = Annotated[UUID, Depends(get_user_id)]
+CurrentUser = Annotated[Profile, Depends(get_user)]

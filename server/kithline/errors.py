@@ -1,0 +1,73 @@
+"""Errors that reach the client as `{code, detail}`, over HTTP and Socket.IO alike."""
+
+import math
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+from typing import Any
+
+from pydantic import BaseModel, Field
+
+
+class ErrorBody(BaseModel):
+    code: str = Field(description="Stable identifier, which the app maps to the user's words")
+    detail: str
+    field: str | None = Field(default=None, description="The input that was refused")
+    retry_after_seconds: int | None = None
+
+
+class DomainError(Exception):
+    """Subclass it to fix the `code`, or pass `code` for a condition that is raised once."""
+
+    status_code = 400
+    code = "bad_request"
+
+    def __init__(self, detail: str, *, code: str | None = None, field: str | None = None) -> None:
+        super().__init__(detail)
+        self.body = ErrorBody(code=code or self.code, detail=detail, field=field)
+        self.code = self.body.code
+
+
+class UnauthorizedError(DomainError):
+    status_code = 401
+    code = "unauthorized"
+
+
+class ForbiddenError(DomainError):
+    status_code = 403
+    code = "forbidden"
+
+
+class NotFoundError(DomainError):
+    status_code = 404
+    code = "not_found"
+
+
+class ConflictError(DomainError):
+    status_code = 409
+    code = "conflict"
+
+
+class InvalidInputError(DomainError):
+    status_code = 422
+    code = "invalid_input"
+
+
+class RateLimitedError(DomainError):
+    status_code = 429
+    code = "rate_limited"
+
+    def __init__(self, detail: str, *, retry_after: timedelta, code: str | None = None) -> None:
+        super().__init__(detail, code=code)
+        self.body.retry_after_seconds = max(1, math.ceil(retry_after.total_seconds()))
+
+
+class UnavailableError(DomainError):
+    status_code = 503
+    code = "unavailable"
+
+
+def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInputError:
+    """Describe the first of pydantic's errors without echoing the input."""
+    error = errors[0]
+    field = ".".join(str(part) for part in error["loc"]) or "body"
+    return InvalidInputError(f"{field}: {error['msg']}", field=field)

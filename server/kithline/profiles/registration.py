@@ -1,0 +1,3 @@
+from kithline.domain import Domain
+
+domain = Domain()

@@ -1,0 +1,86 @@
+"""Authenticates sockets and routes their events to the domains' handlers."""
+
+import logging
+from collections.abc import Iterable, Sequence
+from functools import partial
+from typing import Any
+
+from pydantic import ValidationError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from kithline.auth.authentication import authenticate_access_token
+from kithline.context import Context
+from kithline.errors import DomainError, ErrorBody, UnavailableError, convert_validation_errors
+from kithline.realtime.connection import Connection
+from kithline.realtime.router import ClientEvent, ConnectionHook, EventRouter
+
+logger = logging.getLogger(__name__)
+
+
+def describe_failure(error: Exception, event_name: str) -> ErrorBody:
+    if isinstance(error, DomainError):
+        return error.body
+    logger.error("Event %s failed", event_name, exc_info=error)
+    return UnavailableError(f"{event_name} failed; send it again").body
+
+
+class Gateway:
+    def __init__(self, context: Context, routers: Sequence[EventRouter]) -> None:
+        self._context = context
+        self._connect_hooks = [hook for router in routers for hook in router.connect_hooks]
+        self._disconnect_hooks = [hook for router in routers for hook in router.disconnect_hooks]
+        self._events = [event for router in routers for event in router.client_events]
+
+    def register_handlers(self) -> None:
+        server = self._context.realtime.server
+        server.on("connect", self._handle_connect)
+        server.on("disconnect", self._handle_disconnect)
+        for event in self._events:
+            server.on(event.name, partial(self._handle_event, event))
+
+    async def _handle_connect(self, socket_id: str, environ: object, auth: object) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            identity = await authenticate_access_token(self._context, token)
+        except Exception as error:
+            body = describe_failure(error, "connect")
+            raise SocketRefusedError(body.code, body.model_dump(exclude_none=True)) from None
+        connection = Connection(
+            socket_id=socket_id,
+            user_id=identity.user_id,
+            device_id=identity.device_id,
+            token_expires_at=identity.expires_at,
+        )
+        await self._context.realtime.add_connection(connection)
+        await self._run_hooks(self._connect_hooks, connection)
+
+    async def _handle_disconnect(self, socket_id: str, reason: str) -> None:
+        if connection := self._context.realtime.connections.pop(socket_id, None):
+            await self._run_hooks(self._disconnect_hooks, connection)
+
+    async def _run_hooks(self, hooks: Iterable[ConnectionHook], connection: Connection) -> None:
+        for hook in hooks:
+            try:
+                await hook(self._context, connection)
+            except Exception:
+                logger.exception("Connection hook %s failed", hook.__name__)
+
+    async def _handle_event(
+        self, event: ClientEvent[Any], socket_id: str, data: object = None, *_: object
+    ) -> dict[str, Any]:
+        connection = self._context.realtime.connections[socket_id]
+        try:
+            result = await event.handle(self._context, connection, parse_payload(event, data))
+        except Exception as error:
+            body = describe_failure(error, event.name)
+            if event.handle_error:
+                await event.handle_error(self._context, connection, data, body)
+            return {"error": body.model_dump(exclude_none=True)}
+        return result.model_dump(mode="json") if result else {}
+
+
+def parse_payload(event: ClientEvent[Any], data: object) -> object:
+    try:
+        return event.payload_model.model_validate(data)
+    except ValidationError as error:
+        raise convert_validation_errors(error.errors()) from None

@@ -1,0 +1,72 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+from uuid import UUID
+
+import socketio
+from pydantic import BaseModel
+
+from kithline.realtime.connection import Connection
+
+MAX_EVENT_BYTES = 128 * 1024
+
+PayloadT = TypeVar("PayloadT", bound=BaseModel)
+
+
+@dataclass(frozen=True)
+class ServerEvent(Generic[PayloadT]):
+    """An event that the server emits. Create it with `EventRouter.declare`."""
+
+    name: str
+    payload_model: type[PayloadT]
+
+
+class RealtimeHub:
+    """Emits events to sockets, in any process when Redis is configured."""
+
+    def __init__(self, *, redis_url: str | None) -> None:
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            transports=["websocket"],
+            # Concurrent handlers would store one client's messages out of order.
+            async_handlers=False,
+            max_http_buffer_size=MAX_EVENT_BYTES,
+            # Sockets authenticate with a token and not a cookie, so the origin grants nothing.
+            cors_allowed_origins="*",
+            client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
+        )
+        # The sockets of this process only, by socket id.
+        self.connections: dict[str, Connection] = {}
+
+    async def add_connection(self, connection: Connection) -> None:
+        self.connections[connection.socket_id] = connection
+        await self.server.enter_room(connection.socket_id, f"user:{connection.user_id}")
+        await self.server.enter_room(connection.socket_id, f"device:{connection.device_id}")
+
+    async def emit_to_users(
+        self,
+        event: ServerEvent[PayloadT],
+        payload: PayloadT,
+        user_ids: Iterable[UUID],
+        *,
+        skip_socket_id: str | None = None,
+    ) -> None:
+        rooms = [f"user:{user_id}" for user_id in user_ids]
+        await self._emit(event, payload, rooms, skip_sid=skip_socket_id)
+
+    async def emit_to_devices(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, device_ids: Iterable[UUID]
+    ) -> None:
+        await self._emit(event, payload, [f"device:{device_id}" for device_id in device_ids])
+
+    async def emit_to_connection(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, connection: Connection
+    ) -> None:
+        await self._emit(event, payload, [connection.socket_id], ignore_queue=True)
+
+    async def _emit(
+        self, event: ServerEvent[PayloadT], payload: PayloadT, rooms: list[str], **options: object
+    ) -> None:
+        # python-socketio broadcasts to all clients when "to" is empty.
+        if rooms:
+            await self.server.emit(event.name, payload.model_dump(mode="json"), to=rooms, **options)
