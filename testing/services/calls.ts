@@ -1,1 +1,39 @@
-export const createFakeCallServices = () => ({});
+import { createElement } from "react";
+import { View } from "react-native";
+import type { CallServices } from "core/services/calls";
+import type { VideoViewProps } from "core/services/calls/call-transport";
+import type { MediaDevice } from "core/services/calls/media-permissions";
+import type { SystemCallEvent } from "core/services/calls/system-calls";
+import { FakeCallTransport } from "../../dev/call-fake";
+
+const createFakeSystemCalls = () => {
+  const listeners = new Set<(event: SystemCallEvent) => void>();
+  return {
+    subscribe: (listener: (event: SystemCallEvent) => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (event: SystemCallEvent) => listeners.forEach((listener) => listener(event)),
+    showIncoming: jest.fn(),
+    start: jest.fn(),
+    setConnected: jest.fn(),
+    setMuted: jest.fn(),
+    end: jest.fn()
+  };
+};
+
+export const createFakeCallServices = () =>
+  ({
+    callTransport: new FakeCallTransport(),
+    VideoView: ({ streamUrl }: VideoViewProps) => createElement(View, { testID: streamUrl }),
+    mediaPermissions: { request: jest.fn(async (_device: MediaDevice) => true) },
+    callAudio: {
+      start: jest.fn(),
+      hasHeadset: jest.fn(async () => false),
+      setSpeakerOn: jest.fn(),
+      setRingbackOn: jest.fn(),
+      setVideoShown: jest.fn(),
+      stop: jest.fn()
+    },
+    systemCalls: createFakeSystemCalls()
+  }) satisfies CallServices;

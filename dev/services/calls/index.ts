@@ -1,3 +1,43 @@
 import type { CallServices } from "core/services/calls";
+import { MeshTransport } from "core/services/calls/mesh/mesh-transport";
+import { FakeCallTransport } from "../../call-fake";
+import { BrowserVideoView, browserWebRtc } from "./browser-webrtc";
 
-export const createPreviewCallServices = (): CallServices => ({});
+const doNothing = () => undefined;
+
+/**
+ * Two localStorage keys choose the behavior:
+ * - "preview.callTransport" = "mesh" carries real media over the browser's WebRTC.
+ * - "preview.refusedDevices" = "camera,microphone" refuses those permissions.
+ */
+export const createPreviewCallServices = (): CallServices => {
+  const callTransport =
+    localStorage.getItem("preview.callTransport") === "mesh"
+      ? new MeshTransport(browserWebRtc)
+      : new FakeCallTransport();
+  Object.assign(window, { callTransport });
+
+  return {
+    callTransport,
+    VideoView: BrowserVideoView,
+    mediaPermissions: {
+      request: async (device) => !localStorage.getItem("preview.refusedDevices")?.includes(device)
+    },
+    callAudio: {
+      start: doNothing,
+      hasHeadset: async () => false,
+      setSpeakerOn: doNothing,
+      setRingbackOn: doNothing,
+      setVideoShown: doNothing,
+      stop: doNothing
+    },
+    systemCalls: {
+      subscribe: () => doNothing,
+      showIncoming: doNothing,
+      start: doNothing,
+      setConnected: doNothing,
+      setMuted: doNothing,
+      end: doNothing
+    }
+  };
+};

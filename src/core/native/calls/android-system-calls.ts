@@ -1,0 +1,103 @@
+import * as Notifications from "expo-notifications";
+import * as TaskManager from "expo-task-manager";
+import RNCallKeep from "react-native-callkeep";
+import InCallManager from "react-native-incall-manager";
+import type { SystemCallEvent, SystemCalls } from "core/services/calls/system-calls";
+import { createRinger, getActionEvent, getPushedCallId } from "./android-ringer";
+import {
+  CALL_HANDLE,
+  createEventQueue,
+  forwardCallActions,
+  reportCallEnded,
+  type EmitEvent
+} from "./callkeep";
+
+const BACKGROUND_TASK_NAME = "incoming-call";
+
+// A self-managed account needs no phone permissions and no switch in the system's settings.
+// The alert texts belong to the other mode, and are required by the library's types only.
+const CALLKEEP_OPTIONS = {
+  ios: { appName: "Kithline" },
+  android: {
+    selfManaged: true,
+    additionalPermissions: [],
+    alertTitle: "",
+    alertDescription: "",
+    cancelButton: "",
+    okButton: "",
+    foregroundService: {
+      channelId: "ongoing-calls",
+      channelName: "Ongoing calls",
+      notificationTitle: "Call in progress",
+      notificationIcon: "ic_launcher"
+    }
+  }
+};
+
+const getTaskEvent = (payload: Notifications.NotificationTaskPayload): SystemCallEvent | null => {
+  if ("actionIdentifier" in payload) return getActionEvent(payload);
+  const callId = getPushedCallId(JSON.parse(payload.data.dataString ?? "null"));
+  return callId ? { type: "push", callId } : null;
+};
+
+export const createAndroidSystemCalls = (): SystemCalls => {
+  const queue = createEventQueue();
+  const ringer = createRinger();
+  const incomingCallIds = new Set<string>();
+  let runningTasks: { callId: string; finish: () => void }[] = [];
+
+  const emit: EmitEvent = (event) => {
+    if (event.type === "end") ringer.stop(event.callId);
+    queue.emit(event);
+  };
+
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(
+    BACKGROUND_TASK_NAME,
+    async ({ data }) => {
+      const event = getTaskEvent(data);
+      if (!event || !("callId" in event)) return;
+      // A headless runtime is destroyed when its last task finishes, so this lasts until `end`.
+      await new Promise<void>((finish) => {
+        runningTasks.push({ callId: event.callId, finish });
+        emit(event);
+      });
+    }
+  );
+  void Notifications.registerTaskAsync(BACKGROUND_TASK_NAME);
+  Notifications.addNotificationResponseReceivedListener((response) => {
+    const event = getActionEvent(response);
+    if (event) emit(event);
+  });
+
+  forwardCallActions(emit);
+  RNCallKeep.addEventListener("silenceIncomingCall", () => InCallManager.stopRingtone());
+  void RNCallKeep.setup(CALLKEEP_OPTIONS);
+
+  return {
+    subscribe: queue.subscribe,
+    showIncoming: (call) => {
+      incomingCallIds.add(call.callId);
+      const hasVideo = call.media === "video";
+      RNCallKeep.displayIncomingCall(call.callId, CALL_HANDLE, call.title, "generic", hasVideo);
+      ringer.start(call);
+    },
+    start: ({ callId, title, media }) => {
+      ringer.stop(callId);
+      if (!incomingCallIds.has(callId)) {
+        return RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
+      }
+      RNCallKeep.answerIncomingCall(callId);
+      RNCallKeep.setCurrentCallActive(callId);
+    },
+    setConnected: (callId) => RNCallKeep.setCurrentCallActive(callId),
+    // Telecom has no mute control of its own to keep in step.
+    setMuted: () => undefined,
+    end: (callId, reason) => {
+      ringer.stop(callId);
+      incomingCallIds.delete(callId);
+      reportCallEnded(callId, reason);
+      for (const task of runningTasks) if (task.callId === callId) task.finish();
+      runningTasks = runningTasks.filter((task) => task.callId !== callId);
+    }
+  };
+};

@@ -1,0 +1,96 @@
+import RNCallKeep, { type EventsPayload } from "react-native-callkeep";
+import VoipPush from "react-native-voip-push-notification";
+import type { SystemCalls } from "core/services/calls/system-calls";
+import {
+  CALL_HANDLE,
+  createEventQueue,
+  forwardCallActions,
+  reportCallEnded,
+  type EmitEvent
+} from "./callkeep";
+
+const CALL_CAPABILITIES = {
+  ios: {
+    supportsHolding: false,
+    supportsDTMF: false,
+    supportsGrouping: false,
+    supportsUngrouping: false
+  }
+};
+
+/** CallKit and PushKit. The AppDelegate sets both up, and reports each push to CallKit. */
+export const createIosSystemCalls = (): SystemCalls => {
+  const queue = createEventQueue();
+  const incomingCallIds = new Set<string>();
+  const ringingCallIds = new Set<string>();
+  const outgoingCallIds = new Set<string>();
+
+  const emit: EmitEvent = (event) => {
+    if (event.type === "answer") ringingCallIds.delete(event.callId);
+    queue.emit(event);
+  };
+
+  const addIncomingCall = (callId: string): void => {
+    incomingCallIds.add(callId);
+    ringingCallIds.add(callId);
+  };
+
+  const handleDisplay = (call: EventsPayload["didDisplayIncomingCall"]): void => {
+    if (!call.error && !incomingCallIds.has(call.callUUID)) addIncomingCall(call.callUUID);
+    if (call.fromPushKit === "1") emit({ type: "push", callId: call.callUUID });
+  };
+
+  // Must be the first listener: adding any listener flushes the early events into this one.
+  RNCallKeep.addEventListener("didLoadWithEvents", (events) => {
+    RNCallKeep.clearInitialEvents();
+    for (const event of events) {
+      if (event.name === "RNCallKeepDidDisplayIncomingCall") handleDisplay(event.data);
+      if (event.name === "RNCallKeepPerformAnswerCallAction") {
+        emit({ type: "answer", callId: event.data.callUUID });
+      }
+      if (event.name === "RNCallKeepPerformEndCallAction") {
+        emit({ type: "end", callId: event.data.callUUID });
+      }
+    }
+  });
+  RNCallKeep.addEventListener("didDisplayIncomingCall", handleDisplay);
+  RNCallKeep.addEventListener("didResetProvider", () => {
+    for (const callId of [...incomingCallIds, ...outgoingCallIds]) emit({ type: "end", callId });
+  });
+  forwardCallActions(emit);
+
+  // Registering again repeats the last token, which is empty until PushKit has issued one.
+  VoipPush.addEventListener("register", (token) => token && emit({ type: "voip_token", token }));
+  VoipPush.registerVoipToken();
+
+  return {
+    subscribe: queue.subscribe,
+    showIncoming: ({ callId, title, media }) => {
+      if (incomingCallIds.has(callId)) return;
+      addIncomingCall(callId);
+      const hasVideo = media === "video";
+      RNCallKeep.displayIncomingCall(
+        callId,
+        CALL_HANDLE,
+        title,
+        "generic",
+        hasVideo,
+        CALL_CAPABILITIES
+      );
+    },
+    start: ({ callId, title, media }) => {
+      if (ringingCallIds.delete(callId)) return RNCallKeep.answerIncomingCall(callId);
+      if (incomingCallIds.has(callId)) return;
+      outgoingCallIds.add(callId);
+      RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
+    },
+    setConnected: (callId) => {
+      if (outgoingCallIds.has(callId)) RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
+    },
+    setMuted: (callId, isMuted) => RNCallKeep.setMutedCall(callId, isMuted),
+    end: (callId, reason) => {
+      for (const ids of [incomingCallIds, ringingCallIds, outgoingCallIds]) ids.delete(callId);
+      reportCallEnded(callId, reason);
+    }
+  };
+};
