@@ -39,7 +39,7 @@ async def release_number(
 
 
 async def run_command(phone_e164: str, new_holder_email: str | None) -> None:
-    database = Database(DatabaseSettings())  # type: ignore[call-arg]
+    database = Database(DatabaseSettings())
     try:
         async with database.open_session() as session:
             holder = await release_number(

@@ -1,11 +1,14 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { AddressBookAccess } from "core/services/contacts";
 import type { AddressBookEntry } from "./types";
 
 type AddressBookState = {
   access: AddressBookAccess | "unknown";
-  status: "loading" | "loaded" | "failed";
+  /** The entries can be listed from "loaded" on. At "ready", their numbers are normalized too. */
+  status: "loading" | "loaded" | "ready" | "failed";
   entries: AddressBookEntry[];
+  /** The user asked for a refresh, and it has not finished. */
+  isRefreshing: boolean;
   hasMatchFailed: boolean;
 };
 
@@ -13,6 +16,7 @@ const initialState: AddressBookState = {
   access: "unknown",
   status: "loading",
   entries: [],
+  isRefreshing: false,
   hasMatchFailed: false
 };
 
@@ -21,17 +25,38 @@ export const addressBookSlice = createSlice({
   name: "addressBook",
   initialState,
   reducers: {
+    contactsRefreshRequested: (state) => {
+      state.isRefreshing = true;
+    },
     addressBookLoaded: (
       state,
       { payload }: PayloadAction<{ access: AddressBookAccess; entries: AddressBookEntry[] }>
-    ) => ({ ...state, ...payload, status: "loaded" }),
+    ) => {
+      state.access = payload.access;
+      state.entries = payload.entries;
+      state.status = "loaded";
+    },
+    addressBookReady: (state) => {
+      state.status = "ready";
+    },
     addressBookFailed: (state) => {
       state.status = "failed";
+      state.isRefreshing = false;
     },
     matchingFinished: (state, { payload }: PayloadAction<{ hasFailed: boolean }>) => {
       state.hasMatchFailed = payload.hasFailed;
+      state.isRefreshing = false;
     }
   }
 });
 
-export const { addressBookLoaded, addressBookFailed, matchingFinished } = addressBookSlice.actions;
+export const {
+  contactsRefreshRequested,
+  addressBookLoaded,
+  addressBookReady,
+  addressBookFailed,
+  matchingFinished
+} = addressBookSlice.actions;
+
+/** The phone's contacts, or the app's access to them, changed. */
+export const addressBookChanged = createAction("addressBook/changed");

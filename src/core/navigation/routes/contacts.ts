@@ -1,1 +1,11 @@
-export type ContactRoutes = object;
+export type ContactRoutes = {
+  /** `contactKey` is a contact's `key`, or the result of `getUserContactKey`. */
+  ContactDetail: { contactKey: string };
+  ContactGroups: { isCreating?: boolean } | undefined;
+  ContactGroup: { groupId: string };
+  ContactGroupMembers: { groupId: string };
+  BulkRecipients: undefined;
+  BulkComposer: { contactKeys?: string[]; userIds?: string[]; body?: string };
+  BulkSummary: { batchId: string };
+  BulkHistory: undefined;
+};
