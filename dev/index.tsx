@@ -1,7 +1,16 @@
 import { registerRootComponent } from "expo";
+import { createAppStore } from "store/create-store";
 import { App } from "../src/App";
+import { MailBanner } from "./MailBanner";
 import { createPreviewServices } from "./services";
 
 const services = createPreviewServices();
+const store = createAppStore(services);
+void store.start();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} store={store} />
+    <MailBanner store={store} />
+  </>
+));

@@ -1,3 +1,43 @@
-import { ServicesProvider, type Services } from "core/services";
+import { NavigationContainer } from "@react-navigation/native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
+import { DrawerProvider } from "core/drawer";
+import { navigationRef } from "core/navigation/navigation-ref";
+import { RootNavigator } from "core/navigation/RootNavigator";
+import { useNavigationTheme, useThemeFonts } from "core/theme";
+import { ErrorBoundary } from "shared/components/ErrorBoundary";
+import { ToastHost } from "shared/components/ToastHost";
+import { useAppSelector } from "store/hooks";
+import { selectAccountId, selectSessionStatus } from "store/session/selectors";
+import { AppProviders, type AppDependencies } from "./AppProviders";
 
-export const App = ({ services }: { services: Services }) => <ServicesProvider value={services} />;
+const AppContent = () => {
+  const navigationTheme = useNavigationTheme();
+  const areFontsLoaded = useThemeFonts();
+  const accountId = useAppSelector(selectAccountId);
+  const isReady = useAppSelector(selectSessionStatus) !== "restoring" && areFontsLoaded;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  // The key discards every screen and drawer of one account before another signs in.
+  return (
+    <NavigationContainer key={accountId} ref={navigationRef} theme={navigationTheme}>
+      <DrawerProvider>
+        <RootNavigator />
+      </DrawerProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+};
+
+export const App = (dependencies: AppDependencies) => (
+  <AppProviders {...dependencies}>
+    <ErrorBoundary>
+      <AppContent />
+    </ErrorBoundary>
+  </AppProviders>
+);

@@ -5,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page
 } from "@playwright/test";
+import { STANDARD_DISPLAY, setDisplay } from "./display";
 import { signIn } from "./phone";
 
 type PhoneOptions = BrowserContextOptions & {
@@ -29,6 +30,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error));
+      await setDisplay(page, STANDARD_DISPLAY);
       await prepare?.(page);
       await page.goto("/");
       if (account) await signIn(page, account);

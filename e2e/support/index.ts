@@ -5,3 +5,4 @@ export * from "./chats";
 export * from "./environment";
 export * from "./fixtures";
 export * from "./phone";
+export * from "./display";

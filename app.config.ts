@@ -1,0 +1,68 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+import { callPlugins } from "./plugins";
+
+const APPLICATION_ID = "app.kithline";
+
+const config: ExpoConfig = {
+  name: "Kithline",
+  slug: "kithline",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSPhotoLibraryUsageDescription:
+        "Kithline opens your photos so you can send one or set it as a profile or group picture.",
+      NSPhotoLibraryAddUsageDescription: "Kithline saves the photos you choose to keep."
+    }
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy cached messages off the phone, and could not restore the tokens.
+    allowBackup: false,
+    // The operator's own push credentials. Without them the app runs and receives no push.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: "#1A1A1E"
+    },
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: [
+      "android.permission.WRITE_CONTACTS",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES"
+    ]
+  },
+  plugins: [
+    ...callPlugins,
+    "@react-native-community/datetimepicker",
+    [
+      "expo-contacts",
+      {
+        contactsPermission:
+          "Kithline finds the people you know. Names and numbers stay on your phone; only hashed numbers are checked."
+      }
+    ],
+    ["expo-local-authentication", { faceIDPermission: "Kithline uses Face ID to unlock the app." }],
+    "expo-localization",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#004EEB" }],
+    ["expo-secure-store", { configureAndroidBackup: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 96,
+        backgroundColor: "#FFFFFF",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#131316" }
+      }
+    ]
+  ]
+};
+
+export default config;
