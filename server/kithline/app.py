@@ -7,6 +7,8 @@ import socketio
 from fastapi import FastAPI
 
 from kithline import health
+from kithline.account.router import router as account_router
+from kithline.body_limit import add_body_limit
 from kithline.clock import Clock, SystemClock
 from kithline.context import Context
 from kithline.database import Database
@@ -23,8 +25,6 @@ from kithline.rate_limits.limiter import RateLimiter
 from kithline.realtime.gateway import Gateway
 from kithline.realtime.hub import RealtimeHub
 from kithline.settings import Settings
-
-MAX_BODY_BYTES = 256 * 1024
 
 EVENT_ROUTERS = [router for domain in DOMAINS for router in domain.events]
 JOBS = [job for domain in DOMAINS for job in domain.jobs]
@@ -54,12 +54,13 @@ def create_api() -> FastAPI:
         lifespan=run_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=get_operation_id,
-        max_body_size=MAX_BODY_BYTES,
-        # Both documentation pages load scripts from a third party's CDN.
+        # The documentation page loads scripts from a third party's CDN.
         docs=None,
     )
     add_error_handlers(app)
+    add_body_limit(app)
     app.include_router(health.router)
+    app.include_router(account_router)
     for domain in DOMAINS:
         for router in domain.routers:
             app.include_router(router)

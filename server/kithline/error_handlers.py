@@ -1,3 +1,4 @@
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -5,7 +6,21 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from kithline.errors import DomainError, ErrorBody, convert_validation_errors
+from kithline.database_errors import DATABASE_ERROR_TYPES, convert_database_error
+from kithline.errors import DomainError, ErrorBody, InternalError, convert_validation_errors
+
+logger = logging.getLogger(__name__)
+
+
+def convert_exception(error: Exception, *, operation: str) -> DomainError:
+    """Return what the client is told about `error`, and log it unless it is a refusal."""
+    if isinstance(error, DomainError):
+        return error
+    if database_error := convert_database_error(error):
+        logger.warning("%s failed: %s", operation, type(error).__name__)
+        return database_error
+    logger.error("%s failed", operation, exc_info=error)
+    return InternalError(f"{operation} failed unexpectedly")
 
 
 def create_error_response(error: DomainError) -> JSONResponse:
@@ -18,9 +33,11 @@ def create_error_response(error: DomainError) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(DomainError)
-    async def handle_domain_error(request: Request, error: DomainError) -> JSONResponse:
-        return create_error_response(error)
+    async def handle_error(request: Request, error: Exception) -> JSONResponse:
+        return create_error_response(convert_exception(error, operation=request.url.path))
+
+    for error_type in (DomainError, *DATABASE_ERROR_TYPES, Exception):
+        app.add_exception_handler(error_type, handle_error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -35,5 +52,9 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), detail=error.detail)
+        body = ErrorBody(
+            status=error.status_code,
+            code=HTTPStatus(error.status_code).name.lower(),
+            detail=error.detail,
+        )
         return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)

@@ -9,6 +9,7 @@ from pydantic import BaseModel, Field
 
 
 class ErrorBody(BaseModel):
+    status: int = Field(description="The HTTP status, which Socket.IO errors carry too")
     code: str = Field(description="Stable identifier, which the app maps to the user's words")
     detail: str
     field: str | None = Field(default=None, description="The input that was refused")
@@ -23,7 +24,9 @@ class DomainError(Exception):
 
     def __init__(self, detail: str, *, code: str | None = None, field: str | None = None) -> None:
         super().__init__(detail)
-        self.body = ErrorBody(code=code or self.code, detail=detail, field=field)
+        self.body = ErrorBody(
+            status=self.status_code, code=code or self.code, detail=detail, field=field
+        )
         self.code = self.body.code
 
 
@@ -47,6 +50,11 @@ class ConflictError(DomainError):
     code = "conflict"
 
 
+class BodyTooLargeError(DomainError):
+    status_code = 413
+    code = "body_too_large"
+
+
 class InvalidInputError(DomainError):
     status_code = 422
     code = "invalid_input"
@@ -61,6 +69,11 @@ class RateLimitedError(DomainError):
         self.body.retry_after_seconds = max(1, math.ceil(retry_after.total_seconds()))
 
 
+class InternalError(DomainError):
+    status_code = 500
+    code = "internal_error"
+
+
 class UnavailableError(DomainError):
     status_code = 503
     code = "unavailable"
@@ -70,4 +83,7 @@ def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInp
     """Describe the first of pydantic's errors without echoing the input."""
     error = errors[0]
     field = ".".join(str(part) for part in error["loc"]) or "body"
-    return InvalidInputError(f"{field}: {error['msg']}", field=field)
+    # A dictionary key in the input can be part of the location, and may hold a lone surrogate.
+    field = field.encode(errors="replace").decode()
+    detail = f"{field}: {error['msg']}".encode(errors="replace").decode()
+    return InvalidInputError(detail, field=field)

@@ -1,8 +1,17 @@
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import AnyUrl, Field, PositiveFloat, PositiveInt, SecretStr, UrlConstraints
+from pydantic import (
+    AnyUrl,
+    Field,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
@@ -39,12 +48,19 @@ class Settings(DatabaseSettings):
     socket_event_burst: PositiveInt = 1000
 
 
-class SenderSettings(BaseSettings):
-    """The settings of the production mail and push senders."""
-
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+class ProductionSettings(Settings):
+    """Adds the settings of the production mail and push senders."""
 
     smtp_url: SmtpUrl = Field(repr=False)
     mail_from: str
     push_relay_url: str | None = Field(default=None, pattern=r"^https?://")
     ios_bundle_id: str = "app.kithline"
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with the name of each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None

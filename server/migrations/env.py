@@ -10,7 +10,7 @@ from sqlmodel.sql.sqltypes import AutoString, UTCDateTime
 
 import kithline.domains  # noqa: F401
 from kithline.database import get_driver_url
-from kithline.settings import DatabaseSettings
+from kithline.settings import DatabaseSettings, load_settings
 
 
 def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str | Literal[False]:
@@ -29,7 +29,10 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or load_settings(DatabaseSettings).database_url
+    )
     engine = create_async_engine(get_driver_url(database_url), poolclass=NullPool)
     async with engine.connect() as connection:
         await connection.run_sync(run_migrations)

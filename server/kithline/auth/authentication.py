@@ -1,5 +1,5 @@
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 
 from kithline.auth.tokens import Identity, decode_token
 from kithline.context import Context
@@ -16,6 +16,21 @@ async def authenticate_access_token(context: Context, token: object) -> Identity
     async with context.database.connect_autocommit() as connection:
         device_id = await connection.scalar(SELECT_DEVICE_ID, {"device_id": identity.device_id})
     if device_id is None:
+        raise await explain_missing_device(context, identity)
+    return identity
+
+
+async def authenticate_socket(context: Context, token: object, *, socket_id: str) -> Identity:
+    """Also record `socket_id`, so that any process can close the socket on revocation."""
+    identity = decode_token(context, token, "access")
+    statement = (
+        update(Device)
+        .where(col(Device.id) == identity.device_id)
+        .values(socket_id=socket_id, last_active_at=context.clock.now())
+    )
+    async with context.database.connect_autocommit() as connection:
+        result = await connection.execute(statement)
+    if result.rowcount == 0:
         raise await explain_missing_device(context, identity)
     return identity
 

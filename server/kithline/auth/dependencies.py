@@ -1,7 +1,9 @@
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kithline.auth.authentication import authenticate_access_token, explain_missing_device
@@ -34,3 +36,15 @@ async def get_user(context: ContextDep, session: SessionDep, identity: CurrentId
 
 CurrentUserId = Annotated[UUID, Depends(get_user_id)]
 CurrentUser = Annotated[Profile, Depends(get_user)]
+
+
+async def get_client_address(request: Request) -> str:
+    """The subject of per-address limits. One subscriber controls a whole IPv6 /64."""
+    host = request.client.host if request.client else ""
+    with suppress(ValueError):
+        address = IPv6Address(host)
+        return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+    return host
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

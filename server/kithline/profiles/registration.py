@@ -1,3 +1,5 @@
 from kithline.domain import Domain
+from kithline.profiles.events import events
+from kithline.profiles.router import router
 
-domain = Domain()
+domain = Domain(routers=[router], events=[events])

@@ -6,7 +6,7 @@ from kithline.devices.models import Device, Platform
 from kithline.push.notification import Notification
 from kithline.push.sender import Push
 
-# APNs and FCM refuse payloads over 4,096 bytes. An Android payload holds the text twice.
+# APNs and FCM refuse payloads over 4,096 bytes.
 MAX_TITLE_BYTES = 256
 MAX_BODY_BYTES = 1024
 PRIVATE_TITLE = "Kithline"

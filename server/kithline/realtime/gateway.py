@@ -8,20 +8,15 @@ from typing import Any
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from kithline.auth.authentication import authenticate_access_token
+from kithline.auth.authentication import authenticate_socket
 from kithline.context import Context
-from kithline.errors import DomainError, ErrorBody, UnavailableError, convert_validation_errors
+from kithline.error_handlers import convert_exception
+from kithline.errors import convert_validation_errors
 from kithline.realtime.connection import Connection
 from kithline.realtime.router import ClientEvent, ConnectionHook, EventRouter
+from kithline.realtime.throttle import EventThrottle
 
 logger = logging.getLogger(__name__)
-
-
-def describe_failure(error: Exception, event_name: str) -> ErrorBody:
-    if isinstance(error, DomainError):
-        return error.body
-    logger.error("Event %s failed", event_name, exc_info=error)
-    return UnavailableError(f"{event_name} failed; send it again").body
 
 
 class Gateway:
@@ -41,18 +36,26 @@ class Gateway:
     async def _handle_connect(self, socket_id: str, environ: object, auth: object) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            identity = await authenticate_access_token(self._context, token)
+            connection = await self._authenticate(socket_id, token)
         except Exception as error:
-            body = describe_failure(error, "connect")
+            body = convert_exception(error, operation="connect").body
             raise SocketRefusedError(body.code, body.model_dump(exclude_none=True)) from None
-        connection = Connection(
+        await self._context.realtime.add_connection(connection)
+        await self._run_hooks(self._connect_hooks, connection)
+
+    async def _authenticate(self, socket_id: str, token: object) -> Connection:
+        identity = await authenticate_socket(self._context, token, socket_id=socket_id)
+        return Connection(
             socket_id=socket_id,
             user_id=identity.user_id,
             device_id=identity.device_id,
             token_expires_at=identity.expires_at,
+            throttle=EventThrottle(
+                events_per_second=self._context.settings.socket_events_per_second,
+                burst_size=self._context.settings.socket_event_burst,
+                full_at=self._context.clock.now(),
+            ),
         )
-        await self._context.realtime.add_connection(connection)
-        await self._run_hooks(self._connect_hooks, connection)
 
     async def _handle_disconnect(self, socket_id: str, reason: str) -> None:
         if connection := self._context.realtime.connections.pop(socket_id, None):
@@ -70,9 +73,10 @@ class Gateway:
     ) -> dict[str, Any]:
         connection = self._context.realtime.connections[socket_id]
         try:
+            connection.throttle.consume_token(self._context.clock.now())
             result = await event.handle(self._context, connection, parse_payload(event, data))
         except Exception as error:
-            body = describe_failure(error, event.name)
+            body = convert_exception(error, operation=event.name).body
             if event.handle_error:
                 await event.handle_error(self._context, connection, data, body)
             return {"error": body.model_dump(exclude_none=True)}

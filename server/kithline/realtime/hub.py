@@ -43,6 +43,17 @@ class RealtimeHub:
         await self.server.enter_room(connection.socket_id, f"user:{connection.user_id}")
         await self.server.enter_room(connection.socket_id, f"device:{connection.device_id}")
 
+    def list_local_socket_ids(self, device_ids: Iterable[UUID]) -> list[str]:
+        return [
+            socket_id
+            for device_id in device_ids
+            for socket_id, _ in self.server.manager.get_participants("/", f"device:{device_id}")
+        ]
+
+    async def disconnect(self, socket_ids: Iterable[str]) -> None:
+        for socket_id in socket_ids:
+            await self.server.disconnect(socket_id)
+
     async def emit_to_users(
         self,
         event: ServerEvent[PayloadT],

@@ -60,6 +60,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "sign_in_code",
+        sa.Column("email_hash", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_code")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_code_expires_at"), "sign_in_code", ["expires_at"], unique=False
+    )
+    op.create_table(
         "device",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -108,6 +119,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_user_id"), table_name="device")
     op.drop_index(op.f("ix_device_last_active_at"), table_name="device")
     op.drop_table("device")
+    op.drop_index(op.f("ix_sign_in_code_expires_at"), table_name="sign_in_code")
+    op.drop_table("sign_in_code")
     op.drop_index(op.f("ix_rate_limit_hit_key_expires_at"), table_name="rate_limit_hit")
     op.drop_index(op.f("ix_rate_limit_hit_expires_at"), table_name="rate_limit_hit")
     op.drop_table("rate_limit_hit")

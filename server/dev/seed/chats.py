@@ -1,0 +1,6 @@
+from dev.seed.people import People
+from kithline.context import Context
+
+
+async def seed_chats(context: Context, people: People) -> None:
+    pass

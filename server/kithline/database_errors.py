@@ -1,0 +1,31 @@
+"""Separates database failures that the client should retry from defects."""
+
+from asyncpg import PostgresError
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from kithline.errors import ConflictError, DomainError, UnavailableError
+
+# asyncpg raises OSError and PostgresError unwrapped while it connects.
+DATABASE_ERROR_TYPES = (DBAPIError, PoolTimeoutError, PostgresError, OSError)
+
+# Connection exception, transaction rollback, insufficient resources, operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+FOREIGN_KEY_VIOLATION = "23503"
+
+
+def get_sqlstate(error: BaseException) -> str:
+    source = error.orig if isinstance(error, DBAPIError) else error
+    return getattr(source, "sqlstate", None) or ""
+
+
+def convert_database_error(error: Exception) -> DomainError | None:
+    sqlstate = get_sqlstate(error)
+    if sqlstate == FOREIGN_KEY_VIOLATION:
+        return ConflictError("a row that the request refers to was deleted meanwhile")
+    is_transient = (
+        isinstance(error, PoolTimeoutError | OSError)
+        or (isinstance(error, DBAPIError) and error.connection_invalidated)
+        or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+    )
+    return UnavailableError("storage is unavailable; retry the request") if is_transient else None
