@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import type {
   BiometricKind,
   DeviceServices,
@@ -34,6 +35,11 @@ export const createFakeDeviceServices = () =>
         firstWeekday: 1
       }))
     },
+    pinHasher: {
+      hashPin: async (pin: string, salt: string) =>
+        createHash("sha256").update(`${salt}:${pin}`).digest("hex")
+    },
+    systemDialogs: { isOpen: jest.fn(() => false) },
     screenPrivacy: { setEnabled: jest.fn(async (_isEnabled: boolean) => undefined) },
     sharing: {
       shareText: jest.fn(async (_text: string) => undefined),

@@ -30,6 +30,11 @@ const DEFAULT_STATE: DeviceFakeState = {
   systemSettingsOpenCount: 0
 };
 
+const hashPin = async (pin: string, salt: string) => {
+  const digest = await crypto.subtle.digest("SHA-256", new TextEncoder().encode(`${salt}:${pin}`));
+  return btoa(String.fromCharCode(...new Uint8Array(digest)));
+};
+
 export const createPreviewDeviceServices = (): DeviceServices => {
   // An init script may have set some fields before the app loaded.
   const state = { ...DEFAULT_STATE, ...window.deviceFake };
@@ -56,6 +61,8 @@ export const createPreviewDeviceServices = (): DeviceServices => {
       openSystemSettings: async () => void (state.systemSettingsOpenCount += 1)
     },
     locale: { getSettings: () => state.locale },
+    pinHasher: { hashPin },
+    systemDialogs: { isOpen: () => false },
     screenPrivacy: { setEnabled: async () => undefined },
     sharing: {
       shareText: async (text) => void state.sharedTexts.push(text),

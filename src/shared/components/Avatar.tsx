@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import UserRound from "lucide-react-native/icons/user-round";
 import { StyleSheet, View } from "react-native";
 import { createThemedStyles, useTheme } from "core/theme";
+import { useMediaSource } from "shared/api/use-media-source";
 import { getInitials } from "shared/utils/text";
 import type { IconComponent } from "./Icon";
 import { Text } from "./Text";
@@ -10,10 +11,8 @@ export type AvatarProps = {
   /** Selects the tint, so that a person or group always has the same one. */
   id: string;
   name: string;
-  /** The `avatar_path` that the server returned. */
+  /** The `avatar_path` that the server returned, or the URI of a local image. */
   photoPath?: string | null;
-  /** A local image, which takes precedence over `photoPath`. */
-  photoUri?: string | null;
   /** Replaces the initials. */
   icon?: IconComponent;
   size?: number;
@@ -23,10 +22,10 @@ export type AvatarProps = {
 const hashString = (text: string): number =>
   [...text].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521, 0);
 
-export const Avatar = ({ id, name, photoUri, icon, size = 40, isOnline }: AvatarProps) => {
+export const Avatar = ({ id, name, photoPath, icon, size = 40, isOnline }: AvatarProps) => {
   const styles = useStyles();
   const { avatarTints } = useTheme();
-  const source = photoUri ? { uri: photoUri } : undefined;
+  const source = useMediaSource(photoPath);
   const tint = avatarTints[hashString(id) % avatarTints.length] ?? avatarTints[0];
   const initials = getInitials(name);
   const Glyph = icon ?? (initials ? undefined : UserRound);

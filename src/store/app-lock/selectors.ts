@@ -1,7 +1,13 @@
-import type { SettingsState } from "store/settings/slice";
-import type { AppLockState } from "./slice";
+import { selectIsForeground } from "../connection/selectors";
+import { selectIsLockEnabled } from "../settings/selectors";
+import type { RootState } from "../types";
 
-export const selectIsLocked = (state: {
-  settings: SettingsState;
-  appLock: AppLockState;
-}): boolean => state.settings.isLockEnabled && !state.appLock.isVerified;
+export const selectIsLocked = (state: RootState): boolean =>
+  selectIsLockEnabled(state) && !state.appLock.isVerified;
+
+/** Also true in the app switcher, which shows the app without sending it to the background. */
+export const selectIsContentHidden = (state: RootState): boolean =>
+  selectIsLocked(state) || (selectIsLockEnabled(state) && !selectIsForeground(state));
+
+export const selectBlockSecondsRemaining = (state: RootState): number =>
+  state.appLock.blockSecondsRemaining;

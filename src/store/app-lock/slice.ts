@@ -1,20 +1,38 @@
-import { createSlice } from "@reduxjs/toolkit";
-import { lockEnabled } from "store/settings/slice";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { appStatusChanged } from "../connection/slice";
+import { lockEnabled } from "../settings/slice";
 
-export type AppLockState = { isVerified: boolean };
+export const PIN_BLOCK_SECONDS = 30;
+
+type AppLockState = { isVerified: boolean; blockSecondsRemaining: number };
 
 // Never persisted: every launch starts unverified, so the first frame is already locked.
-const initialState: AppLockState = { isVerified: false };
+const initialState: AppLockState = { isVerified: false, blockSecondsRemaining: 0 };
 
-const appLockSlice = createSlice({
+const slice = createSlice({
   name: "appLock",
   initialState,
   reducers: {
-    appLocked: () => ({ isVerified: false }),
-    appUnlocked: () => ({ isVerified: true })
+    appUnlocked: (state) => {
+      state.isVerified = true;
+    },
+    pinBlockStarted: (state) => {
+      state.blockSecondsRemaining = PIN_BLOCK_SECONDS;
+    },
+    pinBlockAdvanced: (state, { payload }: PayloadAction<{ secondsRemaining: number }>) => {
+      state.blockSecondsRemaining = payload.secondsRemaining;
+    }
   },
-  extraReducers: (builder) => builder.addCase(lockEnabled, () => ({ isVerified: true }))
+  extraReducers: (builder) =>
+    builder
+      .addCase(lockEnabled, (state) => {
+        state.isVerified = true;
+      })
+      // Leaving always locks, and a return within the timeout unlocks, so a fault leaves it locked.
+      .addCase(appStatusChanged, (state, { payload }) => {
+        if (payload === "background") state.isVerified = false;
+      })
 });
 
-export const appLockReducer = appLockSlice.reducer;
-export const { appLocked, appUnlocked } = appLockSlice.actions;
+export const appLockReducer = slice.reducer;
+export const { appUnlocked, pinBlockStarted, pinBlockAdvanced } = slice.actions;

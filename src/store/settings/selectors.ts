@@ -1,17 +1,18 @@
 import type { ThemePreference } from "core/services/device";
-import type { LockTimeoutMinutes, SettingsState } from "./slice";
+import type { RootState } from "../types";
+import type { LockTimeoutMinutes } from "./slice";
 
-type State = { settings: SettingsState };
+export const selectThemePreference = (state: RootState): ThemePreference => state.settings.theme;
 
-export const selectThemePreference = (state: State): ThemePreference => state.settings.theme;
-
-export const selectAreNotificationsEnabled = (state: State): boolean =>
+export const selectAreNotificationsEnabled = (state: RootState): boolean =>
   state.settings.areNotificationsEnabled;
 
-export const selectIsLockEnabled = (state: State): boolean => state.settings.isLockEnabled;
+export const selectIsLockEnabled = (state: RootState): boolean => state.settings.isLockEnabled;
 
-export const selectLockTimeoutMinutes = (state: State): LockTimeoutMinutes =>
+export const selectLockTimeoutMinutes = (state: RootState): LockTimeoutMinutes =>
   state.settings.lockTimeoutMinutes;
+
+export const selectPinLength = (state: RootState): number => state.settings.pinLength;
 
 /** Notifications show outside the app, where the lock cannot cover them. */
 export const selectShouldHideNotificationText = selectIsLockEnabled;

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { ThemePreference } from "core/services/device";
+import { sessionNotFound, signedOut } from "../session/actions";
 
 export const LOCK_TIMEOUTS_MINUTES = [0, 1, 5] as const;
 
@@ -7,19 +8,22 @@ export type LockTimeoutMinutes = (typeof LOCK_TIMEOUTS_MINUTES)[number];
 
 export type SettingsState = {
   theme: ThemePreference;
+  areNotificationsEnabled: boolean;
   isLockEnabled: boolean;
   lockTimeoutMinutes: LockTimeoutMinutes;
-  areNotificationsEnabled: boolean;
+  /** Lets the keypad submit on the last digit. */
+  pinLength: number;
 };
+
+const DISABLED_LOCK = { isLockEnabled: false, lockTimeoutMinutes: 1, pinLength: 0 } as const;
 
 const initialState: SettingsState = {
   theme: "system",
-  isLockEnabled: false,
-  lockTimeoutMinutes: 1,
-  areNotificationsEnabled: true
+  areNotificationsEnabled: true,
+  ...DISABLED_LOCK
 };
 
-const settingsSlice = createSlice({
+const slice = createSlice({
   name: "settings",
   initialState,
   reducers: {
@@ -29,19 +33,22 @@ const settingsSlice = createSlice({
     notificationsToggled: (state, { payload }: PayloadAction<boolean>) => {
       state.areNotificationsEnabled = payload;
     },
-    lockEnabled: (state) => {
+    lockEnabled: (state, { payload }: PayloadAction<{ pinLength: number }>) => {
       state.isLockEnabled = true;
+      state.pinLength = payload.pinLength;
     },
-    lockDisabled: (state) => {
-      state.isLockEnabled = false;
-      state.lockTimeoutMinutes = initialState.lockTimeoutMinutes;
-    },
+    lockDisabled: (state) => ({ ...state, ...DISABLED_LOCK }),
     lockTimeoutChanged: (state, { payload }: PayloadAction<LockTimeoutMinutes>) => {
       state.lockTimeoutMinutes = payload;
     }
-  }
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(signedOut, sessionNotFound), (state) => ({
+      ...state,
+      ...DISABLED_LOCK
+    }))
 });
 
-export const settingsReducer = settingsSlice.reducer;
+export const settingsReducer = slice.reducer;
 export const { themeChanged, notificationsToggled, lockEnabled, lockDisabled, lockTimeoutChanged } =
-  settingsSlice.actions;
+  slice.actions;

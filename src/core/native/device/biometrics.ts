@@ -5,6 +5,7 @@ import {
   supportedAuthenticationTypesAsync
 } from "expo-local-authentication";
 import type { Biometrics } from "core/services/device";
+import { trackSystemDialog } from "./system-dialogs";
 
 export const biometrics: Biometrics = {
   getEnrolledKind: async () => {
@@ -14,13 +15,15 @@ export const biometrics: Biometrics = {
   },
 
   authenticate: async () => {
-    const { success } = await authenticateAsync({
-      promptMessage: "Unlock Kithline",
-      cancelLabel: "Use PIN",
-      // The phone's passcode must not open the lock: whoever borrows the phone may know it.
-      disableDeviceFallback: true,
-      fallbackLabel: ""
-    });
+    const { success } = await trackSystemDialog(() =>
+      authenticateAsync({
+        promptMessage: "Unlock Kithline",
+        cancelLabel: "Use PIN",
+        // The phone's passcode must not open the lock: whoever borrows the phone may know it.
+        disableDeviceFallback: true,
+        fallbackLabel: ""
+      })
+    );
     return success;
   }
 };

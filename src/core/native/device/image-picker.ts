@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import type { ImagePicker, ImagePickOptions, PickedImage } from "core/services/device";
 import { getImageGeometry } from "shared/utils/image-geometry";
+import { trackSystemDialog } from "./system-dialogs";
 
 const JPEG_QUALITY = 0.8;
 
@@ -21,14 +22,18 @@ export const imagePicker: ImagePicker = {
   pickImages: async (options) => {
     const { source, selectionLimit = 1 } = options;
     // The app declares the camera permission for calls, so the picker leaves asking to the app.
-    if (source === "camera" && !(await Camera.requestCameraPermissionsAsync()).granted) {
+    if (
+      source === "camera" &&
+      !(await trackSystemDialog(Camera.requestCameraPermissionsAsync)).granted
+    ) {
       return { status: "denied" };
     }
 
-    const response =
+    const response = await trackSystemDialog(() =>
       source === "camera"
-        ? await launchCamera({ mediaType: "photo" })
-        : await launchImageLibrary({ mediaType: "photo", selectionLimit });
+        ? launchCamera({ mediaType: "photo" })
+        : launchImageLibrary({ mediaType: "photo", selectionLimit })
+    );
     if (response.didCancel) return { status: "cancelled" };
     if (response.errorCode === "permission") return { status: "denied" };
     if (response.errorCode === "camera_unavailable") return { status: "unavailable" };

@@ -5,8 +5,10 @@ import { biometrics } from "./biometrics";
 import { haptics } from "./haptics";
 import { imagePicker } from "./image-picker";
 import { locale } from "./locale";
+import { pinHasher } from "./pin-hasher";
 import { screenPrivacy } from "./screen-privacy";
 import { clipboard, links, sharing } from "./sharing";
+import { systemDialogs } from "./system-dialogs";
 
 export const createNativeDeviceServices = (): DeviceServices => ({
   appearance,
@@ -17,6 +19,8 @@ export const createNativeDeviceServices = (): DeviceServices => ({
   imagePicker,
   links,
   locale,
+  pinHasher,
   screenPrivacy,
-  sharing
+  sharing,
+  systemDialogs
 });

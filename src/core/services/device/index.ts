@@ -71,6 +71,13 @@ export type ScreenPrivacy = {
   setEnabled(isEnabled: boolean): Promise<void>;
 };
 
+export type PinHasher = { hashPin(pin: string, salt: string): Promise<string> };
+
+export type SystemDialogs = {
+  /** Whether a picker or permission dialog that the app opened has sent it to the background. */
+  isOpen(): boolean;
+};
+
 export type DeviceServices = {
   appearance: Appearance;
   appInfo: AppInfo;
@@ -80,6 +87,8 @@ export type DeviceServices = {
   imagePicker: ImagePicker;
   links: Links;
   locale: Locale;
+  pinHasher: PinHasher;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
+  systemDialogs: SystemDialogs;
 };
