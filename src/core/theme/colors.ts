@@ -21,6 +21,8 @@ export const lightColors = {
   warningSurface: "#FFFAEB",
   success: "#067647",
   successSurface: "#DCFAE6",
+  /** Behind a search match. */
+  highlight: "#FEDF89",
   badge: "#D92D20",
   onBadge: "#FFFFFF",
   online: "#19B269",
@@ -57,7 +59,8 @@ export const darkColors: Colors = {
   warning: "#FDB022",
   warningSurface: "#2E1E0B",
   success: "#47CD89",
-  successSurface: "#0B3D27"
+  successSurface: "#0B3D27",
+  highlight: "#7A4A0B"
 };
 
 export type AvatarTint = { fill: string; text: string };
