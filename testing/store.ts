@@ -9,6 +9,9 @@ export const OWN_PROFILE: OwnProfile = {
   email: "ana@example.com",
   display_name: "Ana Reyes",
   avatar_path: null,
+  masked_email: "a***@example.com",
+  has_password: true,
+  created_at: "2027-01-01T00:00:00Z",
   phone_e164: null
 };
 

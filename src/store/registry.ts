@@ -2,15 +2,26 @@ import { calendarPersistence, calendarQueryKeys, registerCalendarListeners } fro
 import { callPersistence, registerCallListeners } from "./calls";
 import { registerConnectionListeners } from "./connection/listeners";
 import { contactPersistence, registerContactListeners } from "./contacts";
+import { conversationsPersistence } from "./conversations/persistence";
+import { registerReceiptListeners } from "./conversations/receipt-listeners";
+import { draftsPersistence } from "./drafts/slice";
+import { messagesPersistence } from "./messages/persistence";
 import { registerOutboxListeners } from "./outbox/listeners";
 import { outboxPersistence } from "./outbox/slice";
+import { registerPresenceListeners } from "./presence/listeners";
+import { profilesPersistence } from "./profiles/slice";
 import { registerSessionListeners } from "./session/listeners";
 import { sessionPersistence } from "./session/slice";
 import { registerSettingsListeners, settingsPersistence } from "./settings";
+import { registerSynchronizationListeners } from "./synchronization/listeners";
 import type { PersistedSlice, RegisterListeners } from "./types";
 
 export const PERSISTED_SLICES: readonly PersistedSlice[] = [
+  conversationsPersistence,
+  draftsPersistence,
+  messagesPersistence,
   outboxPersistence,
+  profilesPersistence,
   sessionPersistence,
   ...calendarPersistence,
   ...callPersistence,
@@ -23,7 +34,10 @@ export const PERSISTED_QUERY_KEYS: readonly string[] = calendarQueryKeys;
 export const LISTENERS: readonly RegisterListeners[] = [
   registerConnectionListeners,
   registerOutboxListeners,
+  registerPresenceListeners,
+  registerReceiptListeners,
   registerSessionListeners,
+  registerSynchronizationListeners,
   registerCalendarListeners,
   registerCallListeners,
   registerContactListeners,

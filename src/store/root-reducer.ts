@@ -3,15 +3,25 @@ import { calendarReducers } from "./calendar";
 import { callReducers } from "./calls";
 import { connectionReducer } from "./connection/slice";
 import { contactReducers } from "./contacts";
+import { conversationsReducer } from "./conversations/slice";
+import { draftsReducer } from "./drafts/slice";
+import { messagesReducer } from "./messages/slice";
 import { outboxReducer } from "./outbox/slice";
 import { stateRestored } from "./persistence/actions";
+import { presenceReducer } from "./presence/slice";
+import { profilesReducer } from "./profiles/slice";
 import { signedOut } from "./session/actions";
 import { sessionReducer } from "./session/slice";
 import { settingsReducers } from "./settings";
 
 const combinedReducer = combineReducers({
   connection: connectionReducer,
+  conversations: conversationsReducer,
+  drafts: draftsReducer,
+  messages: messagesReducer,
   outbox: outboxReducer,
+  presence: presenceReducer,
+  profiles: profilesReducer,
   session: sessionReducer,
   ...calendarReducers,
   ...callReducers,

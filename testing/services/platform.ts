@@ -25,7 +25,7 @@ const createFakeFileStore = () => {
   const files: FileStore = {
     save: async (name) => void names.add(name),
     getUri: (name) => `file:///outbox/${name}`,
-    getUploadPart: async (name) => new Blob([name], { type: "image/jpeg" }),
+    getUploadPart: async (uri) => new Blob([uri], { type: "image/jpeg" }),
     remove: async (name) => void names.delete(name),
     clearImageCache: async () => {}
   };

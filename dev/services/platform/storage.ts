@@ -23,7 +23,7 @@ export const fileStore: FileStore = {
   save: async (name, sourceUri) =>
     localStorage.setItem(`file:${name}`, await readAsDataUrl(await fetchBlob(sourceUri))),
   getUri,
-  getUploadPart: (name) => fetchBlob(getUri(name)),
+  getUploadPart: fetchBlob,
   remove: async (name) => localStorage.removeItem(`file:${name}`),
   clearImageCache: async () => {}
 };

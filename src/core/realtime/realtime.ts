@@ -1,8 +1,8 @@
 import type { SocketFactory, Unsubscribe } from "core/services/platform";
 import { ApiError, type ErrorBody } from "shared/api/api-error";
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "shared/api/timeouts";
 import { createEmitter } from "shared/utils/emitter";
 
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MIN_REJECTION_DELAY_MS = 500;
 const MAX_REJECTION_DELAY_MS = 10_000;
 

@@ -2,8 +2,7 @@ import axios, { isAxiosError, type AxiosInstance } from "axios";
 import { createEmitter } from "shared/utils/emitter";
 import { ApiError, toApiError } from "./api-error";
 import { createClient, type Client } from "./generated/client";
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import { REQUEST_TIMEOUT_MS } from "./timeouts";
 
 export type Credentials = { accountId: string; accessToken: string; refreshToken: string };
 

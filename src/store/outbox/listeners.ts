@@ -3,13 +3,21 @@ import { toApiError } from "shared/api";
 import { sendCalendarWrite } from "../calendar";
 import { selectIsConnected } from "../connection/selectors";
 import { socketConnected } from "../connection/slice";
+import { signedOut } from "../session/actions";
 import type { AppThunk, ListenerApi, RegisterListeners, RootState } from "../types";
 import { classifyFailure, getRetryDelayMs } from "./failure-policy";
 import { selectOutboxEntries } from "./selectors";
+import { sendMessageEntry } from "./send-message-entry";
 import { attemptFailed, entryQueued, entryRemoved, entryRetried } from "./slice";
 import type { OutboxEntry } from "./types";
 
-const sendEntry = (entry: OutboxEntry): AppThunk => sendCalendarWrite(entry.payload);
+const sendEntry = (entry: OutboxEntry): AppThunk =>
+  entry.kind === "message" ? sendMessageEntry(entry) : sendCalendarWrite(entry.payload);
+
+const getFileNames = (entries: readonly OutboxEntry[]): string[] =>
+  entries.flatMap(({ kind, payload }) =>
+    kind === "message" && payload.photo && "fileName" in payload.photo ? payload.photo.fileName : []
+  );
 
 const selectNextEntry = (state: RootState, queueKey: string) =>
   selectIsConnected(state)
@@ -54,6 +62,21 @@ export const registerOutboxListeners: RegisterListeners = (startListening) => {
       activeQueueKeys.delete(queueKey);
     }
   };
+
+  // A plain sign-out empties the slice, but its stored entries keep their files.
+  startListening({
+    predicate: (action, state, previous) =>
+      signedOut.match(action)
+        ? action.payload.isErased
+        : selectOutboxEntries(state).length < selectOutboxEntries(previous).length,
+    effect: async (_action, { getOriginalState, getState, extra }) => {
+      const keptNames = getFileNames(selectOutboxEntries(getState()));
+      const removedNames = getFileNames(selectOutboxEntries(getOriginalState())).filter(
+        (name) => !keptNames.includes(name)
+      );
+      await Promise.all(removedNames.map((name) => extra.files.remove(name)));
+    }
+  });
 
   startListening({
     matcher: isAnyOf(entryQueued, entryRetried, socketConnected),

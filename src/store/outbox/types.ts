@@ -1,6 +1,21 @@
+import type { Quote } from "shared/api/models";
 import type { CalendarWrite } from "../calendar";
 
-export type OutboxWrite = { kind: "calendar"; payload: CalendarWrite };
+/** A new photo is a file on the phone; a forwarded one is already on the server. */
+export type OutgoingPhoto = { width: number; height: number } & (
+  { fileName: string } | { path: string }
+);
+
+export type OutgoingMessage = {
+  conversationId: string;
+  body: string;
+  quote: Quote | null;
+  photo: OutgoingPhoto | null;
+  forwardedMessageId: string | null;
+};
+
+export type OutboxWrite =
+  { kind: "message"; payload: OutgoingMessage } | { kind: "calendar"; payload: CalendarWrite };
 
 export type OutboxEntry = OutboxWrite & {
   id: string;
@@ -12,4 +27,5 @@ export type OutboxEntry = OutboxWrite & {
   errorCode: string | null;
 };
 
+export type MessageEntry = Extract<OutboxEntry, { kind: "message" }>;
 export type CalendarEntry = Extract<OutboxEntry, { kind: "calendar" }>;

@@ -12,12 +12,9 @@ export const createFileStore = (): FileStore => {
       await new File(sourceUri).copy(getFile(name));
     },
     getUri: (name) => getFile(name).uri,
-    getUploadPart: async (name) => {
-      const file = getFile(name);
-      if (!file.exists) throw new Error(`outbox file "${name}" does not exist`);
-      // React Native's FormData streams a file that is described this way.
-      return { uri: file.uri, name, type: "image/jpeg" } as unknown as Blob;
-    },
+    // React Native's FormData streams a file that is described this way.
+    getUploadPart: async (uri) =>
+      ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
     remove: async (name) => {
       const file = getFile(name);
       if (file.exists) file.delete();

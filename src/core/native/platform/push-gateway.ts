@@ -2,8 +2,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { AppNotification, NotificationPermission, PushGateway } from "core/services/platform";
 
-/** The server names this channel in every message push. */
-const MESSAGE_CHANNEL_ID = "messages";
+/** The server names one of these ids in each push. The call adapter creates its own channel. */
+const CHANNEL_NAMES = { messages: "Messages", reminders: "Meetings and reminders" };
 
 const toAppNotification = ({ request }: Notifications.Notification): AppNotification => ({
   id: request.identifier,
@@ -22,18 +22,20 @@ const toPermission = (
 const getPermission = async () => toPermission(await Notifications.getPermissionsAsync());
 
 /** Android shows no permission prompt until a channel exists. */
-const createChannel = async (): Promise<void> => {
+const createChannels = async (): Promise<void> => {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(MESSAGE_CHANNEL_ID, {
-    name: "Messages",
-    importance: Notifications.AndroidImportance.HIGH,
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE
-  });
+  for (const [id, name] of Object.entries(CHANNEL_NAMES)) {
+    await Notifications.setNotificationChannelAsync(id, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+      lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE
+    });
+  }
 };
 
 const getToken = async (): Promise<string | null> => {
   if ((await getPermission()) !== "granted") return null;
-  await createChannel();
+  await createChannels();
   // On Android this rejects when the build has no push credentials.
   return Notifications.getDevicePushTokenAsync().then(
     ({ data }) => data,
@@ -44,7 +46,7 @@ const getToken = async (): Promise<string | null> => {
 export const createPushGateway = (): PushGateway => ({
   getPermission,
   requestPermission: async () => {
-    await createChannel();
+    await createChannels();
     return toPermission(await Notifications.requestPermissionsAsync());
   },
   register: async () => ({

@@ -4,8 +4,8 @@ export type FileStore = {
   save(name: string, sourceUri: string): Promise<void>;
   /** Resolved on every use, because iOS moves the app's directory during an update. */
   getUri(name: string): string;
-  /** Returns the saved JPEG as a value that this platform's `FormData` uploads. */
-  getUploadPart(name: string): Promise<Blob>;
+  /** Returns the JPEG at a local `uri` as a value that this platform's `FormData` uploads. */
+  getUploadPart(uri: string): Promise<Blob>;
   remove(name: string): Promise<void>;
   /** Removes downloaded photos and avatars from memory and disk. */
   clearImageCache(): Promise<void>;

@@ -1,0 +1,3 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
+export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;

@@ -1,0 +1,88 @@
+import { getErrorCode } from "shared/api";
+import { getConversation, listConversations, listPresence } from "shared/api/generated";
+import type { Conversation } from "shared/api/models";
+import {
+  conversationListReceived,
+  conversationReceived,
+  conversationRemoved
+} from "../conversations/actions";
+import { selectConversationEntities } from "../conversations/selectors";
+import { listRequested, listRequestFailed } from "../conversations/slice";
+import { presenceListReceived } from "../presence/slice";
+import { accountsDeleted } from "../profiles/slice";
+import type { AppThunk } from "../types";
+import { catchUpThread, selectOutdatedThreadIds } from "./catch-up";
+
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
+
+/** Run this before the snapshots are stored, while the cache still names the former peers. */
+const forgetDeletedPeers =
+  (snapshots: Conversation[]): AppThunk<void> =>
+  (dispatch, getState) => {
+    const cached = selectConversationEntities(getState());
+    const userIds = snapshots.flatMap(({ id, peer_id }) => (!peer_id && cached[id]?.peer_id) || []);
+    if (userIds.length > 0) dispatch(accountsDeleted(userIds));
+  };
+
+const fetchConversation =
+  (id: string): AppThunk =>
+  async (dispatch, _getState, { client }) => {
+    const path = { conversation_id: id };
+    try {
+      const { data } = await getConversation({ client, path });
+      dispatch(forgetDeletedPeers([data]));
+      dispatch(conversationReceived(data));
+    } catch (error) {
+      if (getErrorCode(error) !== "not_found") throw error;
+      dispatch(conversationRemoved(path));
+    }
+  };
+
+const fetchConversationList =
+  (): AppThunk =>
+  async (dispatch, getState, { client }) => {
+    // A conversation that is joined or left during the request keeps that newer state.
+    const before = selectConversationEntities(getState());
+    dispatch(listRequested());
+    const { data } = await listConversations({ client }).catch((error: unknown) => {
+      if (getErrorCode(error) !== "session_ended") dispatch(listRequestFailed());
+      throw error;
+    });
+    const after = selectConversationEntities(getState());
+    const snapshots = data.items.filter(({ id }) => id in after || !(id in before));
+    dispatch(forgetDeletedPeers(snapshots));
+    dispatch(conversationListReceived(snapshots));
+
+    const listedIds = new Set(data.items.map(({ id }) => id));
+    for (const id of Object.keys(before)) {
+      if (!listedIds.has(id)) dispatch(conversationRemoved({ conversation_id: id }));
+    }
+  };
+
+const fetchPresence =
+  (): AppThunk =>
+  async (dispatch, _getState, { client }) => {
+    const { data } = await listPresence({ client });
+    dispatch(presenceListReceived(data.items));
+  };
+
+/**
+ * Brings the cache up to date: fetches the conversations, or only the given one with its members,
+ * and then the changes of each cached thread that is behind.
+ */
+export const synchronize =
+  (conversationId?: string): AppThunk =>
+  async (dispatch, getState) => {
+    await dispatch(conversationId ? fetchConversation(conversationId) : fetchConversationList());
+
+    const outdatedIds = selectOutdatedThreadIds(getState());
+    const remainingIds = outdatedIds.filter((id) => !conversationId || id === conversationId);
+    const catchUpRemaining = async () => {
+      let id: string | undefined;
+      while ((id = remainingIds.shift())) await dispatch(catchUpThread(id));
+    };
+    await Promise.all([
+      ...Array.from({ length: MAX_CONCURRENT_REQUEST_COUNT }, catchUpRemaining),
+      conversationId ?? dispatch(fetchPresence())
+    ]);
+  };
