@@ -3,21 +3,23 @@ import { StyleSheet, View } from "react-native";
 import { COMPACT_FONT_SCALE, spacing } from "core/theme";
 import { Text } from "./Text";
 
-type Props = { title: string; subtitle?: string; leading?: ReactNode; trailing?: ReactNode };
+type Props = { title?: string; subtitle?: string; leading?: ReactNode; trailing?: ReactNode };
 
 export const TopBar = ({ title, subtitle, leading, trailing }: Props) => (
   <View style={styles.bar}>
     <View style={styles.side}>{leading}</View>
     <View style={styles.titles}>
-      <Text
-        role="heading"
-        variant="heading"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {title}
-      </Text>
+      {!!title && (
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      )}
       {!!subtitle && (
         <Text
           variant="caption"

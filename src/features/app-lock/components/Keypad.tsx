@@ -1,11 +1,11 @@
 import Delete from "lucide-react-native/icons/delete";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useServices } from "core/services";
 import { COMPACT_FONT_SCALE, createThemedStyles, radius, spacing } from "core/theme";
 import { Icon, type IconComponent } from "shared/components/Icon";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
-import { COMPACT_WINDOW_HEIGHT } from "../utils/layout";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 
@@ -21,7 +21,7 @@ type Props = {
 export const Keypad = ({ disabled, extraKey, onDigit, onDelete }: Props) => {
   const styles = useStyles();
   const { haptics } = useServices();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const keyStyle = [styles.key, isCompact && styles.compactKey];
 
   const renderDigitKey = (digit: string) => (

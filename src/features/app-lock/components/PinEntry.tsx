@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { createThemedStyles, radius, spacing } from "core/theme";
 import { FieldError } from "shared/components/FieldError";
 import { Text } from "shared/components/Text";
 import { formatCount } from "shared/utils/text";
-import { COMPACT_WINDOW_HEIGHT } from "../utils/layout";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 import { Keypad, type ExtraKey } from "./Keypad";
 
 export type PinEntryProps = {
@@ -25,7 +25,7 @@ export type PinEntryProps = {
 
 export const PinEntry = ({ pin, minLength, maxLength, onChange, ...props }: PinEntryProps) => {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>

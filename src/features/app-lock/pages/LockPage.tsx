@@ -13,7 +13,7 @@ import { useBiometricUnlock } from "../hooks/use-biometric-unlock";
 export const LockPage = ({ isCovered }: { isCovered: boolean }) => {
   const dispatch = useAppDispatch();
   const biometricKey = useBiometricUnlock({ isCovered });
-  const { confirmSignOut } = useSignOut({
+  const confirmSignOut = useSignOut({
     title: "Forgot your PIN?",
     message:
       "Sign out to remove the lock, then sign in again with your password or an emailed code."

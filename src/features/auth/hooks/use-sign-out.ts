@@ -10,15 +10,12 @@ const describeUnsentItems = (count: number) =>
   "You can retry after you sign in on this phone again.";
 
 /** Signs out after a confirmation, which also warns about anything still in the outbox. */
-export const useSignOut = (question: {
-  title: string;
-  message: string;
-}): { confirmSignOut: () => Promise<void> } => {
+export const useSignOut = (question: { title: string; message: string }): (() => Promise<void>) => {
   const dispatch = useAppDispatch();
   const { confirm } = useDrawer();
   const unsentCount = useAppSelector(selectUnsentCount);
 
-  const confirmSignOut = async () => {
+  return async () => {
     const warning = unsentCount > 0 ? `\n\n${describeUnsentItems(unsentCount)}` : "";
     const isConfirmed = await confirm({
       title: question.title,
@@ -31,6 +28,4 @@ export const useSignOut = (question: {
       showToast("Couldn’t sign out. Try again.", { tone: "error" })
     );
   };
-
-  return { confirmSignOut };
 };

@@ -1,0 +1,17 @@
+import { FormTextField } from "shared/components/FormTextField";
+
+export const EmailField = ({ onSubmitEditing }: { onSubmitEditing: () => void }) => (
+  <FormTextField
+    name="email"
+    label="Email"
+    placeholder="Your email"
+    inputMode="email"
+    autoComplete="email"
+    textContentType="username"
+    autoCapitalize="none"
+    autoCorrect={false}
+    enterKeyHint="next"
+    submitBehavior="submit"
+    onSubmitEditing={onSubmitEditing}
+  />
+);

@@ -1,0 +1,42 @@
+import { object, string } from "yup";
+import { useServices } from "core/services";
+import { formatPhoneNumber, getPhoneRegion, normalizePhoneNumber } from "shared/utils/phone-number";
+import { useAppDispatch, useAppSelector } from "store/hooks";
+import { selectOwnProfile } from "store/session/selectors";
+import { saveProfile } from "store/settings/profile-thunks";
+import { INVALID_PHONE_MESSAGE } from "../utils/account-errors";
+import { nameSchema } from "../utils/validation";
+import { useAccountForm, type AccountForm } from "./use-account-form";
+
+/** `photo` is the saved `avatar_path`, the URI of a newly picked image, or null. */
+export type ProfileValues = { name: string; phone: string; photo: string | null };
+
+export const useProfileForm = (onSaved?: () => void): AccountForm<ProfileValues> => {
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector(selectOwnProfile);
+  const { region } = useServices().locale.getSettings();
+  const regions = [region, getPhoneRegion(profile?.phone_e164)];
+
+  return useAccountForm<ProfileValues>({
+    initialValues: {
+      name: profile?.display_name ?? "",
+      phone: profile?.phone_e164 ? formatPhoneNumber(profile.phone_e164) : "",
+      photo: profile?.avatar_path ?? null
+    },
+    validationSchema: object({
+      name: nameSchema,
+      phone: string()
+        .trim()
+        .test(
+          "phone",
+          INVALID_PHONE_MESSAGE,
+          (text) => !text || !!normalizePhoneNumber(text, regions)
+        )
+    }),
+    onSubmit: async ({ name, phone, photo }) => {
+      const phoneE164 = normalizePhoneNumber(phone, regions);
+      await dispatch(saveProfile({ displayName: name.trim(), phoneE164, photo }));
+      onSaved?.();
+    }
+  });
+};

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { object, string } from "yup";
+import { useApiClient } from "shared/api";
+import { signIn } from "shared/api/generated";
+import { useAppDispatch } from "store/hooks";
+import { startSession } from "store/session/thunks";
+import { emailSchema } from "../utils/validation";
+import { useAccountForm, type AccountForm } from "./use-account-form";
+import { useCodeRequest } from "./use-code-request";
+
+const validationSchema = object({
+  email: emailSchema,
+  password: string().required("Enter your password.")
+});
+
+type SignInForm = AccountForm<{ email: string; password: string }> & {
+  /** Needs only the email. */
+  sendSignInCode: () => Promise<void>;
+  isSendingCode: boolean;
+};
+
+export const useSignInForm = (): SignInForm => {
+  const client = useApiClient();
+  const dispatch = useAppDispatch();
+  const sendCode = useCodeRequest();
+  const [isSendingCode, setIsSendingCode] = useState(false);
+
+  const form = useAccountForm({
+    initialValues: { email: "", password: "" },
+    validationSchema,
+    onSubmit: async ({ email, password }) => {
+      const { data } = await signIn({ client, body: { email: email.trim(), password } });
+      await dispatch(startSession(data));
+    }
+  });
+
+  const sendSignInCode = async () => {
+    const { email } = form.formik.values;
+    await form.formik.setTouched({ email: true });
+    if (!emailSchema.isValidSync(email)) return;
+    setIsSendingCode(true);
+    await form.runRequest(() => sendCode({ purpose: "signIn", email }));
+    setIsSendingCode(false);
+  };
+
+  return { ...form, sendSignInCode, isSendingCode };
+};

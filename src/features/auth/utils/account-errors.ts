@@ -1,0 +1,40 @@
+import { getErrorMessage, toApiError } from "shared/api";
+import { formatCount } from "shared/utils/text";
+import { INVALID_EMAIL_MESSAGE } from "./validation";
+
+export const INVALID_PHONE_MESSAGE =
+  "Enter a full phone number, with + and the country code if it’s from abroad.";
+
+const MESSAGES = {
+  invalid_code: "That code is wrong or has expired. Check it, or send a new one.",
+  email_taken: "This email already has an account.",
+  invalid_image: "That photo couldn’t be used. Try another one.",
+  image_too_large: "That photo is too large. Try another one."
+};
+
+/** Keyed by the error's code or, for `invalid_input`, by the field that the server names. */
+const FIELD_ERRORS: Record<string, AccountError> = {
+  invalid_credentials: { field: "password", message: "Wrong email or password." },
+  wrong_password: { field: "currentPassword", message: "That isn’t your current password." },
+  phone_taken: { field: "phone", message: "This number belongs to another Kithline account." },
+  invalid_phone: { field: "phone", message: INVALID_PHONE_MESSAGE },
+  email: { field: "email", message: INVALID_EMAIL_MESSAGE },
+  display_name: { field: "name", message: "Use letters, numbers or emoji in your name." }
+};
+
+export type AccountError = { message: string; field?: string };
+
+const formatWait = (seconds: number) =>
+  seconds < 60
+    ? formatCount(Math.ceil(seconds), "second")
+    : formatCount(Math.ceil(seconds / 60), "minute");
+
+/** Returns the user's words for a failed account request, and the form field that they belong to. */
+export const describeAccountError = (error: unknown): AccountError => {
+  const { code, field, retryAfterSeconds } = toApiError(error);
+  if (code === "rate_limited" && retryAfterSeconds) {
+    return { message: `Too many attempts. Try again in ${formatWait(retryAfterSeconds)}.` };
+  }
+  const key = code === "invalid_input" && field ? field : code;
+  return FIELD_ERRORS[key] ?? { message: getErrorMessage(error, MESSAGES) };
+};

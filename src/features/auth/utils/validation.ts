@@ -1,0 +1,38 @@
+import { string } from "yup";
+import { countCodePoints } from "shared/utils/text";
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_NAME_LENGTH = 40;
+
+export const INVALID_EMAIL_MESSAGE = "Enter a valid email address.";
+export const PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
+
+// yup's `email()` refuses internationalized addresses, which the server accepts.
+const EMAIL_SHAPE = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+
+export const emailSchema = string()
+  .trim()
+  .required("Enter your email.")
+  .matches(EMAIL_SHAPE, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true });
+
+export const newPasswordSchema = string()
+  .test(
+    "min-length",
+    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+    (password = "") => countCodePoints(password) >= MIN_PASSWORD_LENGTH
+  )
+  .test(
+    "max-length",
+    `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`,
+    (password = "") => countCodePoints(password) <= MAX_PASSWORD_LENGTH
+  );
+
+export const nameSchema = string()
+  .trim()
+  .required("Enter your name.")
+  .test(
+    "max-length",
+    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+    (name) => countCodePoints(name ?? "") <= MAX_NAME_LENGTH
+  );
