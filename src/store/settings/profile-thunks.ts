@@ -39,14 +39,13 @@ export const saveProfile =
 /** `currentPassword` is empty for an account that has only ever signed in by code. */
 export const savePassword =
   (passwords: { currentPassword: string; newPassword: string }): AppThunk =>
-  async (dispatch, getState, { client }) => {
-    await changePassword({
+  async (dispatch, _getState, { client }) => {
+    const { data } = await changePassword({
       client,
       body: {
         current_password: passwords.currentPassword || null,
         new_password: passwords.newPassword
       }
     });
-    const profile = selectOwnProfile(getState());
-    if (profile) dispatch(ownProfileReceived({ ...profile, has_password: true }));
+    dispatch(ownProfileReceived(data));
   };

@@ -10,11 +10,21 @@ import { startSession } from "store/session/thunks";
 
 const RESEND_DELAY_MS = 30_000;
 
-const redeemCode = (client: ApiClient, request: CodeRequest, code: string) => {
-  const { email } = request;
+type Submission = CodeRequest & { code: string };
+
+const redeemCode = (client: ApiClient, request: Submission) => {
+  const { email, code } = request;
   if (request.purpose === "signIn") return verifyCode({ client, body: { email, code } });
   const body = { email, code, password: request.password };
   return request.purpose === "signUp" ? signUp({ client, body }) : resetPassword({ client, body });
+};
+
+/** These two failures leave the code valid, so it can complete the other purpose instead. */
+const getAlternative = (failed: Submission, errorCode: string) => {
+  if (failed.purpose === "signIn") return undefined;
+  if (errorCode === "email_taken") return { ...failed, purpose: "signIn" as const };
+  if (errorCode === "account_not_found") return { ...failed, purpose: "signUp" as const };
+  return undefined;
 };
 
 type CodeEntry = {
@@ -23,6 +33,7 @@ type CodeEntry = {
   submitCode: (code: string) => void;
   isSubmitting: boolean;
   error: Error | null;
+  alternativeAction?: { label: string; onPress: () => void };
   resendCode: () => void;
   isResending: boolean;
   resendDelaySeconds: number;
@@ -37,10 +48,10 @@ export const useCodeEntry = (request: CodeRequest): CodeEntry => {
   const [resendDelayMs] = useCountDown({ targetDate: resendTimeMs });
 
   const submission = useMutation({
-    mutationFn: async (enteredCode: string) => {
-      const { data } = await redeemCode(client, request, enteredCode);
+    mutationFn: async (attempt: Submission) => {
+      const { data } = await redeemCode(client, attempt);
       await dispatch(startSession(data));
-      if (request.purpose === "resetPassword") showToast("Password changed", { tone: "success" });
+      if (attempt.purpose === "resetPassword") showToast("Password changed", { tone: "success" });
     },
     onMutate: () => setError(null),
     onError: (failure) => {
@@ -61,6 +72,8 @@ export const useCodeEntry = (request: CodeRequest): CodeEntry => {
     }
   });
 
+  const alternative = error ? getAlternative({ ...request, code }, getErrorCode(error)) : undefined;
+
   return {
     code,
     changeCode: (enteredCode) => {
@@ -69,10 +82,14 @@ export const useCodeEntry = (request: CodeRequest): CodeEntry => {
       setError(null);
     },
     submitCode: (enteredCode) => {
-      if (!submission.isPending) submission.mutate(enteredCode);
+      if (!submission.isPending) submission.mutate({ ...request, code: enteredCode });
     },
     isSubmitting: submission.isPending,
     error,
+    alternativeAction: alternative && {
+      label: alternative.purpose === "signIn" ? "Sign in to it" : "Create one",
+      onPress: () => submission.mutate(alternative)
+    },
     resendCode: () => resend.mutate(),
     isResending: resend.isPending,
     resendDelaySeconds: Math.round(resendDelayMs / 1_000)

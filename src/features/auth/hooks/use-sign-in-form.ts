@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { object, string } from "yup";
 import { useApiClient } from "shared/api";
-import { signIn } from "shared/api/generated";
+import { logIn } from "shared/api/generated";
 import { useAppDispatch } from "store/hooks";
 import { startSession } from "store/session/thunks";
 import { emailSchema } from "../utils/validation";
@@ -29,7 +29,7 @@ export const useSignInForm = (): SignInForm => {
     initialValues: { email: "", password: "" },
     validationSchema,
     onSubmit: async ({ email, password }) => {
-      const { data } = await signIn({ client, body: { email: email.trim(), password } });
+      const { data } = await logIn({ client, body: { email: email.trim(), password } });
       await dispatch(startSession(data));
     }
   });

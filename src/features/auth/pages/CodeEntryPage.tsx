@@ -14,7 +14,7 @@ import { AuthScreen } from "../components/AuthScreen";
 import { useCodeEntry } from "../hooks/use-code-entry";
 import { describeAccountError } from "../utils/account-errors";
 
-export const CodeEntryPage = ({ navigation, route }: PageProps<"CodeEntry">) => {
+export const CodeEntryPage = ({ route }: PageProps<"CodeEntry">) => {
   const entry = useCodeEntry(route.params);
   const errorCode = entry.error && getErrorCode(entry.error);
   const errorMessage = entry.error ? describeAccountError(entry.error).message : undefined;
@@ -41,11 +41,7 @@ export const CodeEntryPage = ({ navigation, route }: PageProps<"CodeEntry">) => 
       <Notice
         tone="error"
         message={errorCode === "invalid_code" ? undefined : errorMessage}
-        action={
-          errorCode === "email_taken"
-            ? { label: "Sign in", onPress: navigation.popToTop }
-            : undefined
-        }
+        action={entry.alternativeAction}
       />
       <Button
         label="Confirm"

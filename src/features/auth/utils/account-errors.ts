@@ -5,11 +5,15 @@ import { INVALID_EMAIL_MESSAGE } from "./validation";
 export const INVALID_PHONE_MESSAGE =
   "Enter a full phone number, with + and the country code if it’s from abroad.";
 
+const PHOTO_TOO_LARGE_MESSAGE = "That photo is too large. Try another one.";
+
 const MESSAGES = {
   invalid_code: "That code is wrong or has expired. Check it, or send a new one.",
   email_taken: "This email already has an account.",
+  account_not_found: "No account uses this email yet.",
   invalid_image: "That photo couldn’t be used. Try another one.",
-  image_too_large: "That photo is too large. Try another one."
+  image_too_large: PHOTO_TOO_LARGE_MESSAGE,
+  body_too_large: PHOTO_TOO_LARGE_MESSAGE
 };
 
 /** Keyed by the error's code or, for `invalid_input`, by the field that the server names. */
