@@ -1,5 +1,5 @@
-import { v4 as createUuid } from "uuid";
 import { changePassword, removeAvatar, setAvatar, updateProfile } from "shared/api/generated";
+import { UPLOAD_OPTIONS } from "shared/api/upload";
 import { selectOwnProfile } from "../session/selectors";
 import { ownProfileReceived } from "../session/slice";
 import type { AppThunk } from "../types";
@@ -14,14 +14,9 @@ type ProfileChanges = {
 const uploadPhoto =
   (uri: string): AppThunk =>
   async (dispatch, _getState, { client, files }) => {
-    const name = `${createUuid()}.jpg`;
-    await files.save(name, uri);
-    try {
-      const { data } = await setAvatar({ client, body: { file: await files.getUploadPart(name) } });
-      dispatch(ownProfileReceived(data));
-    } finally {
-      await files.remove(name);
-    }
+    const body = { file: await files.getUploadPart(uri) };
+    const { data } = await setAvatar({ client, ...UPLOAD_OPTIONS, body });
+    dispatch(ownProfileReceived(data));
   };
 
 export const saveProfile =
