@@ -5,6 +5,7 @@ Revision ID: 0001
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
@@ -71,6 +72,49 @@ def upgrade() -> None:
         op.f("ix_sign_in_code_expires_at"), "sign_in_code", ["expires_at"], unique=False
     )
     op.create_table(
+        "block",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["profile.id"], name=op.f("fk_block_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["profile.id"], name=op.f("fk_block_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_block")),
+    )
+    op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
+    op.create_table(
+        "conversation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("direct", "group", name="conversationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=True),
+        sa.Column("avatar_path", sa.String(), nullable=True),
+        sa.Column("direct_key", sa.String(), nullable=True),
+        sa.Column("read_only", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["profile.id"],
+            name=op.f("fk_conversation_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation")),
+        sa.UniqueConstraint("direct_key", name=op.f("uq_conversation_direct_key")),
+    )
+    op.create_index(
+        op.f("ix_conversation_created_by"), "conversation", ["created_by"], unique=False
+    )
+    op.create_table(
         "device",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -100,6 +144,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_device_last_active_at"), "device", ["last_active_at"], unique=False)
     op.create_index(op.f("ix_device_user_id"), "device", ["user_id"], unique=False)
     op.create_table(
+        "heartbeat",
+        sa.Column("socket_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_heartbeat_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_heartbeat")),
+    )
+    op.create_index(op.f("ix_heartbeat_user_id"), "heartbeat", ["user_id"], unique=False)
+    op.create_table(
+        "presence",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_presence_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presence")),
+    )
+    op.create_table(
         "remote_sign_out",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -111,14 +176,207 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_remote_sign_out_user_id"), "remote_sign_out", ["user_id"], unique=False
     )
+    op.create_table(
+        "membership",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "member", name="memberrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("joined_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_delivered_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("muted", sa.Boolean(), nullable=False),
+        sa.Column("pinned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversation.id"],
+            name=op.f("fk_membership_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_membership_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_membership")),
+    )
+    op.create_index(op.f("ix_membership_user_id"), "membership", ["user_id"], unique=False)
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "photo",
+                "system",
+                "meeting",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("forwarded", sa.Boolean(), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_path", sa.String(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
+        sa.Column(
+            "system_event",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("bulk_batch_id", sa.Uuid(), nullable=True),
+        sa.Column("withheld", sa.Boolean(), nullable=False),
+        sa.Column("withheld_body", sa.String(), nullable=True),
+        sa.Column("withheld_edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipts_excluded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversation.id"],
+            name=op.f("fk_message_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["profile.id"], name=op.f("fk_message_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint("conversation_id", "revision", name="uq_message_revision"),
+        sa.UniqueConstraint("conversation_id", "sequence", name="uq_message_sequence"),
+        sa.UniqueConstraint(
+            "sender_id", "conversation_id", "client_id", name="uq_message_client_id"
+        ),
+    )
+    op.create_index(
+        "ix_message_bulk_batch_id",
+        "message",
+        ["bulk_batch_id"],
+        unique=False,
+        postgresql_where=sa.text("bulk_batch_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_meeting_id",
+        "message",
+        ["meeting_id"],
+        unique=False,
+        postgresql_where=sa.text("meeting_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_photo_path",
+        "message",
+        ["photo_path"],
+        unique=False,
+        postgresql_where=sa.text("photo_path IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_reply_to_id",
+        "message",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_search_vector",
+        "message",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "reaction",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("withheld", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["message.id"], name=op.f("fk_reaction_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_reaction_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_reaction")),
+    )
+    op.create_index(op.f("ix_reaction_user_id"), "reaction", ["user_id"], unique=False)
+    op.create_table(
+        "receipt",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "user_id"],
+            ["membership.conversation_id", "membership.user_id"],
+            name=op.f("fk_receipt_conversation_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", "sequence", name=op.f("pk_receipt")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("receipt")
+    op.drop_index(op.f("ix_reaction_user_id"), table_name="reaction")
+    op.drop_table("reaction")
+    op.drop_index(
+        "ix_message_search_vector",
+        table_name="message",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        "ix_message_reply_to_id",
+        table_name="message",
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_message_photo_path",
+        table_name="message",
+        postgresql_where=sa.text("photo_path IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_message_meeting_id",
+        table_name="message",
+        postgresql_where=sa.text("meeting_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_message_bulk_batch_id",
+        table_name="message",
+        postgresql_where=sa.text("bulk_batch_id IS NOT NULL"),
+    )
+    op.drop_table("message")
+    op.drop_index(op.f("ix_membership_user_id"), table_name="membership")
+    op.drop_table("membership")
     op.drop_index(op.f("ix_remote_sign_out_user_id"), table_name="remote_sign_out")
     op.drop_table("remote_sign_out")
+    op.drop_table("presence")
+    op.drop_index(op.f("ix_heartbeat_user_id"), table_name="heartbeat")
+    op.drop_table("heartbeat")
     op.drop_index(op.f("ix_device_user_id"), table_name="device")
     op.drop_index(op.f("ix_device_last_active_at"), table_name="device")
     op.drop_table("device")
+    op.drop_index(op.f("ix_conversation_created_by"), table_name="conversation")
+    op.drop_table("conversation")
+    op.drop_index(op.f("ix_block_blocked_id"), table_name="block")
+    op.drop_table("block")
     op.drop_index(op.f("ix_sign_in_code_expires_at"), table_name="sign_in_code")
     op.drop_table("sign_in_code")
     op.drop_index(op.f("ix_rate_limit_hit_key_expires_at"), table_name="rate_limit_hit")

@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kithline.context import Context
+from kithline.conversations.access import get_membership
+from kithline.errors import ConflictError
+from kithline.media.store import StoredImage
+from kithline.messages.changes import require_content
+from kithline.messages.drafts import MessageDraft
+from kithline.messages.models import Message, MessageKind
+from kithline.messages.photos import PHOTO_DIRECTORY, send_drafts
+from kithline.messages.queries import get_visible_message
+from kithline.messages.rendering import get_body, get_photo
+from kithline.messages.schemas import MessageForward, MessagePublic
+
+
+async def forward_message(
+    context: Context,
+    session: AsyncSession,
+    *,
+    message_id: UUID,
+    user_id: UUID,
+    request: MessageForward,
+) -> list[MessagePublic]:
+    source = await get_visible_message(session, message_id=message_id, user_id=user_id)
+    require_content(source)
+    if source.kind is MessageKind.MEETING:
+        detail = f"message {message_id} is a meeting card"
+        raise ConflictError(detail, code="message_not_forwardable")
+    viewer = await get_membership(session, conversation_id=source.conversation_id, user_id=user_id)
+    drafts = [
+        MessageDraft(
+            conversation_id=conversation_id,
+            sender_id=user_id,
+            client_id=request.client_id,
+            kind=source.kind,
+            body=get_body(source, viewer),
+            forwarded=True,
+            photo=await _copy_photo(context, source),
+        )
+        for conversation_id in set(request.conversation_ids)
+    ]
+    return await send_drafts(context, session, drafts)
+
+
+async def _copy_photo(context: Context, source: Message) -> StoredImage | None:
+    """Each message owns its file, so deleting the source leaves the forwarded photo intact."""
+    photo = get_photo(source)
+    if photo is None:
+        return None
+    path = await context.media.copy_image(photo.path, directory=PHOTO_DIRECTORY)
+    return StoredImage(path=path, width=photo.width, height=photo.height)

@@ -1,0 +1,76 @@
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlalchemy.orm import class_mapper, defer
+from sqlmodel import and_, col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from kithline.conversations.models import Membership
+from kithline.errors import NotFoundError
+from kithline.messages.models import Message, Reaction
+from kithline.messages.rendering import MessageDetails
+from kithline.sql import is_any_of
+
+# Join condition between Message and the viewer's Membership.
+IS_VISIBLE_TO_MEMBER = and_(
+    col(Message.conversation_id) == Membership.conversation_id,
+    col(Message.sequence) > Membership.joined_sequence,
+    or_(~col(Message.withheld), col(Message.sender_id) == Membership.user_id),
+)
+
+SELECT_MESSAGES = select(Message).options(
+    defer(class_mapper(Message).attrs.search_vector.class_attribute, raiseload=True)
+)
+
+
+class MessageNotFoundError(NotFoundError):
+    def __init__(self, message_id: UUID, *, field: str = "message_id") -> None:
+        super().__init__(f"message {message_id} does not exist", field=field)
+
+
+def select_visible_messages(user_id: UUID) -> SelectOfScalar[Message]:
+    return SELECT_MESSAGES.join(Membership, IS_VISIBLE_TO_MEMBER).where(
+        Membership.user_id == user_id
+    )
+
+
+async def get_visible_message(session: AsyncSession, *, message_id: UUID, user_id: UUID) -> Message:
+    statement = (
+        select_visible_messages(user_id)
+        .where(Message.id == message_id)
+        .execution_options(populate_existing=True)
+    )
+    message = (await session.exec(statement)).one_or_none()
+    if message is None:
+        raise MessageNotFoundError(message_id)
+    return message
+
+
+async def load_details(session: AsyncSession, messages: Sequence[Message]) -> list[MessageDetails]:
+    """Attach the originals and the reactions, in two queries."""
+    original_ids = {message.reply_to_id for message in messages if message.reply_to_id}
+    originals = await session.exec(SELECT_MESSAGES.where(is_any_of(Message.id, original_ids)))
+    originals_by_id: dict[UUID | None, Message] = {original.id: original for original in originals}
+    reactions = await session.exec(
+        select(Reaction)
+        .where(is_any_of(Reaction.message_id, (message.id for message in messages)))
+        .order_by(col(Reaction.created_at), col(Reaction.user_id))
+    )
+    reactions_by_message: defaultdict[UUID, list[Reaction]] = defaultdict(list)
+    for reaction in reactions:
+        reactions_by_message[reaction.message_id].append(reaction)
+    return [
+        MessageDetails(
+            message, originals_by_id.get(message.reply_to_id), reactions_by_message[message.id]
+        )
+        for message in messages
+    ]
+
+
+async def load_details_by_id(
+    session: AsyncSession, message_ids: Iterable[UUID]
+) -> dict[UUID, MessageDetails]:
+    messages = await session.exec(SELECT_MESSAGES.where(is_any_of(Message.id, message_ids)))
+    return {details.message.id: details for details in await load_details(session, messages.all())}
