@@ -1,3 +1,4 @@
+import type { SignInResponse } from "shared/api/generated";
 import type { OwnProfile } from "shared/api/models";
 import { createAppStore, type AppStore } from "store/create-store";
 import { startSession } from "store/session/thunks";
@@ -19,8 +20,15 @@ const openStores: AppStore[] = [];
 
 afterEach(() => openStores.splice(0).forEach((store) => store.stop()));
 
+export const createSignInResponse = (generation = 0, profile = OWN_PROFILE): SignInResponse => ({
+  access_token: `access-${generation}`,
+  refresh_token: `refresh-${generation}`,
+  expires_in_seconds: 900,
+  profile
+});
+
 export const signInAs = (store: AppStore, profile = OWN_PROFILE): Promise<void> =>
-  store.dispatch(startSession({ access_token: "access-0", refresh_token: "refresh-0", profile }));
+  store.dispatch(startSession(createSignInResponse(0, profile)));
 
 /** Starts a real store on fakes. Passing the `services` of a stopped store simulates a restart. */
 export const createTestStore = async ({

@@ -16,6 +16,7 @@ import {
   socketConnected,
   socketDisconnected
 } from "./connection/slice";
+import { subscribeToNotifications } from "./notifications/thunks";
 import { createPersistence } from "./persistence/persistence";
 import { LISTENERS, PERSISTED_QUERY_KEYS, PERSISTED_SLICES } from "./registry";
 import { createRootReducer } from "./root-reducer";
@@ -55,6 +56,10 @@ export const createAppStore = (services: Services, httpAdapter?: AxiosAdapter): 
     onConnectionChange: (isConnected) =>
       void store.dispatch(isConnected ? socketConnected() : socketDisconnected()),
     onEvent: (name, payload) => void store.dispatch({ type: getServerEventType(name), payload })
+  });
+  api.subscribeToCredentials(() => {
+    const token = api.getCredentials()?.accessToken;
+    if (token) realtime.emit("connection:renew", { token });
   });
   const persistence = createPersistence({
     getStore: (): Store<RootState> => store,
@@ -96,7 +101,8 @@ export const createAppStore = (services: Services, httpAdapter?: AxiosAdapter): 
     store.dispatch(appStatusChanged(services.appState.getStatus()));
     subscriptions = [
       services.appState.subscribe((status) => store.dispatch(appStatusChanged(status))),
-      services.network.subscribe((isOnline) => store.dispatch(networkChanged(isOnline)))
+      services.network.subscribe((isOnline) => store.dispatch(networkChanged(isOnline))),
+      store.dispatch(subscribeToNotifications())
     ];
     await store.dispatch(restoreSession());
   };

@@ -6,6 +6,8 @@ import { conversationsPersistence } from "./conversations/persistence";
 import { registerReceiptListeners } from "./conversations/receipt-listeners";
 import { draftsPersistence } from "./drafts/slice";
 import { messagesPersistence } from "./messages/persistence";
+import { registerNotificationListeners } from "./notifications/listeners";
+import { notificationsPersistence } from "./notifications/slice";
 import { registerOutboxListeners } from "./outbox/listeners";
 import { outboxPersistence } from "./outbox/slice";
 import { registerPresenceListeners } from "./presence/listeners";
@@ -20,6 +22,7 @@ export const PERSISTED_SLICES: readonly PersistedSlice[] = [
   conversationsPersistence,
   draftsPersistence,
   messagesPersistence,
+  notificationsPersistence,
   outboxPersistence,
   profilesPersistence,
   sessionPersistence,
@@ -33,6 +36,7 @@ export const PERSISTED_QUERY_KEYS: readonly string[] = calendarQueryKeys;
 
 export const LISTENERS: readonly RegisterListeners[] = [
   registerConnectionListeners,
+  registerNotificationListeners,
   registerOutboxListeners,
   registerPresenceListeners,
   registerReceiptListeners,

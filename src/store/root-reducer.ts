@@ -6,6 +6,7 @@ import { contactReducers } from "./contacts";
 import { conversationsReducer } from "./conversations/slice";
 import { draftsReducer } from "./drafts/slice";
 import { messagesReducer } from "./messages/slice";
+import { notificationsReducer } from "./notifications/slice";
 import { outboxReducer } from "./outbox/slice";
 import { stateRestored } from "./persistence/actions";
 import { presenceReducer } from "./presence/slice";
@@ -19,6 +20,7 @@ const combinedReducer = combineReducers({
   conversations: conversationsReducer,
   drafts: draftsReducer,
   messages: messagesReducer,
+  notifications: notificationsReducer,
   outbox: outboxReducer,
   presence: presenceReducer,
   profiles: profilesReducer,

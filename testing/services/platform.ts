@@ -118,15 +118,13 @@ const createFakePushGateway = () => {
     presented: [] as AppNotification[]
   };
   const gateway: PushGateway = {
+    platform: "ios",
     getPermission: async () => state.permission,
     requestPermission: async () => {
       if (state.permission === "undetermined") state.permission = state.promptAnswer;
       return state.permission;
     },
-    register: async () => ({
-      platform: "ios",
-      token: state.permission === "granted" ? state.token : null
-    }),
+    register: async () => (state.permission === "granted" ? state.token : null),
     onTokenChange: tokenChanges.subscribe,
     onReceive: received.subscribe,
     onOpen: opened.subscribe,

@@ -1,6 +1,6 @@
 import { createSocketIoSocket } from "core/realtime/socket-io";
 import type { PlatformServices } from "core/services/platform";
-import { previewPushGateway } from "../../push-fake";
+import { createPreviewPushGateway } from "../../push-fake";
 import { appStateMonitor, networkMonitor } from "./monitors";
 import { createLocalStorage, fileStore } from "./storage";
 import { API_URL } from "./api-url";
@@ -13,5 +13,5 @@ export const createPreviewPlatformServices = (): PlatformServices => ({
   appState: appStateMonitor,
   network: networkMonitor,
   createSocket: createSocketIoSocket,
-  push: previewPushGateway
+  push: createPreviewPushGateway()
 });

@@ -1,10 +1,27 @@
 import axios, { isAxiosError, type AxiosInstance } from "axios";
 import { createEmitter } from "shared/utils/emitter";
 import { ApiError, toApiError } from "./api-error";
+import { refreshTokens, type SignInResponse } from "./generated";
 import { createClient, type Client } from "./generated/client";
 import { REQUEST_TIMEOUT_MS } from "./timeouts";
 
-export type Credentials = { accountId: string; accessToken: string; refreshToken: string };
+/** The share of an access token's lifetime after which it is replaced. */
+const RENEWAL_RATIO = 0.8;
+
+export type Credentials = {
+  accountId: string;
+  accessToken: string;
+  refreshToken: string;
+  /** On the phone's clock, which may differ from the server's. */
+  renewAtMs: number;
+};
+
+export const toCredentials = (response: SignInResponse): Credentials => ({
+  accountId: response.profile.id,
+  accessToken: response.access_token,
+  refreshToken: response.refresh_token,
+  renewAtMs: Date.now() + response.expires_in_seconds * 1_000 * RENEWAL_RATIO
+});
 
 type ApiOptions = {
   baseUrl: string;
@@ -56,14 +73,11 @@ export const createApi = ({ baseUrl, onRefresh, onRevoke, adapter }: ApiOptions)
 
   const rotateTokens = async (current: Session): Promise<Credentials> => {
     try {
-      const { data } = await instance.post(`${baseUrl}/auth/refresh`, {
-        refresh_token: current.credentials.refreshToken
+      const { data } = await refreshTokens({
+        client,
+        body: { refresh_token: current.credentials.refreshToken }
       });
-      const credentials = {
-        accountId: current.credentials.accountId,
-        accessToken: data.access_token,
-        refreshToken: data.refresh_token
-      };
+      const credentials = toCredentials(data);
       if (session !== current) throw createSessionEndedError();
       await onRefresh(credentials);
       current.credentials = credentials;

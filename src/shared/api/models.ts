@@ -1,22 +1,5 @@
-export type OwnProfile = {
-  masked_email: string;
-  has_password: boolean;
-  created_at: string;
-  id: string;
-  email: string;
-  display_name: string;
-  avatar_path: string | null;
-  phone_e164: string | null;
-};
-
-export type SessionResponse = { access_token: string; refresh_token: string; profile: OwnProfile };
-
-export type Profile = {
-  id: string;
-  display_name: string;
-  avatar_path: string | null;
-  masked_email: string;
-};
+export type { OwnProfile, ProfilePublic as Profile } from "./generated";
+import type { ProfilePublic as Profile } from "./generated";
 export type MemberRole = "admin" | "member";
 export type Presence = { user_id: string; online: boolean; last_seen_at: string | null };
 export type SystemEvent = {

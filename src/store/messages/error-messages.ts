@@ -11,6 +11,7 @@ export const CHAT_ERROR_MESSAGES: ErrorMessages = {
   last_admin: "Make someone else an admin first.",
   message_deleted: "This message was deleted.",
   message_not_editable: "This message can't be edited.",
+  message_not_forwardable: "A meeting can't be forwarded.",
   message_too_long: "A message holds up to 4,000 characters.",
   message_window_expired: "A message can only be changed for 24 hours.",
   recipient_blocked: "Unblock this person to send them messages."

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from "axios";
 import type { SecureStorage } from "core/services/platform";
 import { getErrorCode } from "shared/api";
 import { createApi, type Credentials } from "shared/api/api";
+import { logOut } from "shared/api/generated";
 
 type RevocationOptions = { baseUrl: string; adapter?: AxiosAdapter; secureStorage: SecureStorage };
 
@@ -11,6 +12,7 @@ type RevocationOptions = { baseUrl: string; adapter?: AxiosAdapter; secureStorag
  */
 export type Revocations = {
   add(credentials: Credentials): Promise<void>;
+  has(credentials: Credentials): Promise<boolean>;
   /** Never rejects: what could not be revoked stays for the next call. */
   flush(): Promise<void>;
 };
@@ -41,11 +43,7 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
     });
     api.setCredentials(credentials);
     try {
-      await api.client.post({
-        url: "/auth/logout",
-        throwOnError: true,
-        security: [{ scheme: "bearer", type: "http" }]
-      });
+      await logOut({ client: api.client });
     } catch (error) {
       if (getErrorCode(error) !== "session_ended") throw error;
     }
@@ -59,6 +57,8 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
 
   return {
     add: (credentials) => update((pending) => [...pending, credentials]),
+    has: async ({ refreshToken }) =>
+      (await load()).some((pending) => pending.refreshToken === refreshToken),
     flush: () =>
       (activeFlush ??= revokeAll()
         .catch(() => {})

@@ -1,5 +1,6 @@
-import type { Credentials } from "shared/api/api";
-import type { OwnProfile, SessionResponse } from "shared/api/models";
+import { toCredentials, type Credentials } from "shared/api/api";
+import { deleteAccount as requestAccountDeletion, type SignInResponse } from "shared/api/generated";
+import type { OwnProfile } from "shared/api/models";
 import { toastRequested } from "../toast";
 import type { AppThunk } from "../types";
 import { sessionNotFound, signedIn, signedOut, signOutStarted } from "./actions";
@@ -40,27 +41,31 @@ const closeSession =
 
 export const restoreSession =
   (): AppThunk =>
-  async (dispatch, _getState, { persistence, secureStorage }) => {
+  async (dispatch, _getState, { api, persistence, revocations, secureStorage }) => {
     const [credentials] = await Promise.all([
       // Android cannot decrypt the tokens once the system has invalidated their key.
       loadCredentials(secureStorage).catch(() => null),
       persistence.openDevice()
     ]);
-    if (credentials) await dispatch(openSession(credentials));
-    else dispatch(sessionNotFound());
+    if (!credentials) {
+      dispatch(sessionNotFound());
+    } else if (await revocations.has(credentials)) {
+      // The process ended during a sign-out.
+      await persistence.openAccount(credentials.accountId);
+      api.setCredentials(credentials);
+      await dispatch(closeSession({ isErased: false }));
+    } else {
+      await dispatch(openSession(credentials));
+    }
   };
 
 /** Takes the response of any sign-in, sign-up or password reset request. */
 export const startSession =
-  ({ access_token, refresh_token, profile }: SessionResponse): AppThunk =>
+  (response: SignInResponse): AppThunk =>
   async (dispatch, _getState, { secureStorage }) => {
-    const credentials = {
-      accountId: profile.id,
-      accessToken: access_token,
-      refreshToken: refresh_token
-    };
+    const credentials = toCredentials(response);
     await saveCredentials(secureStorage, credentials);
-    await dispatch(openSession(credentials, profile));
+    await dispatch(openSession(credentials, response.profile));
   };
 
 /** Works offline. */
@@ -77,11 +82,7 @@ export const signOut =
 export const deleteAccount =
   (): AppThunk =>
   async (dispatch, _getState, { client }) => {
-    await client.delete({
-      url: "/account",
-      throwOnError: true,
-      security: [{ scheme: "bearer", type: "http" }]
-    });
+    await requestAccountDeletion({ client });
     await dispatch(closeSession({ isErased: true }));
   };
 

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { AppNotification, NotificationPermission, PushGateway } from "core/services/platform";
+import { trackSystemDialog } from "../device/system-dialogs";
 
 /** The server names one of these ids in each push. The call adapter creates its own channel. */
 const CHANNEL_NAMES = { messages: "Messages", reminders: "Meetings and reminders" };
@@ -15,8 +16,10 @@ const toAppNotification = ({ request }: Notifications.Notification): AppNotifica
 const toPermission = (
   response: Notifications.NotificationPermissionsStatus
 ): NotificationPermission => {
-  if (response.granted) return "granted";
-  return response.canAskAgain ? "undetermined" : "denied";
+  // On Android `granted` ignores the switch in the system's settings, and `status` is "denied"
+  // before the first prompt.
+  if (response.status === Notifications.PermissionStatus.GRANTED) return "granted";
+  return response.canAskAgain && !response.granted ? "undetermined" : "denied";
 };
 
 const getPermission = async () => toPermission(await Notifications.getPermissionsAsync());
@@ -44,15 +47,13 @@ const getToken = async (): Promise<string | null> => {
 };
 
 export const createPushGateway = (): PushGateway => ({
+  platform: Platform.OS === "ios" ? "ios" : "android",
   getPermission,
   requestPermission: async () => {
     await createChannels();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    return toPermission(await trackSystemDialog(() => Notifications.requestPermissionsAsync()));
   },
-  register: async () => ({
-    platform: Platform.OS === "ios" ? "ios" : "android",
-    token: await getToken()
-  }),
+  register: getToken,
   onTokenChange: (listener) => {
     // Every request for the token emits it again, so an unfiltered listener would loop.
     let lastToken: unknown;
@@ -92,7 +93,9 @@ export const createPushGateway = (): PushGateway => ({
       }
     }),
   setBadgeCount: async (count) => {
-    await Notifications.setBadgeCountAsync(count);
+    // Android derives the badge from the notifications, and a count of 0 there cancels all of
+    // them, including a ringing call.
+    if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
   },
   dismiss: async (isMatch) => {
     const presented = (await Notifications.getPresentedNotificationsAsync()).map(toAppNotification);

@@ -10,13 +10,12 @@ export type AppNotification = {
   data: Record<string, unknown>;
 };
 
-export type PushRegistration = { platform: "ios" | "android"; token: string | null };
-
 export type PushGateway = {
+  platform: "ios" | "android";
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Never prompts. `token` is null without permission or without push credentials. */
-  register(): Promise<PushRegistration>;
+  /** Never prompts. The token is null without permission or without push credentials. */
+  register(): Promise<string | null>;
   onTokenChange(listener: () => void): Unsubscribe;
   /** Reports notifications that arrive while the app runs. */
   onReceive(listener: (notification: AppNotification) => void): Unsubscribe;
