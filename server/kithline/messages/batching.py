@@ -31,8 +31,7 @@ class Batcher(Generic[Item, Result]):
         self._pending.append((item, future))
         if self._worker is None or self._worker.done():
             self._worker = asyncio.create_task(self._run_pending())
-        # A cancelled caller must not cancel the future that the worker resolves.
-        return await asyncio.shield(future)
+        return await future
 
     def _take_batch(self) -> list[tuple[Item, asyncio.Future[Result]]]:
         batch: dict[Hashable, tuple[Item, asyncio.Future[Result]]] = {}
@@ -53,7 +52,9 @@ class Batcher(Generic[Item, Result]):
                 results = await self._run_batch([item for item, _ in batch])
             except Exception as error:
                 for _, future in batch:
-                    future.set_exception(error)
+                    if not future.cancelled():
+                        future.set_exception(error)
             else:
                 for (_, future), result in zip(batch, results, strict=True):
-                    future.set_result(result)
+                    if not future.cancelled():
+                        future.set_result(result)
