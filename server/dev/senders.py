@@ -1,6 +1,7 @@
 """Stand-ins that keep mail and pushes in memory, for the terminal and the preview."""
 
 import re
+import time
 from collections import deque
 from collections.abc import Sequence
 from dataclasses import asdict
@@ -32,7 +33,8 @@ class DevMailSender:
 
 class DevPushSender:
     def __init__(self) -> None:
-        self._ids = count(1)
+        # The preview keeps its cursor when the server restarts, so ids must keep growing.
+        self._ids = count(time.time_ns() // 1_000_000)
         self._pushes: deque[dict[str, Any]] = deque(maxlen=MAX_KEPT_ITEMS)
 
     async def send(self, pushes: Sequence[Push]) -> set[str]:

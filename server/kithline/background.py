@@ -18,7 +18,7 @@ class BackgroundTasks:
         return len(self._tasks)
 
     def start(self, coroutine: Coroutine[Any, Any, None]) -> None:
-        task = asyncio.create_task(coroutine, name=coroutine.__qualname__)
+        task = asyncio.create_task(coroutine)
         self._tasks.add(task)
         task.add_done_callback(self._handle_done)
 
@@ -38,4 +38,4 @@ class BackgroundTasks:
     def _handle_done(self, task: asyncio.Task[None]) -> None:
         self._tasks.discard(task)
         if not task.cancelled() and (error := task.exception()):
-            logger.error("Background task %s failed", task.get_name(), exc_info=error)
+            logger.error("Background task failed", exc_info=error)

@@ -5,14 +5,17 @@ from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
+from argon2 import PasswordHasher, profiles
 from sqlmodel import SQLModel
 
 from dev.database import drop_database, get_database_url, prepare_database, replace_database_name
 from kithline.app import create_app
+from kithline.auth import passwords
 from kithline.settings import Settings
 from tests.support.accounts import AccountFactory, create_http_client
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
 from tests.support.server import serve_app
+from tests.support.sign_in import AuthClient
 
 # Tokens outlive any jump of the clock, except in the tests that override this.
 TOKEN_LIFETIME_SECONDS = 100 * 365 * 24 * 60 * 60
@@ -100,6 +103,12 @@ async def http(base_url):
 async def create_account(context, base_url):
     async with AsyncExitStack() as exit_stack:
         yield AccountFactory(context, base_url, exit_stack)
+
+
+@pytest.fixture
+def auth(http, context, mail_sender, monkeypatch):
+    monkeypatch.setattr(passwords, "hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
+    return AuthClient(http, context, mail_sender)
 
 
 @pytest.fixture

@@ -2,13 +2,14 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.context import Context
 from kithline.database import run_after_commit
 from kithline.devices.models import Device
+from kithline.sql import is_any_of
 
 
 async def revoke_devices(
@@ -29,10 +30,10 @@ async def disconnect_unauthorized_sockets(context: Context) -> None:
     connections = list(context.realtime.connections.values())
     if not connections:
         return
-    device_ids = literal([connection.device_id for connection in connections], ARRAY(Uuid))
+    device_ids = {connection.device_id for connection in connections}
     async with context.database.open_session() as session:
         live_ids = set(
-            await session.exec(select(Device.id).where(col(Device.id) == any_(device_ids)))
+            await session.exec(select(Device.id).where(is_any_of(Device.id, device_ids)))
         )
     now = context.clock.now()
     await context.realtime.disconnect(

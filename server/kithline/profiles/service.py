@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from kithline.context import Context
 from kithline.database import run_after_commit
 from kithline.errors import ConflictError, InvalidInputError
+from kithline.presence.audience import list_related_user_ids
 from kithline.profiles.events import PROFILE_UPDATED
 from kithline.profiles.identifiers import normalize_phone_number
 from kithline.profiles.models import Profile
@@ -55,7 +56,7 @@ async def replace_avatar(
 
 
 async def commit_profile(context: Context, session: AsyncSession, profile: Profile) -> None:
-    user_ids = {profile.id}
+    user_ids = {profile.id, *await list_related_user_ids(session, profile.id)}
     payload = ProfilePublic.model_validate(profile)
     run_after_commit(
         session, partial(context.realtime.emit_to_users, PROFILE_UPDATED, payload, user_ids)
