@@ -18,6 +18,7 @@ from kithline.jobs import run_periodically
 from kithline.mail.dispatcher import MailDispatcher
 from kithline.mail.sender import MailSender
 from kithline.media.store import MediaStore
+from kithline.messages.writer import MessageWriter
 from kithline.openapi import ERROR_RESPONSES, build_openapi_document, get_operation_id
 from kithline.push.dispatcher import PushDispatcher
 from kithline.push.sender import PushSender
@@ -83,6 +84,7 @@ def create_context(
         ),
         media=MediaStore(url=settings.media_store_url, clock=clock),
         mail=MailDispatcher(mail_sender),
+        message_writer=MessageWriter(database=database, clock=clock),
     )
 
 
@@ -95,6 +97,6 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     for task in tasks:
         task.cancel()
     await asyncio.gather(*tasks, return_exceptions=True)
-    await context.realtime.server.shutdown()
+    await context.realtime.close()
     await asyncio.gather(context.push.close(), context.mail.close())
     await context.database.close()

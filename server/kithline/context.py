@@ -4,6 +4,7 @@ from kithline.clock import Clock
 from kithline.database import Database
 from kithline.mail.dispatcher import MailDispatcher
 from kithline.media.store import MediaStore
+from kithline.messages.writer import MessageWriter
 from kithline.push.dispatcher import PushDispatcher
 from kithline.rate_limits.limiter import RateLimiter
 from kithline.realtime.hub import RealtimeHub
@@ -22,3 +23,4 @@ class Context:
     push: PushDispatcher
     media: MediaStore
     mail: MailDispatcher
+    message_writer: MessageWriter

@@ -7,6 +7,7 @@ import socketio
 from pydantic import BaseModel
 
 from kithline.realtime.connection import Connection
+from kithline.realtime.redis_manager import BufferedRedisManager
 
 MAX_EVENT_BYTES = 128 * 1024
 
@@ -25,6 +26,7 @@ class RealtimeHub:
     """Emits events to sockets, in any process when Redis is configured."""
 
     def __init__(self, *, redis_url: str | None) -> None:
+        self._redis_manager = BufferedRedisManager(redis_url) if redis_url else None
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             transports=["websocket"],
@@ -33,10 +35,15 @@ class RealtimeHub:
             max_http_buffer_size=MAX_EVENT_BYTES,
             # Sockets authenticate with a token and not a cookie, so the origin grants nothing.
             cors_allowed_origins="*",
-            client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
+            client_manager=self._redis_manager,
         )
         # The sockets of this process only, by socket id.
         self.connections: dict[str, Connection] = {}
+
+    async def close(self) -> None:
+        await self.server.shutdown()
+        if self._redis_manager:
+            await self._redis_manager.close()
 
     async def add_connection(self, connection: Connection) -> None:
         self.connections[connection.socket_id] = connection

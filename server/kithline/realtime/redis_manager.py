@@ -1,0 +1,58 @@
+import json
+import logging
+
+import socketio
+from redis.asyncio import Redis
+from redis.exceptions import RedisError
+
+from kithline.background import BackgroundTasks
+
+CHANNEL = "kithline"
+MAX_PENDING_MESSAGES = 10_000
+
+logger = logging.getLogger(__name__)
+
+
+class BufferedRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
+    """Publishes in the background, in order and pipelined.
+
+    The base class awaits Redis in every emit, so a stalled Redis would stall every sender.
+    An event that cannot be published is dropped, and clients catch up by revision.
+    """
+
+    def __init__(self, url: str) -> None:
+        super().__init__(url, channel=CHANNEL)
+        self._publisher = Redis.from_url(url)
+        self._pending_messages: list[str] = []
+        self._is_publishing = False
+        self._tasks = BackgroundTasks()
+
+    async def close(self) -> None:
+        await self._tasks.close()
+        await self._publisher.aclose()
+
+    async def _publish(self, data: object) -> None:
+        if len(self._pending_messages) < MAX_PENDING_MESSAGES:
+            self._pending_messages.append(json.dumps(data))
+        if not self._is_publishing:
+            self._is_publishing = True
+            self._tasks.start(self._publish_pending_messages())
+
+    async def _publish_pending_messages(self) -> None:
+        try:
+            while self._pending_messages:
+                messages, self._pending_messages = self._pending_messages, []
+                await self._publish_batch(messages)
+        finally:
+            self._is_publishing = False
+
+    async def _publish_batch(self, messages: list[str]) -> None:
+        pipeline = self._publisher.pipeline(transaction=False)
+        for message in messages:
+            pipeline.publish(CHANNEL, message)
+        try:
+            await pipeline.execute()
+        except RedisError as error:
+            logger.warning(
+                "Dropped %d events: Redis raised %s", len(messages), type(error).__name__
+            )
