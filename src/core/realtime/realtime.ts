@@ -1,10 +1,13 @@
-import type { SocketFactory, Unsubscribe } from "core/services/platform";
+import type { SocketFactory } from "core/services/platform";
 import { ApiError, type ErrorBody } from "shared/api/api-error";
+import type { ClientEvents } from "shared/api/generated";
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "shared/api/timeouts";
 import { createEmitter } from "shared/utils/emitter";
 
 const MIN_REJECTION_DELAY_MS = 500;
 const MAX_REJECTION_DELAY_MS = 10_000;
+
+type ClientPayload = ClientEvents[keyof ClientEvents];
 
 type RealtimeOptions = {
   url: string;
@@ -20,14 +23,12 @@ export type Realtime = {
   disconnect(): void;
   isConnected(): boolean;
   /** Returns false, and sends nothing, while disconnected. */
-  emit(name: string, payload: unknown): boolean;
+  emit<Name extends keyof ClientEvents>(name: Name, payload: ClientEvents[Name]): boolean;
   /** Resolves with the acknowledgement; rejects with an `ApiError` when it holds an `error`. */
-  request<Response>(name: string, payload: unknown): Promise<Response>;
-  subscribe<Payload>(name: string, listener: (payload: Payload) => void): Unsubscribe;
+  request<Response>(name: keyof ClientEvents, payload: ClientPayload): Promise<Response>;
 };
 
 export const createRealtime = (options: RealtimeOptions): Realtime => {
-  const events = createEmitter<{ name: string; payload: unknown }>();
   const disconnections = createEmitter();
   let isEnabled = false;
   let rejectionCount = 0;
@@ -61,10 +62,7 @@ export const createRealtime = (options: RealtimeOptions): Realtime => {
       disconnections.emit();
     },
     onReject: () => isEnabled && recoverFromRejection(),
-    onEvent: (name, payload) => {
-      options.onEvent(name, payload);
-      events.emit({ name, payload });
-    }
+    onEvent: options.onEvent
   });
 
   const request = <Response>(name: string, payload: unknown) =>
@@ -113,8 +111,6 @@ export const createRealtime = (options: RealtimeOptions): Realtime => {
       if (socket.isConnected()) socket.emit(name, payload);
       return socket.isConnected();
     },
-    request,
-    subscribe: <Payload>(name: string, listener: (payload: Payload) => void) =>
-      events.subscribe((event) => event.name === name && listener(event.payload as Payload))
+    request
   };
 };

@@ -1,11 +1,10 @@
-import { createAction, type ActionCreatorWithPayload } from "@reduxjs/toolkit";
+import { createAction, type PayloadActionCreator } from "@reduxjs/toolkit";
+import type { ServerEvents } from "shared/api/generated";
 
 export const getServerEventType = (name: string): string => `server/${name}`;
 
 /** Every socket event is dispatched as an action; reducers and listeners match it with this. */
-export const defineServerEvent = <Payload extends object>(
-  name: string
-): ActionCreatorWithPayload<Payload> =>
-  createAction(getServerEventType(name), (payload: Payload) => ({
-    payload
-  })) as ActionCreatorWithPayload<Payload>;
+export const defineServerEvent = <Name extends keyof ServerEvents>(
+  name: Name
+): PayloadActionCreator<ServerEvents[Name]> =>
+  createAction<ServerEvents[Name]>(getServerEventType(name));

@@ -9,10 +9,7 @@ export type CachedConversation = Omit<Conversation, "profiles"> & {
   acknowledgedReceipts: Record<ReceiptKind, number>;
 };
 
-const isIncoming = (message: Message, accountId: string | null): boolean =>
-  message.sender_id !== accountId && message.kind !== "system";
-
-const selectNewerMessage = (current: Message | null, candidate: Message | null) => {
+const getNewerMessage = (current: Message | null, candidate: Message | null) => {
   if (!current || !candidate) return current ?? candidate;
   const difference = candidate.sequence - current.sequence || candidate.revision - current.revision;
   return difference > 0 ? candidate : current;
@@ -54,23 +51,24 @@ export const applyMessage = (
 ): CachedConversation => {
   if (message.revision <= conversation.revision) return conversation;
   const isNew = message.sequence > conversation.last_sequence;
-  const isUnread =
-    isIncoming(message, accountId) && message.sequence > conversation.last_read_sequence;
+  const isUnseen =
+    message.sender_id !== accountId && message.sequence > conversation.last_read_sequence;
+  const isUnread = isUnseen && message.sender_id !== null && !message.deleted;
   const isVisible = message.sequence > conversation.joined_sequence;
   const hasGap = message.revision > conversation.revision + 1;
   return {
     ...conversation,
     revision: message.revision,
     last_sequence: Math.max(conversation.last_sequence, message.sequence),
-    last_message: selectNewerMessage(conversation.last_message, isVisible ? message : null),
+    last_message: getNewerMessage(conversation.last_message, isVisible ? message : null),
     last_message_at: isNew ? message.created_at : conversation.last_message_at,
-    unread_count: conversation.unread_count + (isNew && isUnread && !message.deleted ? 1 : 0),
+    unread_count: conversation.unread_count + (isNew && isUnread ? 1 : 0),
     stranger: conversation.stranger && message.sender_id !== accountId,
     isStale:
       conversation.isStale ||
       hasGap ||
       // Erasing an account also changes messages that were deleted, and uncounted, before.
-      (isUnread && message.deleted) ||
+      (isUnseen && message.deleted) ||
       // The first message decides whether its sender is a stranger.
       (isUnread && !conversation.last_message)
   };

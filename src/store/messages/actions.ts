@@ -2,8 +2,8 @@ import { createAction, isAnyOf } from "@reduxjs/toolkit";
 import { defineServerEvent } from "core/realtime/server-event";
 import type { Message, MessagePage } from "shared/api/models";
 
-export const messageCreated = defineServerEvent<Message>("message:new");
-export const messageUpdated = defineServerEvent<Message>("message:update");
+export const messageCreated = defineServerEvent("message:new");
+export const messageUpdated = defineServerEvent("message:update");
 
 /** The server's answer to one of this phone's own writes. */
 export const messageAcknowledged = createAction<Message>("messages/acknowledged");

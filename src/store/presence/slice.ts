@@ -1,11 +1,10 @@
 import { createAction, createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { defineServerEvent } from "core/realtime/server-event";
+import type { TypingPublic } from "shared/api/generated";
 import type { Presence } from "shared/api/models";
 import { socketDisconnected } from "../connection/slice";
 import { messageCreated } from "../messages/actions";
-
-type Typist = { conversation_id: string; user_id: string };
 
 type PresenceState = {
   entities: Record<string, Presence>;
@@ -14,8 +13,8 @@ type PresenceState = {
 
 const initialState: PresenceState = { entities: {}, typingUserIds: {} };
 
-export const presenceChanged = defineServerEvent<Presence>("presence");
-export const typingReported = defineServerEvent<Typist>("typing");
+export const presenceChanged = defineServerEvent("presence");
+export const typingReported = defineServerEvent("typing");
 
 /** Dispatch this on every keystroke, with the conversation's id. It is throttled. */
 export const notifyTyping = createAction<string>("presence/notifyTyping");
@@ -34,7 +33,7 @@ const slice = createSlice({
       const entities = Object.fromEntries(payload.map((presence) => [presence.user_id, presence]));
       state.entities = replaceEqualDeep(original(state)?.entities, entities);
     },
-    typingExpired: (state, { payload }: PayloadAction<Typist>) =>
+    typingExpired: (state, { payload }: PayloadAction<TypingPublic>) =>
       removeTypist(state, payload.conversation_id, payload.user_id)
   },
   extraReducers: (builder) =>

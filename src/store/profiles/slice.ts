@@ -22,7 +22,7 @@ type ProfilesState = {
 
 const initialState: ProfilesState = { entities: {} };
 
-export const profileUpdated = defineServerEvent<Profile>("profile:updated");
+export const profileUpdated = defineServerEvent("profile:updated");
 
 const storeProfiles = (state: Draft<ProfilesState>, profiles: readonly Profile[]) => {
   const cached = original(state)?.entities;

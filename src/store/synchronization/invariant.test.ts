@@ -1,0 +1,120 @@
+import fc from "fast-check";
+import { createChatStore, FakeChat, settleStore } from "testing/fake-chat";
+import { selectConversation } from "../conversations/selectors";
+import { markRead } from "../conversations/slice";
+import type { AppStore } from "../create-store";
+import { loadNewer, loadOlder, openWindow } from "../messages/paging";
+import { getFirstSequence } from "../messages/range";
+import { selectThread } from "../messages/selectors";
+import { sendMessage } from "../messages/sending";
+import { POLL_INTERVAL_MS } from "./listeners";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const INITIAL_MESSAGE_COUNT = 130;
+
+/** A phone whose events and responses wait in the network until a step releases them. */
+const createScenario = async () => {
+  const chat = new FakeChat();
+  chat.addMessages(INITIAL_MESSAGE_COUNT);
+  const events: (() => void)[] = [];
+  const responses: (() => void)[] = [];
+  const network = { isDelaying: false };
+  const { store, services } = await createChatStore(chat, {
+    deliver: (response) =>
+      network.isDelaying
+        ? new Promise((resolve) => responses.push(() => resolve(response)))
+        : response
+  });
+  network.isDelaying = true;
+  chat.publish = (name, payload) => events.push(() => services.socketServer.emit(name, payload));
+  return { chat, store, services, events, responses, network };
+};
+
+type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+const take = (queue: (() => void)[], seed: number) => queue.splice(seed % queue.length, 1)[0];
+const pickSequence = ({ messages }: FakeChat, seed: number) =>
+  messages.length - (seed % Math.min(messages.length, seed % 2 ? 4 : INITIAL_MESSAGE_COUNT));
+
+const STEPS = {
+  receive: ({ chat }) => chat.addMessage(),
+  receiveBurst: ({ chat, events }, seed) => {
+    chat.addMessages(seed % 2 ? 60 : 210);
+    events.length = 0;
+  },
+  send: ({ store }, seed) =>
+    store.dispatch(sendMessage({ conversationId: "chat", body: `${seed}` })),
+  edit: ({ chat }, seed) => chat.changeMessage(pickSequence(chat, seed), { body: `Edit ${seed}` }),
+  react: ({ chat }, seed) =>
+    chat.changeMessage(pickSequence(chat, seed), {
+      reactions: [{ emoji: seed % 3 ? "👍" : "🎉", user_ids: ["ben"] }]
+    }),
+  delete: ({ chat }, seed) =>
+    chat.changeMessage(pickSequence(chat, seed), { deleted: true, body: "" }),
+  read: ({ store }, seed) => {
+    const last = selectConversation(store.getState(), "chat")?.last_sequence ?? 0;
+    store.dispatch(markRead({ conversationId: "chat", sequence: last - (seed % 3) }));
+  },
+  readElsewhere: ({ chat }, seed) => chat.markRead(pickSequence(chat, seed)),
+  loadOlder: ({ store }) => store.dispatch(loadOlder("chat")),
+  loadNewer: ({ store }) => store.dispatch(loadNewer("chat")),
+  jump: ({ chat, store }, seed) =>
+    store.dispatch(openWindow({ conversationId: "chat", sequence: pickSequence(chat, seed) })),
+  deliverEventsInOrder: ({ events }) => events.splice(0).forEach((deliver) => deliver()),
+  deliverAnyEvent: ({ events }, seed) => take(events, seed)?.(),
+  repeatEvent: ({ events }, seed) => events[seed % events.length]?.(),
+  dropEvent: ({ events }, seed) => take(events, seed),
+  deliverResponse: ({ responses }, seed) => take(responses, seed)?.(),
+  reconnect: ({ services }) => [false, true].forEach(services.network.setOnline)
+} satisfies Record<string, (scenario: Scenario, seed: number) => unknown>;
+
+const stepArbitrary = fc.record({
+  name: fc.oneof(
+    fc.constantFrom(...(Object.keys(STEPS) as (keyof typeof STEPS)[])),
+    fc.constantFrom("edit", "loadOlder", "deliverEventsInOrder", "deliverResponse")
+  ),
+  seed: fc.nat(1_000),
+  elapsedMs: fc.constantFrom(0, 300)
+});
+
+const getCachedRange = (store: AppStore) => {
+  const range = selectThread(store.getState(), "chat")?.latest;
+  if (!range) throw new Error('the thread "chat" is not cached');
+  return range;
+};
+
+const findMissedSequences = ({ chat, store }: Scenario): number[] => {
+  const range = getCachedRange(store);
+  const cached = new Set(range.messages);
+  return chat.messages
+    .slice(getFirstSequence(range) - 1)
+    .filter((message) => message.revision <= range.syncedRevision && !cached.has(message))
+    .map(({ sequence }) => sequence);
+};
+
+it("keeps cached state plus events equal to freshly fetched state", () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: "max" }), async (steps) => {
+      const scenario = await createScenario();
+      const { chat, store, network, responses } = scenario;
+      for (const { name, seed, elapsedMs } of steps) {
+        STEPS[name](scenario, seed);
+        await jest.advanceTimersByTimeAsync(elapsedMs);
+        expect(findMissedSequences(scenario)).toEqual([]);
+      }
+
+      network.isDelaying = false;
+      responses.forEach((deliver) => deliver());
+      await jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
+      await settleStore();
+
+      const range = getCachedRange(store);
+      const { members: _members, profiles: _profiles, ...expected } = chat.getConversation();
+      expect(range.messages).toEqual(chat.messages.slice(getFirstSequence(range) - 1));
+      expect(selectConversation(store.getState(), "chat")).toMatchObject(expected);
+      store.stop();
+    }),
+    { seed: 20270112, numRuns: 150 }
+  ));
