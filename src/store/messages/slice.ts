@@ -1,7 +1,12 @@
 import { createSlice, original, type Draft, type PayloadAction } from "@reduxjs/toolkit";
 import { conversationRemoved } from "../conversations/actions";
-import { isMessageAction, pageReceived } from "./actions";
-import { applyMessageToThread, applyPageToThread, type Thread } from "./thread";
+import { isMessageAction, messageAcknowledged, pageReceived } from "./actions";
+import {
+  applyMessageToThread,
+  applyPageToThread,
+  createProvisionalThread,
+  type Thread
+} from "./thread";
 
 export type MessagesState = {
   threads: Record<string, Thread>;
@@ -41,6 +46,9 @@ const slice = createSlice({
       .addCase(pageReceived, (state, { payload: { conversationId, request, page } }) => {
         const thread = applyPageToThread(getThread(state, conversationId), request, page);
         if (thread) state.threads[conversationId] = thread;
+      })
+      .addCase(messageAcknowledged, (state, { payload: message }) => {
+        state.threads[message.conversation_id] ??= createProvisionalThread(message);
       })
       .addCase(conversationRemoved, (state, { payload }) => {
         delete state.threads[payload.conversation_id];

@@ -35,6 +35,19 @@ const prependPage = (range: MessageRange, page: MessagePage): MessageRange => ({
   hasOlder: page.has_older
 });
 
+/**
+ * Holds a message that was sent before the thread's first page arrived. Its `joinedSequence`
+ * matches no conversation's, so synchronization replaces it with the newest page.
+ */
+export const createProvisionalThread = (message: Message): Thread => ({
+  latest: {
+    messages: [message],
+    hasOlder: true,
+    syncedRevision: message.revision,
+    joinedSequence: -1
+  }
+});
+
 export const applyMessageToThread = (thread: Thread, message: Message): Thread => ({
   latest: applyEvent(thread.latest, message),
   window: updateWindow(thread, [message])

@@ -42,7 +42,8 @@ const fetchChanges =
   (conversationId: string): AppThunk =>
   async (dispatch, getState) => {
     const range = selectThread(getState(), conversationId)?.latest;
-    if (range) {
+    const joinedSequence = selectConversation(getState(), conversationId)?.joined_sequence;
+    if (range && range.joinedSequence === joinedSequence) {
       const request = { kind: "changed_after" as const, cursor: range.syncedRevision };
       const page = await dispatch(requestPage(conversationId, request, MAX_CHANGE_COUNT));
       if (page.next_cursor === null && page.joined_sequence === range.joinedSequence) {
