@@ -9,10 +9,11 @@ import {
   createEventQueue,
   forwardCallActions,
   reportCallEnded,
-  type EmitEvent
 } from "./callkeep";
 
 const BACKGROUND_TASK_NAME = "incoming-call";
+/** Time for the store to tell the server about a decline, before the runtime may be destroyed. */
+export const TASK_LINGER_MS = 15_000;
 
 // A self-managed account needs no phone permissions and no switch in the system's settings.
 // The alert texts belong to the other mode, and are required by the library's types only.
@@ -41,15 +42,10 @@ const getTaskEvent = (payload: Notifications.NotificationTaskPayload): SystemCal
 };
 
 export const createAndroidSystemCalls = (): SystemCalls => {
-  const queue = createEventQueue();
+  const { emit, subscribe } = createEventQueue();
   const ringer = createRinger();
   const incomingCallIds = new Set<string>();
   let runningTasks: { callId: string; finish: () => void }[] = [];
-
-  const emit: EmitEvent = (event) => {
-    if (event.type === "end") ringer.stop(event.callId);
-    queue.emit(event);
-  };
 
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(
     BACKGROUND_TASK_NAME,
@@ -74,7 +70,7 @@ export const createAndroidSystemCalls = (): SystemCalls => {
   void RNCallKeep.setup(CALLKEEP_OPTIONS);
 
   return {
-    subscribe: queue.subscribe,
+    subscribe,
     showIncoming: (call) => {
       incomingCallIds.add(call.callId);
       const hasVideo = call.media === "video";
@@ -96,7 +92,9 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       ringer.stop(callId);
       incomingCallIds.delete(callId);
       reportCallEnded(callId, reason);
-      for (const task of runningTasks) if (task.callId === callId) task.finish();
+      for (const task of runningTasks) {
+ if (task.callId === callId) setTimeout(task.finish, TASK_LINGER_MS);
+}
       runningTasks = runningTasks.filter((task) => task.callId !== callId);
     }
   };

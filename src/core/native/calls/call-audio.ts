@@ -49,6 +49,8 @@ export const createCallAudio = (): CallAudio => {
         HEADSET_ROUTE_TYPES.includes(type)
       ),
     setSpeakerOn: (isSpeakerOn) => {
+      // Left alone, the system picks a connected headset by itself.
+      if (isSpeakerOn === isSpeakerForced) return;
       isSpeakerForced = isSpeakerOn;
       applyRoute();
     },

@@ -66,7 +66,8 @@ export const createIosSystemCalls = (): SystemCalls => {
   return {
     subscribe: queue.subscribe,
     showIncoming: ({ callId, title, media }) => {
-      if (incomingCallIds.has(callId)) return;
+      // The push that reported the call has no name in it when the phone hides previews.
+      if (incomingCallIds.has(callId)) return RNCallKeep.updateDisplay(callId, title, CALL_HANDLE);
       addIncomingCall(callId);
       const hasVideo = media === "video";
       RNCallKeep.displayIncomingCall(

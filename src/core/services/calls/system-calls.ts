@@ -6,7 +6,7 @@ export type SystemCallEvent =
   /** A call push arrived. The listener must check it, then call `showIncoming` or `end`. */
   | { type: "push"; callId: string }
   | { type: "answer"; callId: string }
-  /** The user declined or hung up. The listener calls `end` once the server knows. */
+  /** The user declined or hung up. The listener must call `end`. */
   | { type: "end"; callId: string }
   | { type: "mute"; callId: string; isMuted: boolean }
   | { type: "voip_token"; token: string };
