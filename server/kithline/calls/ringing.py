@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.blocks.service import list_blocker_ids
+from kithline.blocks.queries import list_blocker_ids
 from kithline.calls.models import Call, CallMedia, CallParticipant, ParticipantState
 from kithline.calls.queries import list_busy_user_ids
 from kithline.calls.schemas import CallPublic, CallPushData
@@ -14,8 +14,8 @@ from kithline.calls.server_events import CALL_RING
 from kithline.calls.state_machine import PING_INTERVAL, CallStateMachine
 from kithline.calls.transition import list_user_ids, publish_change
 from kithline.context import Context
-from kithline.conversations.access import list_memberships
-from kithline.conversations.models import Conversation, ConversationKind, Membership
+from kithline.conversations.access import LockedConversation
+from kithline.conversations.models import ConversationKind, Membership
 from kithline.database import run_after_commit
 from kithline.devices.models import Device
 from kithline.push.notification import Channel, Notification
@@ -53,16 +53,16 @@ def build_notification(call: Call, payload: CallPublic, device: Device) -> Notif
 async def create_call(
     context: Context,
     session: AsyncSession,
-    conversation: Conversation,
+    locked: LockedConversation,
     *,
     user_id: UUID,
     device_id: UUID,
     media: CallMedia,
 ) -> tuple[CallStateMachine, CallParticipant]:
-    """Requires the conversation's row lock. The caller commits."""
+    """The caller commits."""
     now = context.clock.now()
     call = Call(
-        conversation_id=conversation.id,
+        conversation_id=locked.conversation.id,
         started_by=user_id,
         media=media,
         started_at=now,
@@ -72,9 +72,8 @@ async def create_call(
     session.add(call)
     await session.flush()
 
-    memberships = await list_memberships(session, conversation.id)
-    callees = [membership for membership in memberships if membership.user_id != user_id]
-    is_group = conversation.kind is ConversationKind.GROUP
+    callees = [member for member in locked.memberships.values() if member.user_id != user_id]
+    is_group = locked.conversation.kind is ConversationKind.GROUP
     states = await get_callee_states(session, callees, caller_id=user_id, is_group=is_group)
     machine = CallStateMachine(
         call=call,
@@ -82,7 +81,7 @@ async def create_call(
             CallParticipant(call_id=call.id, user_id=callee_id, state=state)
             for callee_id, state in states.items()
         ],
-        member_ids={membership.user_id for membership in memberships},
+        member_ids=set(locked.memberships),
         is_group=is_group,
         now=now,
     )

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.blocks.service import is_blocked
+from kithline.blocks.queries import is_blocked
 from kithline.calls.errors import InCallElsewhereError
 from kithline.calls.models import Call, CallMedia, CallParticipant, ParticipantState
 from kithline.calls.queries import (
@@ -20,8 +20,7 @@ from kithline.calls.state_machine import CallStateMachine
 from kithline.calls.transition import change_call
 from kithline.calls.turn import create_ice_servers
 from kithline.context import Context
-from kithline.conversations.access import get_membership, list_memberships, lock_conversation
-from kithline.conversations.models import Conversation, ConversationKind
+from kithline.conversations.access import LockedConversation, get_membership, lock_conversation
 from kithline.errors import ConflictError
 from kithline.rate_limits.limiter import WindowLimit
 
@@ -42,8 +41,8 @@ async def start_call(
     await prepare_to_join(
         context, session, user_id=user_id, device_id=device_id, conversation_id=conversation_id
     )
-    conversation = await lock_conversation(session, conversation_id)
-    await check_conversation_is_callable(session, conversation, user_id=user_id)
+    locked = await lock_conversation(session, conversation_id)
+    await check_conversation_is_callable(session, locked, user_id=user_id)
     participant = None
     if call := await find_live_call(session, conversation_id):
         async with change_call(context, session, call) as machine:
@@ -51,7 +50,7 @@ async def start_call(
                 participant = machine.join(user_id=user_id, device_id=device_id)
     if participant is None:
         machine, participant = await create_call(
-            context, session, conversation, user_id=user_id, device_id=device_id, media=media
+            context, session, locked, user_id=user_id, device_id=device_id, media=media
         )
     return await commit_join(context, session, machine, user_id, participant.peer_id)
 
@@ -120,17 +119,14 @@ async def list_live_calls(
 
 
 async def check_conversation_is_callable(
-    session: AsyncSession, conversation: Conversation, *, user_id: UUID
+    session: AsyncSession, locked: LockedConversation, *, user_id: UUID
 ) -> None:
-    if conversation.read_only:
-        detail = f"conversation_id {conversation.id} is read-only"
+    if locked.conversation.read_only:
+        detail = f"conversation_id {locked.conversation.id} is read-only"
         raise ConflictError(detail, code="conversation_read_only")
-    if conversation.kind is ConversationKind.GROUP:
-        return
-    for membership in await list_memberships(session, conversation.id):
-        if await is_blocked(session, blocker_id=user_id, blocked_id=membership.user_id):
-            detail = f"user_id {membership.user_id} is blocked by the caller"
-            raise ConflictError(detail, code="recipient_blocked")
+    peer_id = locked.get_peer_id(user_id)
+    if peer_id and await is_blocked(session, blocker_id=user_id, blocked_id=peer_id):
+        raise ConflictError(f"user_id {peer_id} is blocked by the caller", code="recipient_blocked")
 
 
 async def prepare_to_join(

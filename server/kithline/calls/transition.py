@@ -15,9 +15,7 @@ from kithline.context import Context
 from kithline.conversations.access import lock_conversation
 from kithline.database import run_after_commit
 from kithline.errors import NotFoundError
-from kithline.messages.models import SystemEventType
-from kithline.messages.schemas import SystemEvent
-from kithline.messages.system_lines import add_system_line
+from kithline.messages.system_lines import add_missed_call_line
 
 
 def take_snapshot(machine: CallStateMachine) -> dict[UUID | None, object]:
@@ -79,7 +77,11 @@ async def publish_change(
         lambda: context.realtime.emit_to_users(CALL_STATE, payload, recipient_ids - hidden_ids),
     )
     if was_live and call.state is CallState.MISSED:
-        event = SystemEvent(
-            type=SystemEventType.CALL_MISSED, actor_id=call.started_by, call_media=call.media.value
+        await add_missed_call_line(
+            context,
+            session,
+            conversation_id=call.conversation_id,
+            caller_id=call.started_by,
+            media=call.media.value,
+            withheld=bool(hidden_ids),
         )
-        await add_system_line(context, session, call.conversation_id, event)

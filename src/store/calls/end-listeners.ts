@@ -79,7 +79,9 @@ export const registerEndListeners: RegisterListeners = (startListening) => {
       const { callAudio, callTransport, systemCalls } = api.extra;
       callTransport.leave();
       callAudio.stop();
-      if (callId) systemCalls.end(callId, SYSTEM_END_REASONS[reason] ?? "ended");
+      // When two people call each other, the system can ring for a call that has no id here yet.
+      const systemCallId = callId ?? selectSessionCall(previous)?.id;
+      if (systemCallId) systemCalls.end(systemCallId, SYSTEM_END_REASONS[reason] ?? "ended");
 
       const message = getEndMessage(reason, selectCallTitle(previous));
       if (message) api.dispatch(toastRequested({ message }));

@@ -1,11 +1,13 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { TransportState } from "core/services/calls/call-transport";
 import { selectAppStatus, selectIsConnected } from "../connection/selectors";
-import { selectConversation, selectConversationTitle } from "../conversations/selectors";
-import { selectDisplayName } from "../profiles/selectors";
+import { selectConversation, selectConversationAvatar } from "../conversations/selectors";
+import { selectDisplayName, selectProfile } from "../profiles/selectors";
 import type { RootState } from "../types";
 import { getCallStatus, isLive } from "./rules";
 import type { Call, CallSession, CallStatus } from "./types";
+
+type CallAvatar = { id: string; name: string; photoPath: string | null };
 
 export const selectCallSession = (state: RootState): CallSession | null => state.calls.session;
 
@@ -41,14 +43,33 @@ export const selectCallStatus = (state: RootState): CallStatus | null => {
   );
 };
 
+const selectConversationId = (state: RootState): string =>
+  selectCallSession(state)?.conversationId ?? "";
+
 /** A call can ring before its conversation has loaded, so the call carries names of its own. */
-export const selectCallTitle = (state: RootState): string => {
-  const conversationId = selectCallSession(state)?.conversationId ?? "";
-  if (selectConversation(state, conversationId)) {
-    return selectConversationTitle(state, conversationId);
-  }
+const selectAvatarFromCall = (state: RootState): CallAvatar => {
   const call = selectSessionCall(state);
-  return call ? (call.group_title ?? selectDisplayName(state, call.started_by)) : "";
+  if (!call?.started_by || call.group_title) {
+    return { id: selectConversationId(state), name: call?.group_title ?? "", photoPath: null };
+  }
+  const photoPath = selectProfile(state, call.started_by)?.avatar_path ?? null;
+  return { id: call.started_by, name: selectDisplayName(state, call.started_by), photoPath };
+};
+
+/** Returns a new object for an unknown conversation: compare with `shallowEqual`. */
+export const selectCallAvatar = (state: RootState): CallAvatar =>
+  selectConversation(state, selectConversationId(state))
+    ? selectConversationAvatar(state, selectConversationId(state))
+    : selectAvatarFromCall(state);
+
+export const selectCallTitle = (state: RootState): string => selectCallAvatar(state).name;
+
+export const selectIsCallScreenVisible = (state: RootState): boolean =>
+  selectCallSession(state)?.isMinimized === false;
+
+export const selectIsGroupCall = (state: RootState): boolean => {
+  const conversation = selectConversation(state, selectConversationId(state));
+  return conversation ? conversation.kind === "group" : !!selectSessionCall(state)?.group_title;
 };
 
 export const selectHasVideoSlot = (state: RootState): boolean => {

@@ -7,12 +7,13 @@ import { selectConversation } from "../conversations/selectors";
 import { selectAccountId } from "../session/selectors";
 import { selectAreNotificationsEnabled } from "../settings/selectors";
 import type { RegisterListeners, RootState } from "../types";
-import { CALL_HISTORY_QUERY_KEY } from "./history-slice";
 import { isLive } from "./rules";
 import { selectCallSession, selectCallTitle, selectLiveCall } from "./selectors";
 import { callReceived, callRemoved, ringingStarted } from "./slice";
 import { receiveCall, refreshCall, refreshLiveCalls, sendLeave } from "./thunks";
 import type { Call } from "./types";
+
+export const CALL_HISTORY_QUERY_KEY = "callHistory";
 
 const callRang = defineServerEvent<CallPublic>("call:ring");
 const callStateChanged = defineServerEvent<CallPublic>("call:state");

@@ -30,7 +30,6 @@ const createSession = (
     cameraFacing: "user",
     isMinimized: false,
     permissions: { camera: false, microphone: false },
-    notice: null,
     ...fields
   }
 });

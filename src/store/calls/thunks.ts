@@ -5,6 +5,7 @@ import { profilesReceived } from "../profiles/slice";
 import { selectAccountId } from "../session/selectors";
 import { toastRequested } from "../toast";
 import type { AppThunk } from "../types";
+import { explainRefusal, NOTICES } from "./notices";
 import { selectCallSession, selectHasVideoSlot, selectLiveCalls } from "./selectors";
 import {
   callAnswered,
@@ -14,7 +15,7 @@ import {
   sessionChanged,
   sessionEnded
 } from "./slice";
-import type { CallMedia, CallNotice } from "./types";
+import type { CallMedia } from "./types";
 
 export const receiveCall =
   (call: CallPublic): AppThunk<void> =>
@@ -76,12 +77,6 @@ export const answerCall =
 /** Declines, cancels or leaves, according to the phase. */
 export const hangUp = (): AppThunk<void> => (dispatch) => void dispatch(sessionEnded("hung_up"));
 
-const getRefusalNotice = (refusedDevices: MediaDevice[]): CallNotice | null => {
-  const [device] = refusedDevices;
-  if (!device) return null;
-  return refusedDevices.length > 1 ? "devices_refused" : `${device}_refused`;
-};
-
 /** A refused microphone leaves the call muted, and a refused camera leaves it audio-only. */
 export const requestDevices =
   (devices: MediaDevice[]): AppThunk =>
@@ -97,8 +92,7 @@ export const requestDevices =
       refusedDevices.push(device);
       dispatch(sessionChanged(device === "camera" ? { isCameraOn: false } : { isMuted: true }));
     }
-    const notice = getRefusalNotice(refusedDevices);
-    if (notice) dispatch(sessionChanged({ notice }));
+    dispatch(explainRefusal(refusedDevices));
   };
 
 export const setMuted =
@@ -114,7 +108,7 @@ export const setCameraOn =
   (isCameraOn: boolean): AppThunk =>
   async (dispatch, getState) => {
     if (isCameraOn && !selectHasVideoSlot(getState())) {
-      return void dispatch(sessionChanged({ notice: "video_full" }));
+      return void dispatch(toastRequested({ message: NOTICES.videoFull }));
     }
     dispatch(sessionChanged({ isCameraOn }));
     if (isCameraOn) await dispatch(requestDevices(["camera"]));
@@ -129,6 +123,6 @@ export const flipCamera =
       await callTransport.setCameraFacing(cameraFacing);
       dispatch(sessionChanged({ cameraFacing }));
     } catch {
-      dispatch(sessionChanged({ notice: "camera_unavailable" }));
+      dispatch(toastRequested({ message: NOTICES.cameraUnavailable }));
     }
   };

@@ -1,6 +1,8 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { networkChanged, socketConnected } from "../connection/slice";
+import { toastRequested } from "../toast";
 import type { ListenerApi, RegisterListeners, RootState } from "../types";
+import { NOTICES } from "./notices";
 import {
   selectCallSession,
   selectCallStatus,
@@ -42,17 +44,21 @@ export const registerTransportListeners: RegisterListeners = (startListening) =>
   watch(startListening, selectIsMicrophoneActive, async (isActive, { dispatch, extra }) => {
     await extra.callTransport
       .setMuted(!isActive)
-      .catch(() => dispatch(sessionChanged({ isMuted: true, notice: "microphone_unavailable" })));
+      .catch(() => { dispatch(sessionChanged({ isMuted: true }));
+ dispatch(toastRequested({ message: NOTICES.microphoneUnavailable })); });
   });
 
   watch(startListening, selectIsCameraActive, async (isActive, { dispatch, extra }) => {
     await extra.callTransport
       .setCameraOn(isActive)
-      .catch(() => dispatch(sessionChanged({ isCameraOn: false, notice: "camera_unavailable" })));
+      .catch(() => { dispatch(sessionChanged({ isCameraOn: false }));
+ dispatch(toastRequested({ message: NOTICES.cameraUnavailable })); });
   });
 
-  watch(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch }) => {
-    if (!hasVideoSlot) dispatch(sessionChanged({ isCameraOn: false, notice: "video_full" }));
+  watch(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch, getState }) => {
+    if (hasVideoSlot || selectCallSession(getState())?.media !== "video") return;
+    dispatch(sessionChanged({ isCameraOn: false }));
+    dispatch(toastRequested({ message: NOTICES.videoFull }));
   });
 
   watch(

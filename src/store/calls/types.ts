@@ -7,14 +7,6 @@ export type { CallMedia };
 /** A call as the server last described it, with its durations converted to this phone's clock. */
 export type Call = CallPublic & { ringExpiresAt: number; answeredAt: number | null };
 
-export type CallNotice =
-  | "microphone_refused"
-  | "camera_refused"
-  | "devices_refused"
-  | "microphone_unavailable"
-  | "camera_unavailable"
-  | "video_full";
-
 /** This phone's part in a call. There is at most one. */
 export type CallSession = {
   id: string;
@@ -30,7 +22,6 @@ export type CallSession = {
   cameraFacing: CameraFacing;
   isMinimized: boolean;
   permissions: Record<MediaDevice, boolean>;
-  notice: CallNotice | null;
 };
 
 export type SessionEndReason =

@@ -1,5 +1,6 @@
 import { Camera } from "expo-camera";
 import type { MediaPermissions } from "core/services/calls/media-permissions";
+import { trackSystemDialog } from "../device/system-dialogs";
 
 export const mediaPermissions: MediaPermissions = {
   request: async (device) => {
@@ -8,6 +9,6 @@ export const mediaPermissions: MediaPermissions = {
         ? [Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync]
         : [Camera.getMicrophonePermissionsAsync, Camera.requestMicrophonePermissionsAsync];
     // A request needs an activity on Android, and a call answered from a headset has none.
-    return (await getPermission()).granted || (await requestPermission()).granted;
+    return (await getPermission()).granted || (await trackSystemDialog(requestPermission)).granted;
   }
 };

@@ -1,1 +1,1 @@
-export type CallRoutes = object;
+export type CallRoutes = { NewCall: undefined };
