@@ -41,7 +41,9 @@ async def serialize_call(session: AsyncSession, machine: CallStateMachine) -> Ca
         ),
         is_callee_busy=not machine.is_group
         and bool(machine.list_participants(ParticipantState.BUSY)),
-        ringing_user_ids=[each.user_id for each in ringing if each.user_id and call.ring_expires_at],
+        ringing_user_ids=[
+            each.user_id for each in ringing if each.user_id and call.ring_expires_at
+        ],
         participants=[
             CallParticipantPublic(
                 user_id=participant.user_id,

@@ -99,10 +99,7 @@ class CallStateMachine:
         if not self.is_live:
             return
         for participant in self.list_joined():
-            if (
-                participant.user_id not in self.member_ids
-                or participant.device_id is None
-            ):
+            if participant.user_id not in self.member_ids or participant.device_id is None:
                 participant.state = ParticipantState.LEFT
         for participant in self.list_participants(ParticipantState.RINGING):
             if participant.user_id not in self.member_ids:

@@ -44,12 +44,18 @@ async def change_call(
     if await session.get(Call, call.id, populate_existing=True) is None:
         raise NotFoundError(f"call_id {call.id} was not found")
     machine = await load_state_machine(context, session, call)
-    was_live, old_summary, old_snapshot = machine.is_live, get_summary(machine), take_snapshot(machine)
+    was_live, old_summary, old_snapshot = (
+        machine.is_live,
+        get_summary(machine),
+        take_snapshot(machine),
+    )
     machine.expire()
 
     yield machine
 
-    changed_ids = {key for key, value in take_snapshot(machine).items() if old_snapshot.get(key) != value}
+    changed_ids = {
+        key for key, value in take_snapshot(machine).items() if old_snapshot.get(key) != value
+    }
     if not changed_ids:
         return
     is_summary_changed = get_summary(machine) != old_summary

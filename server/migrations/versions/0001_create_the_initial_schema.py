@@ -177,6 +177,69 @@ def upgrade() -> None:
         op.f("ix_remote_sign_out_user_id"), "remote_sign_out", ["user_id"], unique=False
     )
     op.create_table(
+        "call",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("started_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "media",
+            sa.Enum("audio", "video", name="callmedia", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "active",
+                "ended",
+                "missed",
+                "declined",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("room_name", sa.String(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ring_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ping_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversation.id"],
+            name=op.f("fk_call_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["started_by"], ["profile.id"], name=op.f("fk_call_started_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call")),
+    )
+    op.create_index(
+        "ix_call_conversation_id_answered_at",
+        "call",
+        ["conversation_id", "answered_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_call_live_conversation_id",
+        "call",
+        ["conversation_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_call_live_room_name",
+        "call",
+        ["room_name"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_call_started_by"), "call", ["started_by"], unique=False)
+    op.create_table(
         "membership",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -300,6 +363,63 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "call_participant",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "joined",
+                "left",
+                "declined",
+                "missed",
+                "busy",
+                "hidden",
+                name="participantstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("joined_revision", sa.Integer(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("unanswered_ping_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["call.id"], name=op.f("fk_call_participant_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["device.id"],
+            name=op.f("fk_call_participant_device_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profile.id"],
+            name=op.f("fk_call_participant_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_participant")),
+    )
+    op.create_index(
+        "ix_call_participant_call_id_user_id",
+        "call_participant",
+        ["call_id", "user_id"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_call_participant_device_id"), "call_participant", ["device_id"], unique=False
+    )
+    op.create_index(
+        "ix_call_participant_user_id_state", "call_participant", ["user_id", "state"], unique=False
+    )
+    op.create_table(
         "reaction",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -336,6 +456,10 @@ def downgrade() -> None:
     op.drop_table("receipt")
     op.drop_index(op.f("ix_reaction_user_id"), table_name="reaction")
     op.drop_table("reaction")
+    op.drop_index("ix_call_participant_user_id_state", table_name="call_participant")
+    op.drop_index(op.f("ix_call_participant_device_id"), table_name="call_participant")
+    op.drop_index("ix_call_participant_call_id_user_id", table_name="call_participant")
+    op.drop_table("call_participant")
     op.drop_index(
         "ix_message_search_vector",
         table_name="message",
@@ -365,6 +489,17 @@ def downgrade() -> None:
     op.drop_table("message")
     op.drop_index(op.f("ix_membership_user_id"), table_name="membership")
     op.drop_table("membership")
+    op.drop_index(op.f("ix_call_started_by"), table_name="call")
+    op.drop_index(
+        "ix_call_live_room_name", table_name="call", postgresql_where=sa.text("ended_at IS NULL")
+    )
+    op.drop_index(
+        "ix_call_live_conversation_id",
+        table_name="call",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index("ix_call_conversation_id_answered_at", table_name="call")
+    op.drop_table("call")
     op.drop_index(op.f("ix_remote_sign_out_user_id"), table_name="remote_sign_out")
     op.drop_table("remote_sign_out")
     op.drop_table("presence")

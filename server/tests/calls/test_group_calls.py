@@ -1,5 +1,6 @@
 from tests.calls.support import (
     accept_call,
+    create_group_chat,
     decline_call,
     get_call,
     get_state,
@@ -10,7 +11,6 @@ from tests.calls.support import (
     send_event,
     start_call,
 )
-from tests.calls.support import create_group_chat
 
 
 async def test_one_decline_keeps_a_group_call_ringing(ana, ben, cam, group_id):
