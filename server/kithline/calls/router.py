@@ -11,7 +11,7 @@ from kithline.schemas import Page, PageSize
 router = APIRouter(prefix="/calls", tags=["calls"])
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("")
 async def start_call(
     context: ContextDep, session: SessionDep, identity: CurrentIdentity, body: CallCreate
 ) -> JoinedCall:

@@ -1,7 +1,11 @@
 import pytest
 
 from kithline.calls.sweep import sweep_calls
-from tests.calls.support import accept_call, create_direct_chat, create_group_chat, start_call
+from tests.calls.support import accept_call, start_call
+from tests.support.chats import (
+    create_direct_chat,
+    create_group_chat,
+)
 
 
 @pytest.fixture
@@ -20,19 +24,19 @@ async def cam(create_account):
 
 
 @pytest.fixture
-async def direct_id(ana, ben):
+async def direct_chat(ana, ben):
     return await create_direct_chat(ana, ben)
 
 
 @pytest.fixture
-async def group_id(ana, ben, cam):
+async def group_chat(ana, ben, cam):
     return await create_group_chat(ana, ben, cam)
 
 
 @pytest.fixture
-async def ringing_call(ana, direct_id):
+async def ringing_call(ana, direct_chat):
     """Ana is calling Ben."""
-    return await start_call(ana, direct_id)
+    return await start_call(ana, direct_chat)
 
 
 @pytest.fixture
@@ -42,9 +46,9 @@ async def active_call(ben, ringing_call):
 
 
 @pytest.fixture
-async def group_call(ana, ben, group_id):
+async def group_call(ana, ben, group_chat):
     """Ana and Ben are in the group's call, and Cam is being rung."""
-    return await accept_call(ben, await start_call(ana, group_id, "video"))
+    return await accept_call(ben, await start_call(ana, group_chat, "video"))
 
 
 @pytest.fixture

@@ -1,23 +1,15 @@
 """Shorthands that drive calls through the public API."""
 
-
-async def create_direct_chat(caller, callee):
-    body = {"kind": "direct", "member_ids": [str(callee.id)]}
-    return (await caller.http.post("/conversations", json=body)).raise_for_status().json()["id"]
+from tests.support.chats import get_message_page
 
 
-async def create_group_chat(admin, *members):
-    body = {"kind": "group", "title": "Launch team", "member_ids": [str(m.id) for m in members]}
-    return (await admin.http.post("/conversations", json=body)).raise_for_status().json()["id"]
-
-
-async def post_call(account, conversation_id, media="audio"):
-    body = {"conversation_id": conversation_id, "media": media}
+async def post_call(account, conversation, media="audio"):
+    body = {"conversation_id": conversation["id"], "media": media}
     return await account.http.post("/calls", json=body)
 
 
-async def start_call(account, conversation_id, media="audio"):
-    return (await post_call(account, conversation_id, media)).raise_for_status().json()
+async def start_call(account, conversation, media="audio"):
+    return (await post_call(account, conversation, media)).raise_for_status().json()
 
 
 async def send_event(account, name, call, **fields):
@@ -54,12 +46,7 @@ async def list_history(account, **params):
     return (await account.http.get("/calls", params=params)).raise_for_status().json()["items"]
 
 
-async def list_missed_call_lines(account, conversation_id):
-    response = await account.http.get(f"/conversations/{conversation_id}/messages")
-    events = [message["system_event"] for message in response.json()["items"]]
+async def list_missed_call_lines(account, conversation):
+    page = await get_message_page(account, conversation)
+    events = [message["system_event"] for message in page["items"]]
     return [event for event in events if event and event["type"] == "call_missed"]
-
-
-async def mute_chat(account, conversation_id):
-    path = f"/conversations/{conversation_id}/preferences"
-    (await account.http.patch(path, json={"muted": True})).raise_for_status()

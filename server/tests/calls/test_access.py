@@ -24,8 +24,8 @@ async def test_outsider_gets_404_for_a_call(cam, ringing_call, method, path):
     assert (await cam.http.request(method, path.format(**ringing_call))).status_code == 404
 
 
-async def test_outsider_cannot_start_a_call(cam, direct_id):
-    assert (await post_call(cam, direct_id)).status_code == 404
+async def test_outsider_cannot_start_a_call(cam, direct_chat):
+    assert (await post_call(cam, direct_chat)).status_code == 404
 
 
 @pytest.mark.parametrize(
@@ -53,8 +53,8 @@ async def test_outsider_lists_no_history(ana, cam, ringing_call):
     assert await list_history(cam) == []
 
 
-async def test_unknown_media_is_refused(ana, direct_id):
-    response = await post_call(ana, direct_id, "hologram")
+async def test_unknown_media_is_refused(ana, direct_chat):
+    response = await post_call(ana, direct_chat, "hologram")
 
     assert response.status_code == 422
     assert "media" in response.json()["field"]

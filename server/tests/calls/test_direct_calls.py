@@ -3,7 +3,6 @@ import asyncio
 from kithline.calls.service import JOIN_LIMIT
 from tests.calls.support import (
     accept_call,
-    create_direct_chat,
     decline_call,
     get_call,
     get_state,
@@ -14,12 +13,15 @@ from tests.calls.support import (
     post_call,
     start_call,
 )
+from tests.support.chats import (
+    create_direct_chat,
+)
 
 
-async def test_start_call_rings_the_callee(ana, ben, direct_id):
+async def test_start_call_rings_the_callee(ana, ben, direct_chat):
     socket = await ben.connect()
 
-    call = await start_call(ana, direct_id, "video")
+    call = await start_call(ana, direct_chat, "video")
 
     ring = await socket.receive("call:ring")
     assert (ring["id"], ring["state"], ring["media"]) == (call["id"], "ringing", "video")
@@ -46,24 +48,24 @@ async def test_decline_tells_the_caller_that_the_call_is_declined(ana, ben, ring
     assert (await socket.receive("call:state"))["state"] == "declined"
 
 
-async def test_decline_adds_no_missed_call_line(ben, direct_id, ringing_call):
+async def test_decline_adds_no_missed_call_line(ben, direct_chat, ringing_call):
     await decline_call(ben, ringing_call)
 
-    assert await list_missed_call_lines(ben, direct_id) == []
+    assert await list_missed_call_lines(ben, direct_chat) == []
 
 
-async def test_cancel_is_a_missed_call_for_the_callee(ana, ben, direct_id, ringing_call):
+async def test_cancel_is_a_missed_call_for_the_callee(ana, ben, direct_chat, ringing_call):
     await leave_call(ana, ringing_call)
 
     assert await get_state(ben, ringing_call) == "missed"
-    assert len(await list_missed_call_lines(ben, direct_id)) == 1
+    assert len(await list_missed_call_lines(ben, direct_chat)) == 1
 
 
-async def test_repeated_cancel_adds_one_missed_call_line(ana, direct_id, ringing_call):
+async def test_repeated_cancel_adds_one_missed_call_line(ana, direct_chat, ringing_call):
     await leave_call(ana, ringing_call)
     await leave_call(ana, ringing_call)
 
-    assert len(await list_missed_call_lines(ana, direct_id)) == 1
+    assert len(await list_missed_call_lines(ana, direct_chat)) == 1
 
 
 async def test_hang_up_ends_a_direct_call_for_both(ana, ben, active_call, clock):
@@ -81,8 +83,8 @@ async def test_accept_after_cancel_is_refused(ana, ben, ringing_call):
     assert (await accept_call(ben, ringing_call))["error"]["code"] == "call_ended"
 
 
-async def test_calling_each_other_at_the_same_moment_makes_one_call(ana, ben, direct_id):
-    first, second = await asyncio.gather(start_call(ana, direct_id), start_call(ben, direct_id))
+async def test_calling_each_other_at_the_same_moment_makes_one_call(ana, ben, direct_chat):
+    first, second = await asyncio.gather(start_call(ana, direct_chat), start_call(ben, direct_chat))
 
     assert first["id"] == second["id"]
     assert await get_state(ana, first) == "active"
@@ -144,8 +146,8 @@ async def test_start_call_leaves_the_previous_call_of_the_same_phone(ana, cam, a
     assert await get_state(ana, active_call) == "ended"
 
 
-async def test_start_call_over_the_limit_is_refused(ana, direct_id):
+async def test_start_call_over_the_limit_is_refused(ana, direct_chat):
     for _ in range(JOIN_LIMIT.max_count):
-        await start_call(ana, direct_id)
+        await start_call(ana, direct_chat)
 
-    assert (await post_call(ana, direct_id)).status_code == 429
+    assert (await post_call(ana, direct_chat)).status_code == 429

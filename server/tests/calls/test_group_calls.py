@@ -1,28 +1,31 @@
 from tests.calls.support import (
     accept_call,
-    create_group_chat,
     decline_call,
     get_call,
     get_state,
     leave_call,
     list_joined_ids,
-    mute_chat,
     post_call,
     send_event,
     start_call,
 )
+from tests.support.chats import (
+    create_group_chat,
+    remove_member,
+    update_preferences,
+)
 
 
-async def test_one_decline_keeps_a_group_call_ringing(ana, ben, cam, group_id):
-    call = await start_call(ana, group_id)
+async def test_one_decline_keeps_a_group_call_ringing(ana, ben, cam, group_chat):
+    call = await start_call(ana, group_chat)
 
     await decline_call(ben, call)
 
     assert (await get_call(ana, call))["ringing_user_ids"] == [str(cam.id)]
 
 
-async def test_group_call_is_declined_when_every_callee_declines(ana, ben, cam, group_id):
-    call = await start_call(ana, group_id)
+async def test_group_call_is_declined_when_every_callee_declines(ana, ben, cam, group_chat):
+    call = await start_call(ana, group_chat)
 
     await decline_call(ben, call)
     await decline_call(cam, call)
@@ -43,19 +46,19 @@ async def test_group_call_ends_when_the_last_participant_leaves(ana, ben, group_
     assert await get_state(ben, group_call) == "ended"
 
 
-async def test_member_who_declined_can_join_later(cam, group_id, group_call):
+async def test_member_who_declined_can_join_later(cam, group_chat, group_call):
     await decline_call(cam, group_call)
 
-    call = await start_call(cam, group_id)
+    call = await start_call(cam, group_chat)
 
     assert (call["id"], len(call["participants"])) == (group_call["id"], 3)
 
 
-async def test_muted_group_announces_the_call_without_ringing(ana, cam, group_id):
-    await mute_chat(cam, group_id)
+async def test_muted_group_announces_the_call_without_ringing(ana, cam, group_chat):
+    await update_preferences(cam, group_chat, muted=True)
     socket = await cam.connect()
 
-    await start_call(ana, group_id)
+    await start_call(ana, group_chat)
 
     assert str(cam.id) not in (await socket.receive("call:state"))["ringing_user_ids"]
     assert await socket.drain("call:ring") == []
@@ -79,19 +82,19 @@ async def test_mute_reaches_the_participants_only(ana, ben, cam, group_call):
 
 async def test_seventeenth_joiner_is_told_that_the_call_is_full(ana, create_account):
     *joiners, last = [await create_account() for _ in range(16)]
-    group_id = await create_group_chat(ana, *joiners, last)
+    group_chat = await create_group_chat(ana, *joiners, last)
     for account in (ana, *joiners):
-        await start_call(account, group_id, "video")
+        await start_call(account, group_chat, "video")
 
-    response = await post_call(last, group_id, "video")
+    response = await post_call(last, group_chat, "video")
 
     assert (response.status_code, response.json()["code"]) == (409, "call_full")
 
 
 async def test_removed_member_is_dropped_from_the_call(
-    ana, ben, group_id, group_call, advance_and_sweep
+    ana, ben, group_chat, group_call, advance_and_sweep
 ):
-    await ana.http.delete(f"/conversations/{group_id}/members/{ben.id}")
+    await remove_member(ana, group_chat, ben)
     socket = await ben.connect()
 
     await advance_and_sweep(seconds=0)
@@ -100,8 +103,8 @@ async def test_removed_member_is_dropped_from_the_call(
     assert await socket.drain("call:state") == []
 
 
-async def test_member_who_left_the_group_cannot_accept(cam, group_id, group_call):
-    await cam.http.post(f"/conversations/{group_id}/leave")
+async def test_member_who_left_the_group_cannot_accept(cam, group_chat, group_call):
+    await cam.http.post(f"/conversations/{group_chat['id']}/leave")
 
     assert (await accept_call(cam, group_call))["error"]["code"] == "not_found"
 
@@ -124,7 +127,7 @@ async def test_account_deletion_ends_a_direct_call(ana, ben, active_call, advanc
     assert (event["state"], event["started_by"], event["profiles"]) == ("ended", None, [])
 
 
-async def test_call_to_a_deleted_account_is_refused(ana, ben, direct_id):
+async def test_call_to_a_deleted_account_is_refused(ana, ben, direct_chat):
     (await ben.http.delete("/account")).raise_for_status()
 
-    assert (await post_call(ana, direct_id)).json()["code"] == "conversation_read_only"
+    assert (await post_call(ana, direct_chat)).json()["code"] == "conversation_read_only"

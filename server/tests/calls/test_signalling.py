@@ -4,6 +4,9 @@ import hmac
 import pytest
 
 from tests.calls.support import leave_call, start_call
+from tests.support.chats import (
+    remove_member,
+)
 
 OFFER = {"type": "offer", "negotiation": 1, "sdp": "v=0"}
 
@@ -48,8 +51,8 @@ async def test_signal_to_a_participant_who_left_is_refused(ana, ben, group_call)
     assert response["error"]["code"] == "not_in_call"
 
 
-async def test_signal_from_a_removed_member_is_refused_at_once(ana, ben, group_id, group_call):
-    await ana.http.delete(f"/conversations/{group_id}/members/{ben.id}")
+async def test_signal_from_a_removed_member_is_refused_at_once(ana, ben, group_chat, group_call):
+    await remove_member(ana, group_chat, ben)
 
     response = await send_signal(ben, group_call, get_peer_id(group_call, ana))
 
@@ -68,8 +71,8 @@ async def test_malformed_signal_is_refused(ana, ben, group_call, signal):
 
 
 @pytest.mark.settings(turn_urls="stun:turn.test, turn:turn.test", turn_secret="shared-secret")
-async def test_join_issues_a_short_lived_coturn_credential(ana, direct_id, clock):
-    [server] = (await start_call(ana, direct_id))["ice_servers"]
+async def test_join_issues_a_short_lived_coturn_credential(ana, direct_chat, clock):
+    [server] = (await start_call(ana, direct_chat))["ice_servers"]
 
     username = f"{int(clock.now().timestamp()) + 4 * 3600}:{ana.id}"
     digest = hmac.digest(b"shared-secret", username.encode(), "sha1")

@@ -43,4 +43,3 @@ export const registerAudioListeners: RegisterListeners = (startListening) => {
     }
   );
 };
-

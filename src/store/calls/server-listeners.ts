@@ -1,4 +1,3 @@
-import { isAnyOf } from "@reduxjs/toolkit";
 import { defineServerEvent } from "core/realtime/server-event";
 import type { CallPing, CallPublic, CallSignal } from "shared/api/generated";
 import { selectIsForeground } from "../connection/selectors";
@@ -35,10 +34,12 @@ const shouldRing = (state: RootState, call: Call): boolean => {
 };
 
 export const registerServerListeners: RegisterListeners = (startListening) => {
-  startListening({
-    matcher: isAnyOf(callRang, callStateChanged),
-    effect: ({ payload }, { dispatch }) => dispatch(receiveCall(payload as CallPublic))
-  });
+  for (const actionCreator of [callRang, callStateChanged]) {
+    startListening({
+      actionCreator,
+      effect: ({ payload }, { dispatch }) => dispatch(receiveCall(payload))
+    });
+  }
 
   startListening({
     actionCreator: callReceived,

@@ -42,17 +42,17 @@ export const registerTransportListeners: RegisterListeners = (startListening) =>
   });
 
   watch(startListening, selectIsMicrophoneActive, async (isActive, { dispatch, extra }) => {
-    await extra.callTransport
-      .setMuted(!isActive)
-      .catch(() => { dispatch(sessionChanged({ isMuted: true }));
- dispatch(toastRequested({ message: NOTICES.microphoneUnavailable })); });
+    await extra.callTransport.setMuted(!isActive).catch(() => {
+      dispatch(sessionChanged({ isMuted: true }));
+      dispatch(toastRequested({ message: NOTICES.microphoneUnavailable }));
+    });
   });
 
   watch(startListening, selectIsCameraActive, async (isActive, { dispatch, extra }) => {
-    await extra.callTransport
-      .setCameraOn(isActive)
-      .catch(() => { dispatch(sessionChanged({ isCameraOn: false }));
- dispatch(toastRequested({ message: NOTICES.cameraUnavailable })); });
+    await extra.callTransport.setCameraOn(isActive).catch(() => {
+      dispatch(sessionChanged({ isCameraOn: false }));
+      dispatch(toastRequested({ message: NOTICES.cameraUnavailable }));
+    });
   });
 
   watch(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch, getState }) => {
@@ -81,4 +81,3 @@ export const registerTransportListeners: RegisterListeners = (startListening) =>
     if (status === "reconnecting") await probeSocket(api);
   });
 };
-

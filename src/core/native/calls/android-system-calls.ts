@@ -4,12 +4,7 @@ import RNCallKeep from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent, SystemCalls } from "core/services/calls/system-calls";
 import { createRinger, getActionEvent, getPushedCallId } from "./android-ringer";
-import {
-  CALL_HANDLE,
-  createEventQueue,
-  forwardCallActions,
-  reportCallEnded,
-} from "./callkeep";
+import { CALL_HANDLE, createEventQueue, forwardCallActions, reportCallEnded } from "./callkeep";
 
 const BACKGROUND_TASK_NAME = "incoming-call";
 /** Time for the store to tell the server about a decline, before the runtime may be destroyed. */
@@ -93,8 +88,8 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       incomingCallIds.delete(callId);
       reportCallEnded(callId, reason);
       for (const task of runningTasks) {
- if (task.callId === callId) setTimeout(task.finish, TASK_LINGER_MS);
-}
+        if (task.callId === callId) setTimeout(task.finish, TASK_LINGER_MS);
+      }
       runningTasks = runningTasks.filter((task) => task.callId !== callId);
     }
   };

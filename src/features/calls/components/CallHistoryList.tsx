@@ -21,7 +21,9 @@ export const CallHistoryList = ({ isMissedOnly, onPressNew }: Props) => {
 
   if (history.isPending) return <SkeletonRows />;
   if (!history.data) {
-    return <ErrorState title="Couldn't load calls" onRetry={retry} isRetrying={history.isFetching} />;
+    return (
+      <ErrorState title="Couldn't load calls" onRetry={retry} isRetrying={history.isFetching} />
+    );
   }
   if (history.data.length === 0) {
     return isMissedOnly ? (

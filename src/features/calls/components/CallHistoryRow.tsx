@@ -37,7 +37,9 @@ export const CallHistoryRow = ({ entry }: { entry: CallHistoryEntry }) => {
   const { formatTimestamp } = useDateFormat();
   const { conversation_id: conversationId, media } = entry;
   const avatar = useAppSelector((state) => selectConversationAvatar(state, conversationId));
-  const isReadOnly = useAppSelector((state) => selectConversation(state, conversationId)?.read_only);
+  const isReadOnly = useAppSelector(
+    (state) => selectConversation(state, conversationId)?.read_only
+  );
   const isMissed = entry.outcome === "missed";
 
   return (

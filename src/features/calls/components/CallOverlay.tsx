@@ -1,7 +1,11 @@
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { DarkThemeProvider } from "core/theme";
-import { selectCallSession, selectIsCallScreenVisible, selectSessionCall } from "store/calls/selectors";
+import {
+  selectCallSession,
+  selectIsCallScreenVisible,
+  selectSessionCall
+} from "store/calls/selectors";
 import { useAppSelector } from "store/hooks";
 import { CallFullPage } from "../pages/CallFullPage";
 import { CallPage } from "../pages/CallPage";

@@ -32,7 +32,12 @@ export const ParticipantTile = ({ tile, avatarSize, isInset }: Props) => {
         <VideoView streamUrl={tile.streamUrl} isMirrored={tile.isMirrored} isOnTop={isInset} />
       ) : (
         <View style={statusText && styles.dimmed}>
-          <Avatar id={tile.userId ?? tile.key} name={name} photoPath={photoPath} size={avatarSize} />
+          <Avatar
+            id={tile.userId ?? tile.key}
+            name={name}
+            photoPath={photoPath}
+            size={avatarSize}
+          />
         </View>
       )}
       {!isInset && (

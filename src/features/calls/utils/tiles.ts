@@ -44,7 +44,8 @@ export const buildTiles = ({
   const peerTiles = participants
     .filter((participant) => participant !== local)
     .map((participant): Tile => {
-      const { status = "connecting", streamUrl = null } = transport.peers[participant.peer_id] ?? {};
+      const { status = "connecting", streamUrl = null } =
+        transport.peers[participant.peer_id] ?? {};
       const isVideoShown =
         participant.is_camera_on && localTile.hasVideoSlot && status === "connected";
       return {
