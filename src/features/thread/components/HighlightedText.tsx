@@ -29,5 +29,5 @@ export const HighlightedText = ({ text, query = "", matches, ...props }: Props) 
 };
 
 export const useHighlightStyles = createThemedStyles(({ colors }) => ({
-  match: { backgroundColor: colors.warningSurface, color: colors.text }
+  match: { backgroundColor: colors.highlight, color: colors.text }
 }));

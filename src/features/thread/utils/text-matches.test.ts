@@ -1,4 +1,4 @@
-import { findMatches } from "./text-matches";
+import { findMatches, hasAllTerms } from "./text-matches";
 
 const getMatchedText = (text: string, query: string) =>
   findMatches(text, query).map(({ start, end }) => text.slice(start, end));
@@ -15,8 +15,21 @@ describe("findMatches", () => {
     ["matches inside text without spaces", "明日東京で会いましょう", "東京", ["東京"]],
     ["keeps offsets after an astral character", "😀😀 party", "party", ["party"]],
     ["maps an expanded character to its source", "Straße 5", "strasse", ["Straße"]],
-    ["treats pattern characters as text", "100% sure (.*)", ".*", []]
+    ["folds a letter that has no decomposition", "See you in Łódź", "lodz", ["Łódź"]],
+    ["distinguishes voiced kana", "かがみ", "が", ["が"]],
+    ["matches an emoji", "Done🎉", "🎉", ["🎉"]],
+    ["treats a symbol as text", "100% of a_b", "% _", ["%", "_"]]
   ])("%s", (_name, text, query, expected) => {
     expect(getMatchedText(text, query)).toEqual(expected);
+  });
+});
+
+describe("hasAllTerms", () => {
+  it.each([
+    ["team lau", true],
+    ["launch party", false],
+    [" ", true]
+  ])("returns for the query %j: %s", (query, expected) => {
+    expect(hasAllTerms("Launch team", query)).toBe(expected);
   });
 });

@@ -1,15 +1,34 @@
 /** A half-open range of UTF-16 offsets. */
 export type TextRange = { start: number; end: number };
 
-const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
-const MARK_PATTERN = /\p{M}/gu;
-// Thai, Lao, Myanmar, Khmer, kana, Han and Hangul: the server matches these anywhere in a word.
-const UNSPACED_SCRIPT_PATTERN =
-  /[\u0e00-\u0eff\u1000-\u11ff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
+// These rules follow server/kithline/search/tokens.py, so a found message shows its match.
+const TERM_PATTERN = /[\p{L}\p{N}\p{M}]+|[^\s.,:;!?()"\-¡¿،؟।\u2010-\u201f、。]/gu;
+const WORD_PATTERN = /^[\p{L}\p{N}\p{M}]+$/u;
+// Accents and invisible characters, except the voicing marks that distinguish kana.
+const IGNORED_PATTERN = /(?![\u3099\u309a])[\p{Mn}\p{Cf}]/gu;
+// Thai, Lao, Tibetan, Myanmar, Khmer, kana and Han do not separate words with spaces.
+const UNSPACED_PATTERN =
+  /[\u0e00-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
+const REPLACEMENTS: Record<string, string> = {
+  æ: "ae",
+  ø: "o",
+  đ: "d",
+  ı: "i",
+  ł: "l",
+  œ: "oe",
+  ß: "ss",
+  ς: "σ",
+  "’": "'"
+};
 
 const foldText = (text: string): string =>
-  text.normalize("NFKD").replace(MARK_PATTERN, "").toUpperCase().toLowerCase().replace(/ς/g, "σ");
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(IGNORED_PATTERN, "")
+    .replace(/[^ -~]/g, (character) => REPLACEMENTS[character] ?? character);
+
+const getTerms = (query: string): string[] => foldText(query).match(TERM_PATTERN) ?? [];
 
 /** Folds `text`, and records for each folded code unit the source range that produced it. */
 const foldWithSourceRanges = (text: string): { folded: string; sourceRanges: TextRange[] } => {
@@ -25,11 +44,8 @@ const foldWithSourceRanges = (text: string): { folded: string; sourceRanges: Tex
 };
 
 const isMatchStart = (folded: string, index: number, term: string): boolean => {
-  const previousCharacter = folded.charAt(index - 1);
-  return (
-    !WORD_CHARACTER_PATTERN.test(previousCharacter) ||
-    UNSPACED_SCRIPT_PATTERN.test(previousCharacter + term)
-  );
+  const boundary = folded.charAt(index - 1) + term;
+  return index === 0 || !WORD_PATTERN.test(boundary) || UNSPACED_PATTERN.test(boundary);
 };
 
 const mergeRanges = (ranges: TextRange[]): TextRange[] => {
@@ -44,8 +60,8 @@ const mergeRanges = (ranges: TextRange[]): TextRange[] => {
 
 /** Returns the ascending ranges of `text` where a word starts with a term of `query`. */
 export const findMatches = (text: string, query: string): TextRange[] => {
-  const terms = foldText(query).match(WORD_PATTERN);
-  if (!terms) return [];
+  const terms = getTerms(query);
+  if (terms.length === 0) return [];
 
   const { folded, sourceRanges } = foldWithSourceRanges(text);
   const matches: TextRange[] = [];
@@ -60,3 +76,7 @@ export const findMatches = (text: string, query: string): TextRange[] => {
   }
   return mergeRanges(matches);
 };
+
+/** Whether every term of `query` matches in `text`. A blank query matches any text. */
+export const hasAllTerms = (text: string, query: string): boolean =>
+  getTerms(query).every((term) => findMatches(text, term).length > 0);
