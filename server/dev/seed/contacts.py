@@ -1,6 +1,17 @@
+from uuid import uuid4
+
 from dev.seed.people import People
+from kithline.bulk.schemas import BulkBatchCreate
+from kithline.bulk.sending import send_batch
 from kithline.context import Context
 
 
 async def seed_contacts(context: Context, people: People) -> None:
-    pass
+    """Groups, favorites and notes live on the phone, so the server holds only a past batch."""
+    request = BulkBatchCreate(
+        client_id=uuid4(),
+        recipient_ids=[people.julia.id, people.noor.id],
+        body="We have moved! Housewarming is on the first Saturday of next month.",
+    )
+    async with context.database.open_session() as session:
+        await send_batch(context, session, sender_id=people.ana.id, request=request)

@@ -1,3 +1,4 @@
+from kithline.bulk.router import router
 from kithline.domain import Domain
 
-domain = Domain()
+domain = Domain(routers=[router])

@@ -1,0 +1,147 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from kithline.bulk import sending
+from kithline.errors import UnavailableError
+from tests.bulk.batches import build_batch, list_received_bodies, post_batch
+from tests.support.chats import (
+    block_user,
+    create_direct_chat,
+    get_error,
+    get_message_page,
+    list_conversations,
+)
+
+
+async def test_each_recipient_gets_one_direct_message(ana, daniel, james):
+    batch = await post_batch(ana, daniel, james)
+
+    assert (batch["sent_count"], batch["recipient_count"]) == (2, 2)
+    assert await list_received_bodies(daniel) == ["Meeting moved"]
+    assert await list_received_bodies(james) == ["Meeting moved"]
+
+
+async def test_recipient_sees_neither_the_batch_nor_the_other_recipients(ana, daniel, james):
+    batch = await post_batch(ana, daniel, james)
+
+    [conversation] = await list_conversations(daniel)
+    visible_data = str([conversation, await get_message_page(daniel, conversation)])
+    assert batch["id"] not in visible_data
+    assert str(james.id) not in visible_data
+
+
+async def test_recipient_gets_a_push(ana, daniel, get_pushes):
+    token = await daniel.enable_push()
+
+    await post_batch(ana, daniel)
+
+    assert len(await get_pushes(token)) == 1
+
+
+async def test_existing_direct_chat_is_reused(ana, daniel):
+    conversation = await create_direct_chat(daniel, ana)
+
+    batch = await post_batch(ana, daniel)
+
+    assert batch["recipients"][0]["conversation_id"] == conversation["id"]
+
+
+async def test_repeated_recipient_and_sender_are_not_counted(ana, daniel):
+    batch = await post_batch(ana, daniel, daniel, ana)
+
+    assert (batch["sent_count"], batch["recipient_count"]) == (1, 1)
+
+
+async def test_unknown_recipient_is_counted_as_not_sent(ana, daniel):
+    batch = await post_batch(ana, recipient_ids=[str(daniel.id), str(uuid4())])
+
+    assert (batch["sent_count"], batch["recipient_count"]) == (1, 2)
+
+
+async def test_batch_without_another_account_is_refused(ana):
+    response = await ana.http.post("/bulk", json=build_batch(ana))
+
+    assert get_error(response) == (422, "no_recipients")
+
+
+async def test_concurrent_retries_send_nothing_twice(ana, daniel):
+    client_id = str(uuid4())
+
+    batches = await asyncio.gather(
+        *(post_batch(ana, daniel, client_id=client_id) for _ in range(8))
+    )
+
+    assert {(batch["id"], batch["sent_count"]) for batch in batches} == {(batches[0]["id"], 1)}
+    assert await list_received_bodies(daniel) == ["Meeting moved"]
+
+
+async def test_failure_in_the_middle_of_a_batch_sends_nothing(ana, daniel, james, monkeypatch):
+    add_message = sending.add_message
+
+    async def fail_after_first_message(context, session, draft):
+        monkeypatch.setattr(sending, "add_message", raise_unavailable)
+        return await add_message(context, session, draft)
+
+    async def raise_unavailable(*_arguments):
+        raise UnavailableError("the database is unavailable")
+
+    monkeypatch.setattr(sending, "add_message", fail_after_first_message)
+
+    response = await ana.http.post("/bulk", json=build_batch(daniel, james))
+
+    assert response.status_code == 503
+    assert await list_received_bodies(daniel) + await list_received_bodies(james) == []
+
+
+async def test_users_can_send_batches_to_each_other_concurrently(ana, daniel, james):
+    accounts = [ana, daniel, james]
+
+    batches = await asyncio.gather(*(post_batch(sender, *accounts) for sender in accounts * 2))
+
+    assert [batch["sent_count"] for batch in batches] == [2] * 6
+
+
+async def test_recipient_who_blocked_the_sender_gets_nothing(ana, daniel, get_pushes):
+    token = await daniel.enable_push()
+    await block_user(daniel, ana)
+
+    await post_batch(ana, daniel)
+
+    assert await list_received_bodies(daniel) == []
+    assert await get_pushes(token) == []
+
+
+async def test_recipient_whom_the_sender_blocked_is_skipped(ana, daniel, james):
+    await block_user(ana, daniel)
+
+    batch = await post_batch(ana, daniel, james)
+
+    assert [recipient["status"] for recipient in batch["recipients"]] == ["failed", "sent"]
+    assert batch["sent_count"] == 1
+
+
+async def test_batch_of_50_recipients_and_1000_code_points_is_accepted(ana, create_account):
+    recipients = [await create_account() for _ in range(50)]
+
+    batch = await post_batch(ana, *recipients, body="😀" * 1_000)
+
+    assert batch["sent_count"] == 50
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("body", " \n "),
+        ("body", "😀" * 1_001),
+        ("body", "a\x00b"),
+        ("recipient_ids", []),
+        ("recipient_ids", [str(uuid4()) for _ in range(51)]),
+    ],
+    ids=["blank", "too long", "NUL", "no recipients", "51 recipients"],
+)
+async def test_invalid_input_names_the_field(ana, daniel, field, value):
+    response = await ana.http.post("/bulk", json=build_batch(daniel, **{field: value}))
+
+    assert (response.status_code, response.json()["field"]) == (422, field)
