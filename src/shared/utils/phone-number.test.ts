@@ -1,6 +1,7 @@
 import {
   extractDigits,
   formatPhoneNumber,
+  formatPhoneText,
   getPhoneRegion,
   normalizePhoneNumber
 } from "./phone-number";
@@ -77,6 +78,16 @@ describe("formatPhoneNumber", () => {
 
   it("uses the international format outside the region", () => {
     expect(formatPhoneNumber("+33639980124", "US")).toBe("+33 6 39 98 01 24");
+  });
+});
+
+describe("formatPhoneText", () => {
+  it.each([
+    ["2025550143", "(202) 555-0143"],
+    ["202.555.0143 x9", "202.555.0143 x9"],
+    ["911", "911"]
+  ])("shows %s as %s", (text, expected) => {
+    expect(formatPhoneText(text, "US")).toBe(expected);
   });
 });
 

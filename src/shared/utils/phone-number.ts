@@ -1,4 +1,5 @@
 import {
+  formatIncompletePhoneNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type PhoneNumber
@@ -26,9 +27,10 @@ const cleanPhoneText = (text: string): string =>
     ? text
     : text.normalize("NFKC").replace(FORMAT_CHARACTERS, "").replace(NON_ASCII_DIGITS, toAsciiDigit);
 
+const toCountry = (region: Region) => (region && isSupportedCountry(region) ? region : undefined);
+
 const parseInRegion = (text: string, region: Region): PhoneNumber | undefined => {
-  const country = region && isSupportedCountry(region) ? region : undefined;
-  const parsed = parsePhoneNumberFromString(text, country);
+  const parsed = parsePhoneNumberFromString(text, toCountry(region));
   if (!parsed) return undefined;
   const migrated = migratePhoneNumber(parsed.number);
   return migrated === parsed.number ? parsed : parsePhoneNumberFromString(migrated);
@@ -64,5 +66,9 @@ export const formatPhoneNumber = (e164: string, region?: Region): string => {
     ? parsed.formatNational()
     : parsed.formatInternational();
 };
+
+/** Groups a bare run of digits for reading, and leaves any other text as the user typed it. */
+export const formatPhoneText = (text: string, region?: Region): string =>
+  /^\+?\d{7,}$/.test(text) ? formatIncompletePhoneNumber(text, toCountry(region)) : text;
 
 export const extractDigits = (text: string): string => cleanPhoneText(text).replace(/\D/g, "");

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 const MAX_REMEMBERED_BATCHES = 50;
-const MAX_INVITEES_PER_BATCH = 50;
+export const MAX_INVITEES_PER_BATCH = 50;
 
 /** A selected contact who has no account. The server never learns about them. */
 export type Invitee = { key: string; name: string };
@@ -19,9 +19,14 @@ export const activitySlice = createSlice({
   initialState,
   reducers: {
     lastTalkedTimesReceived: (state, { payload }: PayloadAction<Record<string, string>>) => {
-      Object.assign(state.lastTalkedAtByUserId, payload);
+      for (const [userId, talkedAt] of Object.entries(payload)) {
+        const previous = state.lastTalkedAtByUserId[userId];
+        if (!previous || Date.parse(talkedAt) > Date.parse(previous)) {
+          state.lastTalkedAtByUserId[userId] = talkedAt;
+        }
+      }
     },
-    inviteesRecorded: (
+    bulkBatchSent: (
       state,
       { payload }: PayloadAction<{ batchId: string; invitees: Invitee[] }>
     ) => {
@@ -31,4 +36,4 @@ export const activitySlice = createSlice({
   }
 });
 
-export const { lastTalkedTimesReceived, inviteesRecorded } = activitySlice.actions;
+export const { lastTalkedTimesReceived, bulkBatchSent } = activitySlice.actions;

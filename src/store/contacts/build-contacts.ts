@@ -1,3 +1,4 @@
+import type { ProfilePublic } from "shared/api/generated";
 import { compareSortKeys, createSortKey, foldText } from "./entries";
 import { linkRecords } from "./relink";
 import type {
@@ -21,6 +22,13 @@ export type ContactSources = {
 const UNRESOLVED = { account: null, changedMatch: null, isSelf: false, record: null };
 
 export const getUserContactKey = (userId: string): string => `user:${userId}`;
+
+export const createAccount = (profile: ProfilePublic): ContactAccount => ({
+  userId: profile.id,
+  name: profile.display_name,
+  maskedEmail: profile.masked_email,
+  avatarPath: profile.avatar_path
+});
 
 export const isAppContact = (contact: Contact): contact is AppContact => contact.account !== null;
 
@@ -65,7 +73,7 @@ const resolveAccount = (
   return record || changedMatch || isSelf ? { ...contact, record, changedMatch, isSelf } : contact;
 };
 
-const createUserContact = (account: ContactAccount): Contact => ({
+export const createUserContact = (account: ContactAccount): Contact => ({
   key: getUserContactKey(account.userId),
   deviceId: null,
   name: account.name,

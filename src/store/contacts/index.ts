@@ -1,8 +1,12 @@
 import type { PersistedSlice, RegisterListeners } from "../types";
+import { registerActivityListeners } from "./activity-listeners";
 import { activitySlice } from "./activity-slice";
+import { registerAddressBookListeners } from "./address-book-listeners";
 import { addressBookSlice } from "./address-book-slice";
+import { registerMatchListeners } from "./match-listeners";
 import { matchesSlice } from "./matches-slice";
 import { organizerSlice } from "./organizer-slice";
+import { registerRelinkListeners } from "./relink-listeners";
 
 export const contactReducers = {
   addressBook: addressBookSlice.reducer,
@@ -17,4 +21,9 @@ export const contactPersistence: PersistedSlice[] = [
   { name: "contactOrganizer", scope: "account", version: 1 }
 ];
 
-export const registerContactListeners: RegisterListeners = () => {};
+export const registerContactListeners: RegisterListeners = (startListening) => {
+  registerAddressBookListeners(startListening);
+  registerMatchListeners(startListening);
+  registerRelinkListeners(startListening);
+  registerActivityListeners(startListening);
+};

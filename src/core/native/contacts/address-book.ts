@@ -7,6 +7,7 @@ import {
   type ContactsPermissionResponse
 } from "expo-contacts";
 import type { AddressBook, AddressBookAccess } from "core/services/contacts";
+import { trackSystemDialog } from "../device/system-dialogs";
 
 const FIELDS = [ContactField.FULL_NAME, ContactField.COMPANY, ContactField.PHONES] as const;
 
@@ -18,7 +19,7 @@ const toAccess = (permission: ContactsPermissionResponse): AddressBookAccess => 
 export const createNativeAddressBook = (): AddressBook => ({
   getAccess: async () => toAccess(await getPermissionsAsync()),
 
-  requestAccess: async () => toAccess(await requestPermissionsAsync()),
+  requestAccess: async () => toAccess(await trackSystemDialog(requestPermissionsAsync)),
 
   presentAccessPicker: async () => {
     await Contact.presentAccessPicker();

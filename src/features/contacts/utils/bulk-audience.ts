@@ -1,15 +1,28 @@
 import type { Invitee } from "store/contacts/activity-slice";
-import type { Contact } from "store/contacts/types";
+import { isAppContact } from "store/contacts/build-contacts";
+import type { AppContact, Contact } from "store/contacts/types";
 
 export const MAX_BULK_RECIPIENTS = 50;
-export const MAX_BULK_BODY_LENGTH = 1_000;
 
-export type BulkAudience = { recipientIds: string[]; invitees: Invitee[] };
+export type BulkAudience = {
+  recipients: AppContact[];
+  invitees: Invitee[];
+  /** Contacts whose number moved to another account. They get nothing until it is accepted. */
+  unconfirmed: Contact[];
+};
 
 /** Each account gets one message, however many selected contacts lead to it. */
-export const createBulkAudience = (contacts: Contact[]): BulkAudience => ({
-  recipientIds: [...new Set(contacts.flatMap(({ account }) => account?.userId ?? []))],
-  invitees: contacts
-    .filter(({ account, isSelf }) => !account && !isSelf)
-    .map(({ key, name }) => ({ key, name }))
-});
+export const createBulkAudience = (contacts: Contact[]): BulkAudience => {
+  const recipientsByUserId = new Map<string, AppContact>();
+  for (const contact of contacts.filter(isAppContact)) {
+    const { userId } = contact.account;
+    if (!recipientsByUserId.has(userId)) recipientsByUserId.set(userId, contact);
+  }
+  return {
+    recipients: [...recipientsByUserId.values()],
+    invitees: contacts
+      .filter(({ account, changedMatch, isSelf }) => !account && !changedMatch && !isSelf)
+      .map(({ key, name }) => ({ key, name })),
+    unconfirmed: contacts.filter(({ changedMatch }) => changedMatch)
+  };
+};

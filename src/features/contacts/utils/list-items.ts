@@ -8,6 +8,15 @@ export const ALL_FILTER = "all";
 export const APP_FILTER = "app";
 export const FAVORITES_FILTER = "favorites";
 
+export const BUILT_IN_FILTERS = [
+  { id: ALL_FILTER, name: "All" },
+  { id: APP_FILTER, name: "On the app" },
+  { id: FAVORITES_FILTER, name: "Favorites" }
+];
+
+export const isBuiltInFilter = (filter: string): boolean =>
+  BUILT_IN_FILTERS.some(({ id }) => id === filter);
+
 /** `filter` is one of the constants above or the id of a group. */
 export const filterContacts = (
   contacts: Contact[],
@@ -31,4 +40,15 @@ export const insertSectionTitles = (sortedContacts: Contact[]): ContactListItem[
     previousTitle = title;
   }
   return items;
+};
+
+/** Maps a record id to the names of its groups, such as "Family, Hiking". */
+export const getGroupNamesByRecordId = (groups: ContactGroup[]): Map<string, string> => {
+  const groupNames = new Map<string, string>();
+  for (const { name, recordIds } of groups) {
+    for (const id of recordIds) {
+      groupNames.set(id, groupNames.has(id) ? `${groupNames.get(id)}, ${name}` : name);
+    }
+  }
+  return groupNames;
 };

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import { IconButton } from "shared/components/IconButton";
+import { PersonRow } from "shared/components/PersonRow";
+import { SectionHeader } from "shared/components/SectionHeader";
+import { formatCount } from "shared/utils/text";
+import { getAvatarProps } from "../utils/avatar";
+import { MAX_BULK_RECIPIENTS, type BulkAudience } from "../utils/bulk-audience";
+import { ContactRow } from "./ContactRow";
+import { InviteeList } from "./InviteeList";
+
+/** A selection far over the limit is shortened in the picker, not row by row. */
+const MAX_ROW_COUNT = 2 * MAX_BULK_RECIPIENTS;
+
+type Props = { audience: BulkAudience; onRemove: (userId: string) => void };
+
+export const BulkRecipientList = ({ audience, onRemove }: Props) => {
+  const navigation = useNavigation();
+  const { recipients, unconfirmed, invitees } = audience;
+  return (
+    <>
+      {recipients.length > 0 && (
+        <SectionHeader title={formatCount(recipients.length, "recipient")} />
+      )}
+      {recipients.slice(0, MAX_ROW_COUNT).map((contact) => (
+        <PersonRow
+          key={contact.key}
+          {...getAvatarProps(contact)}
+          actions={
+            recipients.length > 1 && (
+              <IconButton
+                icon={X}
+                label={`Remove ${contact.name}`}
+                color="textMuted"
+                iconSize={20}
+                onPress={() => onRemove(contact.account.userId)}
+              />
+            )
+          }
+        />
+      ))}
+      {unconfirmed.length > 0 && <SectionHeader title="Left out until you check" />}
+      {unconfirmed.map((contact) => (
+        <ContactRow
+          key={contact.key}
+          contact={contact}
+          onPress={(contactKey) => navigation.navigate("ContactDetail", { contactKey })}
+        />
+      ))}
+      <InviteeList invitees={invitees} />
+    </>
+  );
+};

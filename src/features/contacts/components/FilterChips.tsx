@@ -1,0 +1,33 @@
+import { memo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { spacing } from "core/theme";
+import { Chip } from "shared/components/Chip";
+import { selectContactGroups } from "store/contacts/selectors";
+import { useAppSelector } from "store/hooks";
+import { BUILT_IN_FILTERS } from "../utils/list-items";
+
+type Props = { filter: string; onChange: (filter: string) => void };
+
+export const FilterChips = memo(function FilterChips({ filter, onChange }: Props) {
+  const groups = useAppSelector(selectContactGroups);
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Filter"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
+      {[...BUILT_IN_FILTERS, ...groups].map(({ id, name }) => (
+        <Chip key={id} label={name} isSelected={id === filter} onPress={() => onChange(id)} />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm }
+});

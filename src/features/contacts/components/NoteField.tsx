@@ -1,0 +1,37 @@
+import { useRef, useState } from "react";
+import { TextField } from "shared/components/TextField";
+import { updateContact } from "store/contacts/thunks";
+import type { Contact } from "store/contacts/types";
+import { useAppDispatch } from "store/hooks";
+
+const MAX_NOTE_LENGTH = 4_000;
+const SAVE_DELAY_MS = 400;
+
+export const NoteField = ({ contact }: { contact: Contact }) => {
+  const dispatch = useAppDispatch();
+  const [draft, setDraft] = useState<string | null>(null);
+  const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // Each save rebuilds the contact list, so it waits for a pause. Leaving does not cancel it.
+  const changeNote = (note: string) => {
+    setDraft(note);
+    clearTimeout(saveTimer.current);
+    saveTimer.current = setTimeout(
+      () => dispatch(updateContact(contact.key, { note })),
+      SAVE_DELAY_MS
+    );
+  };
+
+  return (
+    <TextField
+      label="Private note"
+      placeholder="Birthday, how you met, what to ask next time…"
+      hint="Saved on this phone. Only you can see it."
+      multiline
+      maxLength={MAX_NOTE_LENGTH}
+      characterLimit={MAX_NOTE_LENGTH}
+      value={draft ?? contact.record?.note ?? ""}
+      onChangeText={changeNote}
+    />
+  );
+};

@@ -1,0 +1,41 @@
+import { formatCount } from "shared/utils/text";
+import { showToast } from "shared/utils/toast";
+import type { ExportFileProblem } from "store/contacts/export-file";
+import { exportOrganizer, importOrganizer } from "store/contacts/thunks";
+import { useAppDispatch } from "store/hooks";
+
+const PROBLEM_MESSAGES: Record<ExportFileProblem, string> = {
+  invalid: "That isn’t a Kithline contacts file. Nothing was changed.",
+  newer_version: "That file is from a newer version of Kithline. Update the app to import it."
+};
+
+const showError = (message: string) => showToast(message, { tone: "error" });
+
+export const useOrganizerFile = (): Record<"exportFile" | "importFile", () => Promise<void>> => {
+  const dispatch = useAppDispatch();
+
+  const exportFile = async () => {
+    try {
+      await dispatch(exportOrganizer());
+    } catch {
+      showError("Couldn’t create the file. Free up some storage and try again.");
+    }
+  };
+
+  const importFile = async () => {
+    try {
+      const result = await dispatch(importOrganizer());
+      if (typeof result === "string") {
+        showError(PROBLEM_MESSAGES[result]);
+      } else if (result) {
+        const groups = formatCount(result.groups.length, "group");
+        const contacts = formatCount(result.records.length, "contact");
+        showToast(`Imported ${groups} and details for ${contacts}`, { tone: "success" });
+      }
+    } catch {
+      showError("Couldn’t read that file. Nothing was changed.");
+    }
+  };
+
+  return { exportFile, importFile };
+};

@@ -1,0 +1,98 @@
+import { CommonActions } from "@react-navigation/native";
+import { FormikProvider, useFormik } from "formik";
+import Send from "lucide-react-native/icons/send";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { PageProps } from "core/navigation/routes";
+import { spacing } from "core/theme";
+import { Button } from "shared/components/Button";
+import { DetailHeader } from "shared/components/DetailHeader";
+import { FormScreen } from "shared/components/FormScreen";
+import { FormTextField } from "shared/components/FormTextField";
+import { Notice } from "shared/components/Notice";
+import { useDateFormat } from "shared/hooks/use-date-format";
+import { useDiscardGuard } from "shared/hooks/use-discard-guard";
+import { BulkRecipientList } from "../components/BulkRecipientList";
+import { useBulkAudience } from "../hooks/use-bulk-audience";
+import { useSendBulkBatch } from "../hooks/use-send-bulk-batch";
+import { getRecipientCountProblem, getSendErrorMessage } from "../utils/bulk-errors";
+import { bulkMessageSchema, MAX_BULK_BODY_LENGTH } from "../utils/schemas";
+
+export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer">) => {
+  const audience = useBulkAudience(route.params);
+  const sendBatch = useSendBulkBatch();
+  const { formatTime } = useDateFormat();
+  const [sendError, setSendError] = useState<string | null>(null);
+
+  // Leaving the summary returns to where the user started, not to the picker or this form.
+  const showSummary = (batchId: string) => {
+    const state = navigation.getState();
+    const routes = [
+      ...state.routes.filter(({ name }) => name !== "BulkRecipients" && name !== "BulkComposer"),
+      { name: "BulkSummary", params: { batchId } }
+    ];
+    navigation.dispatch(CommonActions.reset({ routes, index: routes.length - 1 }));
+  };
+
+  const formik = useFormik({
+    initialValues: { body: route.params.body ?? "" },
+    validationSchema: bulkMessageSchema,
+    onSubmit: async ({ body }) => {
+      setSendError(null);
+      try {
+        const batchId = await sendBatch(audience, body.trim());
+        allowLeaving();
+        showSummary(batchId);
+      } catch (error) {
+        setSendError(getSendErrorMessage(error, formatTime));
+      }
+    }
+  });
+  const allowLeaving: () => void = useDiscardGuard(formik.dirty);
+
+  const recipientCount = audience.recipients.length;
+  const countProblem = getRecipientCountProblem(recipientCount);
+  const footer = (
+    <>
+      <Notice tone="error" message={sendError} />
+      <Button
+        label={`Send to ${recipientCount}`}
+        icon={Send}
+        disabled={countProblem !== null}
+        isBusy={formik.isSubmitting}
+        onPress={formik.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <FormikProvider value={formik}>
+      <FormScreen
+        header={<DetailHeader title="Bulk message" />}
+        footer={recipientCount > 0 && footer}
+        contentStyle={styles.content}
+      >
+        <View style={styles.form}>
+          <Notice tone="warning" message={countProblem} />
+          {recipientCount > 0 && (
+            <FormTextField
+              name="body"
+              label="Message"
+              placeholder="Write once, send to everyone"
+              hint="Each person gets it as their own chat and can’t see the others."
+              multiline
+              autoFocus={countProblem === null}
+              characterLimit={MAX_BULK_BODY_LENGTH}
+            />
+          )}
+        </View>
+        <BulkRecipientList audience={audience} onRemove={audience.removeRecipient} />
+      </FormScreen>
+    </FormikProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: 0, gap: 0 },
+  form: { gap: spacing.xl, padding: spacing.gutter, paddingBottom: spacing.xs }
+});

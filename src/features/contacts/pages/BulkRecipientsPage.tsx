@@ -1,0 +1,10 @@
+import type { PageProps } from "core/navigation/routes";
+import { ContactPicker } from "../components/ContactPicker";
+
+export const BulkRecipientsPage = ({ navigation }: PageProps<"BulkRecipients">) => (
+  <ContactPicker
+    title="Bulk message"
+    submitLabel="Next"
+    onSubmit={(contactKeys) => navigation.navigate("BulkComposer", { contactKeys })}
+  />
+);
