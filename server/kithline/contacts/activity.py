@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import and_, col, select
+from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.calls.history import select_last_answered_at
 from kithline.contacts.schemas import ContactActivity
 from kithline.conversations.models import Conversation, ConversationKind, Membership
 from kithline.messages.models import Message, MessageKind
@@ -23,7 +24,7 @@ async def list_activity(session: AsyncSession, *, user_id: UUID) -> list[Contact
     rows = await session.exec(
         select(
             peer.user_id,
-            last_message_at,
+            func.greatest(last_message_at, select_last_answered_at(col(Conversation.id))),
         )
         .select_from(Membership)
         .join(Conversation, col(Conversation.id) == Membership.conversation_id)

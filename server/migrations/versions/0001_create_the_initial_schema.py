@@ -86,6 +86,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
     op.create_table(
+        "bulk_batch",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("sent_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["profile.id"], name=op.f("fk_bulk_batch_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bulk_batch")),
+        sa.UniqueConstraint(
+            "sender_id", "client_id", name=op.f("uq_bulk_batch_sender_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_bulk_batch_sender_id_created_at"),
+        "bulk_batch",
+        ["sender_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "conversation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -176,6 +199,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_remote_sign_out_user_id"), "remote_sign_out", ["user_id"], unique=False
     )
+    op.create_table(
+        "bulk_recipient",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["bulk_batch.id"],
+            name=op.f("fk_bulk_recipient_batch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversation.id"],
+            name=op.f("fk_bulk_recipient_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_bulk_recipient_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("batch_id", "user_id", name=op.f("pk_bulk_recipient")),
+    )
+    op.create_index(
+        op.f("ix_bulk_recipient_conversation_id"),
+        "bulk_recipient",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bulk_recipient_user_id"), "bulk_recipient", ["user_id"], unique=False)
     op.create_table(
         "call",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -500,6 +553,9 @@ def downgrade() -> None:
     )
     op.drop_index("ix_call_conversation_id_answered_at", table_name="call")
     op.drop_table("call")
+    op.drop_index(op.f("ix_bulk_recipient_user_id"), table_name="bulk_recipient")
+    op.drop_index(op.f("ix_bulk_recipient_conversation_id"), table_name="bulk_recipient")
+    op.drop_table("bulk_recipient")
     op.drop_index(op.f("ix_remote_sign_out_user_id"), table_name="remote_sign_out")
     op.drop_table("remote_sign_out")
     op.drop_table("presence")
@@ -510,6 +566,8 @@ def downgrade() -> None:
     op.drop_table("device")
     op.drop_index(op.f("ix_conversation_created_by"), table_name="conversation")
     op.drop_table("conversation")
+    op.drop_index(op.f("ix_bulk_batch_sender_id_created_at"), table_name="bulk_batch")
+    op.drop_table("bulk_batch")
     op.drop_index(op.f("ix_block_blocked_id"), table_name="block")
     op.drop_table("block")
     op.drop_index(op.f("ix_sign_in_code_expires_at"), table_name="sign_in_code")

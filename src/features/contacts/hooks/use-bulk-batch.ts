@@ -1,10 +1,10 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { defineServerEvent } from "core/realtime/server-event";
 import { useApiClient } from "shared/api";
 import { getBulkBatch, type BulkBatchDetail } from "shared/api/generated";
 import { isCatchUpAction } from "store/connection/slice";
+import { receiptUpdated } from "store/conversations/actions";
 import { useAppStore } from "store/hooks";
 import { messageCreated } from "store/messages/actions";
 
@@ -15,10 +15,7 @@ export const BULK_HISTORY_KEY = ["bulk-history"];
 
 export const getBulkBatchKey = (batchId: string): string[] => ["bulk-batch", batchId];
 
-const isStatusEvent = isAnyOf(
-  defineServerEvent<{ conversation_id: string }>("receipt:update"),
-  messageCreated
-);
+const isStatusEvent = isAnyOf(receiptUpdated, messageCreated);
 
 /** Fetches a batch, and again whenever one of its recipients receives, reads or replies. */
 export const useBulkBatch = (batchId: string): UseQueryResult<BulkBatchDetail> => {

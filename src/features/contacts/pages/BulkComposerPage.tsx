@@ -29,9 +29,9 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
     const state = navigation.getState();
     const routes = [
       ...state.routes.filter(({ name }) => name !== "BulkRecipients" && name !== "BulkComposer"),
-      { name: "BulkSummary", params: { batchId } }
+      { key: `BulkSummary-${batchId}`, name: "BulkSummary", params: { batchId } }
     ];
-    navigation.dispatch(CommonActions.reset({ routes, index: routes.length - 1 }));
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   };
 
   const formik = useFormik({
