@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { CodeField as ConfirmationCodeField } from "react-native-confirmation-code-field";
 import { COMPACT_FONT_SCALE, createThemedStyles, radius, spacing } from "core/theme";
+import { extractDigits } from "shared/utils/phone-number";
 import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
@@ -20,7 +21,7 @@ export const CodeField = ({ value, onChange, onComplete, error }: Props) => {
   const styles = useStyles();
 
   const handleChangeText = (text: string) => {
-    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const code = extractDigits(text).slice(0, CODE_LENGTH);
     onChange(code);
     if (code.length === CODE_LENGTH && code !== value) onComplete(code);
   };
@@ -38,6 +39,7 @@ export const CodeField = ({ value, onChange, onComplete, error }: Props) => {
         value={value}
         onChangeText={handleChangeText}
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -57,6 +59,7 @@ export const CodeField = ({ value, onChange, onComplete, error }: Props) => {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.lg },
+  input: { color: colors.transparent },
   cells: { gap: spacing.md },
   cell: {
     flex: 1,

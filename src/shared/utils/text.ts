@@ -11,6 +11,7 @@ export const formatCount = (count: number, singular: string, plural = `${singula
   `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
 
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}/u;
+const LETTER = /\p{L}/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const findInitial = (word: string): string | undefined =>
@@ -18,10 +19,14 @@ const findInitial = (word: string): string | undefined =>
     (grapheme) => LETTER_OR_DIGIT.test(grapheme) || EMOJI.test(grapheme)
   );
 
-/** Returns the initials of the first and last word. A leading emoji stands alone, unbroken. */
+/**
+ * Returns the initials of the first and last word. A leading emoji stands alone, unbroken, and
+ * a name without letters, such as a phone number, has none.
+ */
 export const getInitials = (name: string): string => {
   const [first = "", ...others] = name.split(/\s+/).flatMap((word) => findInitial(word) ?? []);
   if (EMOJI.test(first)) return first;
+  if (!LETTER.test(name)) return "";
   const last = others.filter((initial) => !EMOJI.test(initial)).at(-1) ?? "";
   return (first + last).toUpperCase();
 };

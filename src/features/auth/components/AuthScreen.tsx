@@ -18,9 +18,11 @@ export const AuthScreen = ({ header, emblem, title, subtitle, children }: Props)
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="textMuted" align="center">
-        {subtitle}
-      </Text>
+      {subtitle && (
+        <Text color="textMuted" align="center">
+          {subtitle}
+        </Text>
+      )}
     </View>
     {children}
   </FormScreen>

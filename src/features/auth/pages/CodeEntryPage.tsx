@@ -61,7 +61,7 @@ export const CodeEntryPage = ({ route }: PageProps<"CodeEntry">) => {
           onPress={entry.resendCode}
         />
         <Text variant="caption" color="textMuted" align="center">
-          The code works for 10 minutes. Check your spam folder too.
+          Nothing yet? Check your spam folder.
         </Text>
       </View>
     </AuthScreen>

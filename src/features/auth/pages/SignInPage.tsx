@@ -31,7 +31,7 @@ export const SignInPage = ({ navigation }: PageProps<"SignIn">) => {
         </View>
       }
       title="Welcome to Kithline"
-      subtitle="Chats, calls and plans with your people."
+      subtitle={!isCompact && "Chats, calls and plans with your people."}
     >
       <FormikProvider value={formik}>
         <EmailField onSubmitEditing={() => passwordRef.current?.focus()} />
@@ -78,7 +78,7 @@ export const SignInPage = ({ navigation }: PageProps<"SignIn">) => {
 
 const styles = StyleSheet.create({
   mark: { marginTop: 76 },
-  compactMark: { marginTop: spacing.xl },
+  compactMark: { marginTop: spacing.md },
   forgotPassword: { alignSelf: "flex-end", marginBottom: -spacing.xs },
   actions: { gap: spacing.lg },
   signUp: {
