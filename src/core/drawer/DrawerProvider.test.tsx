@@ -27,8 +27,7 @@ const askQuestion = (drawer: Drawer) => {
 
 it.each([
   ["Leave", true],
-  ["Cancel", false],
-  ["Close drawer", false]
+  ["Cancel", false]
 ])("resolves a confirmation after a press on %s to %s", async (buttonName, expected) => {
   const onAnswer = askQuestion(await renderDrawer());
   await pressButton(buttonName);

@@ -4,8 +4,9 @@ import type { TextInput } from "react-native";
 import { object } from "yup";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
-import { useAccountForm } from "../hooks/use-account-form";
+import { useRequestForm } from "shared/hooks/use-request-form";
 import { useCodeRequest } from "../hooks/use-code-request";
+import { describeAccountError } from "../utils/account-errors";
 import { emailSchema, newPasswordSchema } from "../utils/validation";
 import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
@@ -18,9 +19,10 @@ type Props = { purpose: "signUp" | "resetPassword"; initialEmail: string; passwo
 export const NewCredentialsForm = ({ purpose, initialEmail, passwordLabel }: Props) => {
   const sendCode = useCodeRequest();
   const passwordRef = useRef<TextInput>(null);
-  const { formik, formError, submit } = useAccountForm({
+  const { formik, formError, submit } = useRequestForm({
     initialValues: { email: initialEmail, password: "" },
     validationSchema,
+    describeError: describeAccountError,
     onSubmit: (values) => sendCode({ purpose, ...values })
   });
 

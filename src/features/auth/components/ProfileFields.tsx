@@ -2,16 +2,26 @@ import { FormikProvider } from "formik";
 import { useRef } from "react";
 import type { TextInput } from "react-native";
 import { FormTextField } from "shared/components/FormTextField";
-import type { AccountForm } from "../hooks/use-account-form";
+import { PhotoField } from "shared/components/PhotoField";
+import type { RequestForm } from "shared/hooks/use-request-form";
+import { useAppSelector } from "store/hooks";
+import { selectAccountId } from "store/session/selectors";
 import type { ProfileValues } from "../hooks/use-profile-form";
 import { MAX_NAME_LENGTH } from "../utils/validation";
-import { ProfilePhotoField } from "./ProfilePhotoField";
 
-export const ProfileFields = ({ form }: { form: AccountForm<ProfileValues> }) => {
+export const ProfileFields = ({ form }: { form: RequestForm<ProfileValues> }) => {
+  const { values, setFieldValue } = form.formik;
+  const accountId = useAppSelector(selectAccountId);
   const phoneRef = useRef<TextInput>(null);
   return (
     <FormikProvider value={form.formik}>
-      <ProfilePhotoField />
+      <PhotoField
+        id={accountId ?? ""}
+        name={values.name}
+        menuTitle="Profile photo"
+        value={values.photo}
+        onChange={(uri) => setFieldValue("photo", uri)}
+      />
       <FormTextField
         name="name"
         label="Name"

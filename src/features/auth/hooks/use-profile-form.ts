@@ -1,23 +1,23 @@
 import { object, string } from "yup";
 import { useServices } from "core/services";
+import { useRequestForm, type RequestForm } from "shared/hooks/use-request-form";
 import { formatPhoneNumber, getPhoneRegion, normalizePhoneNumber } from "shared/utils/phone-number";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectOwnProfile } from "store/session/selectors";
 import { saveProfile } from "store/settings/profile-thunks";
-import { INVALID_PHONE_MESSAGE } from "../utils/account-errors";
+import { describeAccountError, INVALID_PHONE_MESSAGE } from "../utils/account-errors";
 import { nameSchema } from "../utils/validation";
-import { useAccountForm, type AccountForm } from "./use-account-form";
 
 /** `photo` is the saved `avatar_path`, the URI of a newly picked image, or null. */
 export type ProfileValues = { name: string; phone: string; photo: string | null };
 
-export const useProfileForm = (onSaved?: () => void): AccountForm<ProfileValues> => {
+export const useProfileForm = (onSaved?: () => void): RequestForm<ProfileValues> => {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectOwnProfile);
   const { region } = useServices().locale.getSettings();
   const regions = [region, getPhoneRegion(profile?.phone_e164)];
 
-  return useAccountForm<ProfileValues>({
+  return useRequestForm<ProfileValues>({
     initialValues: {
       name: profile?.display_name ?? "",
       phone: profile?.phone_e164 ? formatPhoneNumber(profile.phone_e164) : "",
@@ -33,6 +33,7 @@ export const useProfileForm = (onSaved?: () => void): AccountForm<ProfileValues>
           (text) => !text || !!normalizePhoneNumber(text, regions)
         )
     }),
+    describeError: describeAccountError,
     onSubmit: async ({ name, phone, photo }) => {
       const phoneE164 = normalizePhoneNumber(phone, regions);
       await dispatch(saveProfile({ displayName: name.trim(), phoneE164, photo }));

@@ -2,10 +2,11 @@ import { useState } from "react";
 import { object, string } from "yup";
 import { useApiClient } from "shared/api";
 import { logIn } from "shared/api/generated";
+import { useRequestForm, type RequestForm } from "shared/hooks/use-request-form";
 import { useAppDispatch } from "store/hooks";
 import { startSession } from "store/session/thunks";
+import { describeAccountError } from "../utils/account-errors";
 import { emailSchema } from "../utils/validation";
-import { useAccountForm, type AccountForm } from "./use-account-form";
 import { useCodeRequest } from "./use-code-request";
 
 const validationSchema = object({
@@ -13,7 +14,7 @@ const validationSchema = object({
   password: string().required("Enter your password.")
 });
 
-type SignInForm = AccountForm<{ email: string; password: string }> & {
+type SignInForm = RequestForm<{ email: string; password: string }> & {
   /** Needs only the email. */
   sendSignInCode: () => Promise<void>;
   isSendingCode: boolean;
@@ -25,9 +26,10 @@ export const useSignInForm = (): SignInForm => {
   const sendCode = useCodeRequest();
   const [isSendingCode, setIsSendingCode] = useState(false);
 
-  const form = useAccountForm({
+  const form = useRequestForm({
     initialValues: { email: "", password: "" },
     validationSchema,
+    describeError: describeAccountError,
     onSubmit: async ({ email, password }) => {
       const { data } = await logIn({ client, body: { email: email.trim(), password } });
       await dispatch(startSession(data));

@@ -1,4 +1,5 @@
 import { getErrorMessage, toApiError } from "shared/api";
+import type { FormError } from "shared/hooks/use-request-form";
 import { formatCount } from "shared/utils/text";
 import { INVALID_EMAIL_MESSAGE } from "./validation";
 
@@ -17,7 +18,7 @@ const MESSAGES = {
 };
 
 /** Keyed by the error's code or, for `invalid_input`, by the field that the server names. */
-const FIELD_ERRORS: Record<string, AccountError> = {
+const FIELD_ERRORS: Record<string, FormError> = {
   invalid_credentials: { field: "password", message: "Wrong email or password." },
   wrong_password: { field: "currentPassword", message: "That isn’t your current password." },
   phone_taken: { field: "phone", message: "This number belongs to another Kithline account." },
@@ -26,15 +27,12 @@ const FIELD_ERRORS: Record<string, AccountError> = {
   display_name: { field: "name", message: "Use letters, numbers or emoji in your name." }
 };
 
-export type AccountError = { message: string; field?: string };
-
 const formatWait = (seconds: number) =>
   seconds < 60
     ? formatCount(Math.ceil(seconds), "second")
     : formatCount(Math.ceil(seconds / 60), "minute");
 
-/** Returns the user's words for a failed account request, and the form field that they belong to. */
-export const describeAccountError = (error: unknown): AccountError => {
+export const describeAccountError = (error: unknown): FormError => {
   const { code, field, retryAfterSeconds } = toApiError(error);
   if (code === "rate_limited" && retryAfterSeconds) {
     return { message: `Too many attempts. Try again in ${formatWait(retryAfterSeconds)}.` };

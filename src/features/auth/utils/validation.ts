@@ -1,8 +1,9 @@
 import { string } from "yup";
 import { countCodePoints } from "shared/utils/text";
+import { createTextSchema } from "shared/utils/validation";
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 export const MAX_NAME_LENGTH = 40;
 
 export const INVALID_EMAIL_MESSAGE = "Enter a valid email address.";
@@ -28,11 +29,7 @@ export const newPasswordSchema = string()
     (password = "") => countCodePoints(password) <= MAX_PASSWORD_LENGTH
   );
 
-export const nameSchema = string()
-  .trim()
-  .required("Enter your name.")
-  .test(
-    "max-length",
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-    (name) => countCodePoints(name ?? "") <= MAX_NAME_LENGTH
-  );
+export const nameSchema = createTextSchema({
+  maxLength: MAX_NAME_LENGTH,
+  requiredMessage: "Enter your name."
+});

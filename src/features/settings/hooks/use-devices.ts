@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useDrawer } from "core/drawer";
-import { getErrorCode, getErrorMessage, useApiClient } from "shared/api";
+import { getErrorCode, useApiClient } from "shared/api";
 import { listDevices, revokeDevice, type DevicePublic } from "shared/api/generated";
-import { showToast } from "shared/utils/toast";
+import { showErrorToast, showToast } from "shared/utils/toast";
 
 const QUERY_KEY = ["devices"];
 
@@ -30,7 +30,7 @@ export const useDeviceSignOut = (
         // The device has signed out by itself since the list was loaded.
         if (getErrorCode(error) !== "not_found") throw error;
       }),
-    onError: (error) => showToast(getErrorMessage(error), { tone: "error" }),
+    onError: (error) => showErrorToast(error),
     onSuccess: () => {
       showToast(`${name} was signed out`, { tone: "success" });
       queryClient.setQueryData<DevicePublic[]>(QUERY_KEY, (devices) =>

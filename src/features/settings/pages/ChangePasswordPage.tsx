@@ -4,7 +4,7 @@ import type { TextInput } from "react-native";
 import { object, string } from "yup";
 import type { PageProps } from "core/navigation/routes";
 import { PasswordField } from "features/auth/components/PasswordField";
-import { useAccountForm } from "features/auth/hooks/use-account-form";
+import { describeAccountError } from "features/auth/utils/account-errors";
 import { newPasswordSchema } from "features/auth/utils/validation";
 import { Button } from "shared/components/Button";
 import { DetailHeader } from "shared/components/DetailHeader";
@@ -12,6 +12,7 @@ import { FormScreen } from "shared/components/FormScreen";
 import { Notice } from "shared/components/Notice";
 import { Text } from "shared/components/Text";
 import { useDiscardGuard } from "shared/hooks/use-discard-guard";
+import { useRequestForm } from "shared/hooks/use-request-form";
 import { showToast } from "shared/utils/toast";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectOwnProfile } from "store/session/selectors";
@@ -22,12 +23,13 @@ export const ChangePasswordPage = ({ navigation }: PageProps<"ChangePassword">) 
   const hasPassword = useAppSelector(selectOwnProfile)?.has_password ?? true;
   const newPasswordRef = useRef<TextInput>(null);
 
-  const { formik, formError, submit } = useAccountForm({
+  const { formik, formError, submit } = useRequestForm({
     initialValues: { currentPassword: "", newPassword: "" },
     validationSchema: object({
       currentPassword: hasPassword ? string().required("Enter your current password.") : string(),
       newPassword: newPasswordSchema
     }),
+    describeError: describeAccountError,
     onSubmit: handleSubmit
   });
   const allowLeaving = useDiscardGuard(formik.dirty);

@@ -5,6 +5,7 @@ import { DetailHeader } from "shared/components/DetailHeader";
 import { Screen } from "shared/components/Screen";
 import { Text } from "shared/components/Text";
 import { AccountSection } from "../components/AccountSection";
+import { NotificationsSection } from "../components/NotificationsSection";
 import { PrivacySection } from "../components/PrivacySection";
 import { ProfileCard } from "../components/ProfileCard";
 import { ThemeSection } from "../components/ThemeSection";
@@ -18,6 +19,7 @@ export const SettingsPage = () => {
         <ProfileCard />
         <ThemeSection />
         <PrivacySection />
+        <NotificationsSection />
         <AccountSection />
         <Text variant="caption" color="textMuted" align="center" style={styles.version}>
           Kithline {appInfo.version}
