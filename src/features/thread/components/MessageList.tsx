@@ -82,7 +82,6 @@ export const MessageList = (props: Props) => {
         ref={listRef}
         role="region"
         aria-label="Messages"
-        tabIndex={0}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}

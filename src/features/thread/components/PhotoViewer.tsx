@@ -63,7 +63,7 @@ export const PhotoViewer = ({ message, photo }: Props) => {
         />
       )}
       {message.body !== "" && (
-        <ScrollView tabIndex={0} style={styles.caption}>
+        <ScrollView style={styles.caption}>
           <Text>{message.body}</Text>
         </ScrollView>
       )}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { RootRoutes } from "core/navigation/routes";
+import { JoinCallBar } from "features/calls/components/JoinCallBar";
 import type { Message } from "shared/api/models";
 import { Screen } from "shared/components/Screen";
 import { setDraft } from "store/drafts/slice";
@@ -60,8 +61,13 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
           onClose={() => setSearchQuery(null)}
         />
       ) : (
-        <ThreadHeader conversationId={conversationId} onSearch={() => setSearchQuery("")} />
+        <ThreadHeader
+          conversationId={conversationId}
+          isWritable={isWritable}
+          onSearch={() => setSearchQuery("")}
+        />
       )}
+      <JoinCallBar conversationId={conversationId} />
       <StrangerBar conversationId={conversationId} />
 
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "core/theme";
+import { CallButtons } from "features/calls/components/CallButtons";
 import { Avatar } from "shared/components/Avatar";
 import { DetailHeader } from "shared/components/DetailHeader";
 import { IconButton } from "shared/components/IconButton";
@@ -15,9 +16,9 @@ import { useThreadStatus } from "../hooks/use-thread-status";
 const MIN_WIDTH_FOR_AVATAR = 360;
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
-type Props = { conversationId: string; onSearch: () => void };
+type Props = { conversationId: string; isWritable: boolean; onSearch: () => void };
 
-export const ThreadHeader = ({ conversationId, onSearch }: Props) => {
+export const ThreadHeader = ({ conversationId, isWritable, onSearch }: Props) => {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const avatar = useAppSelector((state) => selectConversationAvatar(state, conversationId));
@@ -28,6 +29,7 @@ export const ThreadHeader = ({ conversationId, onSearch }: Props) => {
       trailing={
         <>
           <IconButton icon={Search} label="Search in chat" iconSize={22} onPress={onSearch} />
+          {isWritable && <CallButtons conversationId={conversationId} />}
         </>
       }
     >

@@ -1,0 +1,186 @@
+import {
+  captureScreen,
+  createAccount,
+  createDirectChat,
+  createGroupChat,
+  expect,
+  openChat,
+  postMessage,
+  pressButton,
+  pressLong,
+  test,
+  type Account
+} from "../support";
+import {
+  chooseMessageAction,
+  createAcquaintances,
+  getComposer,
+  getMessage,
+  openThread,
+  postNotes,
+  pressDrawerButton,
+  sendText
+} from "../thread/thread-page";
+
+const MESSAGES_URL = "**/conversations/*/messages*";
+
+const addReaction = (account: Account, messageId: string, emoji: string) =>
+  account.api.put(`/messages/${messageId}/reaction`, { emoji });
+
+const createLaunchTeam = async () => {
+  const [ana, daniel, priya] = await Promise.all([
+    createAccount("Ana Reyes"),
+    createAccount("Daniel Kim"),
+    createAccount("Priya Shah")
+  ]);
+  const chatId = await createGroupChat(ana, "Launch team", [daniel, priya]);
+  const question = await postMessage(ana, chatId, "Can we go through it once more before we ship?");
+  const answer = await postMessage(daniel, chatId, "Works for me. I’ll bring the numbers.");
+  await addReaction(ana, answer.id, "👍");
+  await addReaction(daniel, answer.id, "👍");
+  await addReaction(priya, answer.id, "🎉");
+  await postMessage(priya, chatId, "Yes, please.", { reply_to_id: question.id });
+  await postMessage(priya, chatId, "I fixed the sign-up copy last night.");
+  await postMessage(priya, chatId, "Final screens are ready for a look");
+  return { ana, daniel, priya, chatId };
+};
+
+test("group thread and its drawers", async ({ openPhone }) => {
+  const { ana, daniel } = await createLaunchTeam();
+  const danielPage = await openThread(openPhone(daniel), "Launch team");
+  const page = await openThread(openPhone(ana), "Launch team");
+  await getComposer(danielPage).fill("O");
+  await expect(page.getByText(/is typing/)).toBeVisible();
+  await captureScreen(page, "thread-group", { small: true });
+
+  await pressLong(getMessage(page, "Can we go through it"));
+  await captureScreen(page, "thread-menu", { small: true });
+  await pressDrawerButton(page, "Message info");
+  await expect(page.getByRole("group", { name: "Read by" })).toBeVisible();
+  await captureScreen(page, "thread-message-info");
+  await page.getByRole("button", { name: "Close drawer" }).click({ position: { x: 9, y: 9 } });
+
+  await pressLong(page.getByRole("button", { name: "🎉 1 reaction" }));
+  await captureScreen(page, "thread-reactions");
+  await page.getByRole("button", { name: "Close drawer" }).click({ position: { x: 9, y: 9 } });
+
+  await chooseMessageAction(getMessage(page, "Final screens"), "More reactions");
+  await captureScreen(page, "thread-all-reactions");
+});
+
+test("composer", async ({ openPhone }) => {
+  const { ana, daniel } = await createLaunchTeam();
+  await postMessage(ana, await createDirectChat(ana, daniel), "Thanks for the numbers");
+  const page = await openThread(openPhone(ana), "Launch team");
+
+  await chooseMessageAction(getMessage(page, "Can we go through it"), "Edit");
+  await captureScreen(page, "thread-edit");
+  await pressButton(page, "Cancel edit");
+
+  await chooseMessageAction(getMessage(page, "Final screens"), "Reply");
+  await getComposer(page).fill("They look great. One thought about the first screen. ".repeat(76));
+  await captureScreen(page, "thread-reply-too-long", { small: true });
+  await pressButton(page, "Cancel reply");
+  await getComposer(page).clear();
+
+  await chooseMessageAction(getMessage(page, "Final screens"), "Forward");
+  await page.getByRole("checkbox", { name: daniel.name }).click();
+  await captureScreen(page, "thread-forward", { small: true });
+});
+
+test("photos", async ({ openPhone }) => {
+  const { ana, ben } = await createAcquaintances();
+  const page = await openThread(openPhone(ana), ben.name);
+  await pressButton(page, "Take a photo");
+  await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
+  await captureScreen(page, "thread-attachment");
+
+  await page.context().setOffline(true);
+  await sendText(page, "The view from the trailhead");
+  await expect(page.getByText("Connecting…").last()).toBeVisible();
+  await captureScreen(page, "thread-offline-upload");
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole("progressbar", { name: "Uploading" })).toBeHidden();
+  await captureScreen(page, "thread-photo", { small: true });
+
+  await pressButton(page, "Photo");
+  await captureScreen(page, "thread-photo-viewer");
+});
+
+test("unusual content and a failed send", async ({ openPhone }) => {
+  const ana = await createAccount("Ana Reyes");
+  const noor = await createAccount("نور الهدى");
+  const max = await createAccount("Maximiliana Featherstonehaugh-Cholmondel");
+  const title = "Neighbourhood association spring fair planning committee";
+  const chatId = await createGroupChat(ana, title, [noor, max]);
+  const deleted = await postMessage(max, chatId, "Wrong chat");
+  await postMessage(noor, chatId, "مرحباً، هل نلتقي الساعة 7؟", { reply_to_id: deleted.id });
+  await max.api.delete(`/messages/${deleted.id}`);
+  await postMessage(noor, chatId, "ok!");
+  const link = await postMessage(max, chatId, "Map");
+  await max.api.patch(`/messages/${link.id}`, {
+    body: `Map: https://example.com/${"spring-fair".repeat(5)} <b>100%</b>`
+  });
+  await postMessage(ana, chatId, "🎉🥳");
+  const page = await openThread(openPhone(ana), title);
+  await captureScreen(page, "thread-content", { small: true });
+
+  await page.route("**/messages/photo", (route) =>
+    route.fulfill({ status: 413, json: { code: "image_too_large", detail: "" } })
+  );
+  await pressButton(page, "Take a photo");
+  await sendText(page, "Last year’s fair");
+  await expect(page.getByText("Not sent – tap to retry")).toBeInViewport();
+  await captureScreen(page, "thread-not-sent", { small: true });
+});
+
+test("search", async ({ openPhone }) => {
+  const { ana, ben, chatId } = await createAcquaintances();
+  await postMessage(ben, chatId, "Friday at Café Lisboa, then");
+  await postNotes(ana, chatId, 30);
+  const page = await openThread(openPhone(ana), ben.name);
+  const searchField = page.getByRole("searchbox", { name: "Search this chat" });
+
+  await pressButton(page, "Search in chat");
+  await searchField.fill("fri");
+  await expect(page.getByText("1 of 2")).toBeVisible();
+  await captureScreen(page, "thread-search", { small: true });
+
+  await searchField.fill("saturday");
+  await expect(page.getByText("No results")).toBeVisible();
+  await captureScreen(page, "thread-search-empty");
+});
+
+test("stranger, blocked and deleted account", async ({ openPhone }) => {
+  const [ana, sam] = await Promise.all([createAccount("Ana Reyes"), createAccount("Sam Doyle")]);
+  await postMessage(sam, await createDirectChat(sam, ana), "Hi! Is the bike still for sale?");
+  const page = await openThread(openPhone(ana), sam.name);
+  await captureScreen(page, "thread-stranger", { small: true });
+
+  await pressButton(page, "Block");
+  await pressDrawerButton(page, "Block");
+  await expect(page.getByRole("button", { name: "Unblock" })).toBeVisible();
+  await captureScreen(page, "thread-blocked");
+
+  await sam.api.delete("/account");
+  await expect(page.getByText("This account was deleted")).toBeVisible();
+  await captureScreen(page, "thread-deleted-account");
+});
+
+test("loading, error and removed", async ({ openPhone }) => {
+  const { ana, daniel, chatId } = await createLaunchTeam();
+  const page = await openPhone(daniel, { prepare: (page) => page.route(MESSAGES_URL, () => {}) });
+  await openChat(page, "Launch team");
+  await captureScreen(page, "thread-loading");
+
+  await page.route(MESSAGES_URL, (route) => route.abort());
+  await page.reload();
+  await openChat(page, "Launch team");
+  await expect(page.getByText("Couldn’t load messages")).toBeVisible();
+  await captureScreen(page, "thread-error", { small: true });
+
+  await ana.api.delete(`/conversations/${chatId}/members/${daniel.id}`);
+  await expect(page.getByText("You’re no longer in this chat")).toBeVisible();
+  await captureScreen(page, "thread-removed");
+});
