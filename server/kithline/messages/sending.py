@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,11 +11,12 @@ from kithline.errors import ConflictError
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.events import MESSAGE_NEW, emit_message_after_commit
 from kithline.messages.models import Message, MessageKind
-from kithline.messages.notifications import push_after_commit
+from kithline.messages.notifications import enqueue_push, push_after_commit
 from kithline.messages.queries import SELECT_MESSAGES, MessageNotFoundError, load_details
 from kithline.messages.rendering import MessageDetails, is_visible
 from kithline.messages.revisions import allocate_position
 from kithline.messages.schemas import MessagePublic
+from kithline.messages.writer import WrittenMessage
 from kithline.search.index import build_search_vector
 
 
@@ -22,6 +24,9 @@ async def send_message(
     context: Context, draft: MessageDraft, *, skip_socket_id: str | None = None
 ) -> MessagePublic:
     """Store, emit and push a message. A repeated draft returns the stored message instead."""
+    if written := await context.message_writer.try_write(draft):
+        await _publish_written_message(context, written, skip_socket_id=skip_socket_id)
+        return written.message
     async with context.database.open_session() as session:
         message = await add_message(context, session, draft, skip_socket_id=skip_socket_id)
         await session.commit()
@@ -82,6 +87,28 @@ async def check_write_access(
     if await is_blocked(session, blocker_id=user_id, blocked_id=peer_id):
         raise ConflictError(f"the caller has blocked user {peer_id}", code="recipient_blocked")
     return await is_blocked(session, blocker_id=peer_id, blocked_id=user_id)
+
+
+async def _publish_written_message(
+    context: Context, written: WrittenMessage, *, skip_socket_id: str | None
+) -> None:
+    message = written.message
+    enqueue_push(
+        context,
+        message,
+        unmuted_member_ids=written.unmuted_member_ids,
+        sender_name=written.sender_name,
+        group_title=written.group_title,
+    )
+    emit = partial(context.realtime.emit_to_users, MESSAGE_NEW, skip_socket_id=skip_socket_id)
+    if message.bulk_batch_id is None:
+        await emit(message, written.member_ids)
+        return
+    own_ids = {user_id for user_id in written.member_ids if user_id == message.sender_id}
+    await emit(message, own_ids)
+    await emit(
+        message.model_copy(update={"bulk_batch_id": None}), set(written.member_ids) - own_ids
+    )
 
 
 async def _find_stored_message(session: AsyncSession, draft: MessageDraft) -> MessageDetails | None:

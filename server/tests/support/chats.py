@@ -1,9 +1,16 @@
 """Factories that go through the HTTP API. Each returns the response's JSON."""
 
+import asyncio
+from contextlib import asynccontextmanager
 from io import BytesIO
+from pathlib import Path
+from urllib.parse import unquote, urlsplit
 from uuid import uuid4
 
 from PIL import Image
+from sqlalchemy import event
+
+from kithline.media.jobs import delete_scheduled_media
 
 
 def get_json(response):
@@ -108,3 +115,40 @@ async def block_user(account, other):
 
 async def unblock_user(account, other):
     (await account.http.delete(f"/blocks/{other.id}")).raise_for_status()
+
+
+async def leave_group(account, conversation):
+    (await account.http.post(f"/conversations/{conversation['id']}/leave")).raise_for_status()
+
+
+async def set_role(admin, conversation, account, role):
+    url = f"/conversations/{conversation['id']}/members/{account.id}"
+    return get_json(await admin.http.patch(url, json={"role": role}))
+
+
+async def search_bodies(account, query, **parameters):
+    response = await account.http.get("/search/messages", params={"q": query, **parameters})
+    return [item["message"]["body"] for item in get_json(response)["items"]]
+
+
+async def list_stored_images(context):
+    """Run the pending deletions, and return the files that remain in the media store."""
+    await delete_scheduled_media(context)
+    directory = Path(unquote(urlsplit(context.settings.media_store_url).path))
+    return await asyncio.to_thread(list, directory.rglob("*.jpg"))
+
+
+@asynccontextmanager
+async def record_statements(context):
+    await context.push.flush()
+    statements = []
+
+    def record(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    engines = [context.database.engine.sync_engine, context.database.autocommit_engine.sync_engine]
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record)
+    yield statements
+    for engine in engines:
+        event.remove(engine, "before_cursor_execute", record)

@@ -1,0 +1,98 @@
+from tests.support.chats import (
+    create_group_chat,
+    delete_message,
+    get_conversation,
+    list_conversations,
+    post_message,
+    record_statements,
+    set_reaction,
+    update_preferences,
+)
+
+
+async def test_list_is_sorted_by_last_message_time(ana, chat, group, clock):
+    clock.advance(minutes=1)
+    await post_message(ana, group)
+    clock.advance(minutes=1)
+    await post_message(ana, chat)
+
+    assert [item["id"] for item in await list_conversations(ana)] == [chat["id"], group["id"]]
+
+
+async def test_unread_count_excludes_own_messages_and_system_lines(ana, ben, group):
+    await post_message(ana, group)
+    await post_message(ben, group)
+
+    assert (await get_conversation(ben, group))["unread_count"] == 1
+
+
+async def test_deleting_last_unread_message_updates_badge_and_preview(ana, ben, chat):
+    await post_message(ana, chat, "First")
+    await delete_message(ana, await post_message(ana, chat, "Second"))
+
+    [conversation] = await list_conversations(ben)
+
+    assert conversation["unread_count"] == 1
+    assert conversation["last_message"].items() >= {"deleted": True, "body": ""}.items()
+
+
+async def test_group_row_carries_only_the_profile_that_its_preview_needs(ana, ben, group):
+    await post_message(ben, group)
+
+    [conversation] = await list_conversations(ana)
+
+    assert [profile["display_name"] for profile in conversation["profiles"]] == ["Ben"]
+
+
+async def test_query_count_does_not_grow_with_the_list(ana, ben, cleo, chat, context):
+    await post_message(ben, chat)
+    async with record_statements(context) as short_list_statements:
+        await list_conversations(ana)
+    for _ in range(5):
+        group = await create_group_chat(ana, ben, cleo)
+        reply_to_id = (await post_message(ben, group))["id"]
+        await set_reaction(ana, await post_message(cleo, group, reply_to_id=reply_to_id), "👍")
+
+    async with record_statements(context) as long_list_statements:
+        await list_conversations(ana)
+
+    assert len(long_list_statements) == len(short_list_statements) == 6
+
+
+async def test_peer_is_a_stranger_until_the_viewer_writes(ana, ben, chat):
+    await post_message(ana, chat)
+    assert (await get_conversation(ben, chat))["stranger"]
+
+    await post_message(ben, chat)
+
+    assert not (await get_conversation(ben, chat))["stranger"]
+
+
+async def test_preferences_apply_to_one_member_only(ana, ben, chat):
+    await update_preferences(ana, chat, muted=True, archived=True)
+
+    assert (await get_conversation(ana, chat)).items() >= {"muted": True, "archived": True}.items()
+    assert (await get_conversation(ben, chat)).items() >= {
+        "muted": False,
+        "archived": False,
+    }.items()
+
+
+async def test_preferences_reach_the_other_phone(ana, chat):
+    socket = await (await ana.add_device()).connect()
+
+    await update_preferences(ana, chat, pinned=True)
+
+    assert await socket.receive("conversation:changed") == {"conversation_id": chat["id"]}
+
+
+async def test_archiving_unpins(ana, chat):
+    await update_preferences(ana, chat, pinned=True)
+
+    assert (await update_preferences(ana, chat, archived=True))["pinned_at"] is None
+
+
+async def test_pinning_unarchives(ana, chat):
+    await update_preferences(ana, chat, archived=True)
+
+    assert not (await update_preferences(ana, chat, pinned=True))["archived"]
