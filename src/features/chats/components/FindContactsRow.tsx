@@ -1,0 +1,19 @@
+import BookUser from "lucide-react-native/icons/book-user";
+import { ListRow } from "shared/components/ListRow";
+import { selectAddressBookAccess } from "store/contacts/selectors";
+import { requestAddressBookAccess } from "store/contacts/thunks";
+import { useAppDispatch, useAppSelector } from "store/hooks";
+
+export const FindContactsRow = () => {
+  const dispatch = useAppDispatch();
+  if (useAppSelector(selectAddressBookAccess) !== "undetermined") return null;
+  return (
+    <ListRow
+      icon={BookUser}
+      title="Find people from your contacts"
+      subtitle="Only hashed numbers leave your phone."
+      hasChevron
+      onPress={() => dispatch(requestAddressBookAccess())}
+    />
+  );
+};

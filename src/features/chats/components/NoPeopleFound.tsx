@@ -1,0 +1,44 @@
+import Share from "lucide-react-native/icons/share";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
+import { useInvite } from "features/contacts/hooks/use-invite";
+import { getErrorMessage } from "shared/api";
+import { EmptyState } from "shared/components/EmptyState";
+import { ErrorState } from "shared/components/ErrorState";
+import { SkeletonRows } from "shared/components/SkeletonRows";
+import type { PeopleSearch } from "../hooks/use-people-search";
+
+const LOOKUP_ERROR_MESSAGES = {
+  rate_limited: "You’ve searched for a lot of people. Try again in a little while."
+};
+
+export const NoPeopleFound = ({ query, search }: { query: string; search: PeopleSearch }) => {
+  const invite = useInvite();
+
+  if (search.isLookingUp) return <SkeletonRows rowCount={1} />;
+  if (search.lookupError) {
+    return (
+      <ErrorState
+        title="Can’t search right now"
+        message={getErrorMessage(search.lookupError, LOOKUP_ERROR_MESSAGES)}
+        onRetry={search.retryLookup}
+      />
+    );
+  }
+  if (search.address) {
+    return (
+      <EmptyState
+        icon={UserRoundSearch}
+        title="Not on Kithline yet"
+        message={`No one else here uses ${query}.`}
+        action={{ label: "Invite", icon: Share, variant: "secondary", onPress: invite }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={UserRoundSearch}
+      title={query ? "No one found" : "Find your people"}
+      message="Type someone’s full email address or phone number to find them."
+    />
+  );
+};

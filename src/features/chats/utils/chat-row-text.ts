@@ -1,0 +1,37 @@
+import { isolateBidirectionalText } from "shared/utils/text";
+import type { ConversationPreview } from "store/conversations/preview";
+
+type PreviewText = Pick<ConversationPreview, "senderName" | "text">;
+
+/** The sender's name is isolated so that a right-to-left name stays before its colon. */
+export const getSenderPrefix = (senderName: string | null): string =>
+  senderName ? `${isolateBidirectionalText(senderName)}: ` : "";
+
+export const getPreviewLine = ({ senderName, text }: PreviewText): string =>
+  getSenderPrefix(senderName) + text;
+
+type Row = {
+  title: string;
+  unreadCount: number;
+  preview: ConversationPreview;
+  time: string;
+  isMuted: boolean;
+  isPinned: boolean;
+  isOnline: boolean;
+};
+
+/** What a screen reader says for a row, including the states that only an icon shows. */
+export const getChatRowLabel = ({ title, unreadCount, preview, time, ...flags }: Row): string =>
+  [
+    title,
+    unreadCount > 0 && `${unreadCount} unread`,
+    preview.kind === "draft" && "draft",
+    getPreviewLine(preview),
+    preview.status === "failed" ? "not sent" : preview.status,
+    time,
+    flags.isOnline && "online",
+    flags.isMuted && "muted",
+    flags.isPinned && "pinned"
+  ]
+    .filter(Boolean)
+    .join(", ");
