@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createAppStore } from "store/create-store";
 import { App } from "../src/App";
 import { MailBanner } from "./MailBanner";
+import { PushBanner } from "./PushBanner";
 import { createPreviewServices } from "./services";
 
 const services = createPreviewServices();
@@ -12,5 +13,6 @@ registerRootComponent(() => (
   <>
     <App services={services} store={store} />
     <MailBanner store={store} />
+    <PushBanner />
   </>
 ));

@@ -4,9 +4,13 @@ import { useEffect } from "react";
 import { DrawerProvider } from "core/drawer";
 import { navigationRef } from "core/navigation/navigation-ref";
 import { RootNavigator } from "core/navigation/RootNavigator";
+import { NotificationRouter } from "core/notifications/NotificationRouter";
 import { useNavigationTheme, useThemeFonts } from "core/theme";
+import { AppLockGate } from "features/app-lock/components/AppLockGate";
+import { CallBannerLayout } from "features/calls/components/CallBannerLayout";
+import { CallOverlay } from "features/calls/components/CallOverlay";
 import { ErrorBoundary } from "shared/components/ErrorBoundary";
-import { ToastHost } from "shared/components/ToastHost";
+import { selectIsCallScreenVisible } from "store/calls/selectors";
 import { useAppSelector } from "store/hooks";
 import { selectAccountId, selectSessionStatus } from "store/session/selectors";
 import { AppProviders, type AppDependencies } from "./AppProviders";
@@ -15,6 +19,7 @@ const AppContent = () => {
   const navigationTheme = useNavigationTheme();
   const areFontsLoaded = useThemeFonts();
   const accountId = useAppSelector(selectAccountId);
+  const isCallScreenVisible = useAppSelector(selectIsCallScreenVisible);
   const isReady = useAppSelector(selectSessionStatus) !== "restoring" && areFontsLoaded;
 
   useEffect(() => {
@@ -26,10 +31,14 @@ const AppContent = () => {
   // The key discards every screen and drawer of one account before another signs in.
   return (
     <NavigationContainer key={accountId} ref={navigationRef} theme={navigationTheme}>
-      <DrawerProvider>
-        <RootNavigator />
-      </DrawerProvider>
-      <ToastHost />
+      <CallBannerLayout>
+        <AppLockGate overlay={<CallOverlay />} isOverlayVisible={isCallScreenVisible}>
+          <DrawerProvider>
+            <RootNavigator />
+            <NotificationRouter />
+          </DrawerProvider>
+        </AppLockGate>
+      </CallBannerLayout>
     </NavigationContainer>
   );
 };

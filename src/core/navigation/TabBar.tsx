@@ -9,6 +9,8 @@ import { CountBadge } from "shared/components/CountBadge";
 import { Icon, type IconComponent } from "shared/components/Icon";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
+import { selectTotalUnreadCount } from "store/conversations/selectors";
+import { useAppSelector } from "store/hooks";
 import type { TabRoutes } from "./routes";
 
 const ICONS: Record<keyof TabRoutes, IconComponent> = {
@@ -20,7 +22,7 @@ const ICONS: Record<keyof TabRoutes, IconComponent> = {
 
 export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles();
-  const unreadCount = 0;
+  const unreadCount = useAppSelector(selectTotalUnreadCount);
 
   // A page hides the bar while it shows its own, as Contacts does during a selection.
   const focusedOptions = descriptors[state.routes[state.index]?.key ?? ""]?.options;
