@@ -43,3 +43,6 @@ export const getLatestCode = async (email: string): Promise<string | undefined> 
   const { data } = await axios.get(`${SERVER_URL}/dev/mail`, { params: { email } });
   return data.items[0]?.code;
 };
+
+/** The seeded account, which every test shares. Change nothing as this user. */
+export const DEMO_ACCOUNT = { email: "ana@example.com", password: "kithline-demo" };

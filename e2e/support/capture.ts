@@ -3,11 +3,18 @@ import { expect, type Page } from "@playwright/test";
 import { SMALL_DISPLAY, STANDARD_DISPLAY, setDisplay } from "./display";
 
 const MAX_SETTLE_ATTEMPTS = 6;
+const FRAMES_BETWEEN_ATTEMPTS = 8;
+
+const waitForFrames = (page: Page, frameCount: number): Promise<void> =>
+  page.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+  }, frameCount);
 
 /** Animations run in JavaScript, so the only sign that one has ended is two equal frames. */
 const saveSettledScreenshot = async (page: Page, path: string): Promise<void> => {
   let previous = await page.screenshot({ caret: "hide" });
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    await waitForFrames(page, FRAMES_BETWEEN_ATTEMPTS);
     const current = await page.screenshot({ path, caret: "hide" });
     if (current.equals(previous)) return;
     previous = current;

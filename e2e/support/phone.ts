@@ -32,3 +32,15 @@ export const setAppState = (page: Page, state: "active" | "background"): Promise
     },
     state === "active" ? "visible" : "hidden"
   );
+
+export const swipeLeft = async (target: Locator): Promise<void> => {
+  await target.hover();
+  const box = await target.boundingBox();
+  if (!box) throw new Error("swipeLeft: target has no bounding box");
+  const { mouse } = target.page();
+  const [right, middle] = [box.x + box.width - 20, box.y + box.height / 2];
+  await mouse.move(right, middle);
+  await mouse.down();
+  await mouse.move(right - 200, middle, { steps: 8 });
+  await mouse.up();
+};
