@@ -46,8 +46,8 @@ export const getSystemLineText = (event: SystemEvent, { accountId, getName }: Vi
       if (event.actor_id) return `${actor} made ${targets} an admin`;
       return otherIds.length > 0 ? `${targets} is now an admin` : "You are now an admin";
     case "admin_revoked":
-      return isOwn && otherIds.length === 0
-        ? "You are no longer an admin"
+      return event.user_ids[0] === event.actor_id
+        ? `${actor} ${isOwn ? "are" : "is"} no longer an admin`
         : `${actor} removed ${targets} as an admin`;
     case "call_missed":
       return `Missed ${event.call_media ?? "audio"} call${isOwn ? " (no answer)" : ""}`;

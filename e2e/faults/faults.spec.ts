@@ -1,0 +1,161 @@
+import { setTimeout as delay } from "node:timers/promises";
+import { expect, test as base } from "@playwright/test";
+import { getConversation, listMessages } from "shared/api/generated";
+import type { Message } from "shared/api/models";
+import { createGroup } from "store/conversations/group-thunks";
+import { selectConversation } from "store/conversations/selectors";
+import { openDirectConversation } from "store/conversations/thunks";
+import { getFirstSequence } from "store/messages/range";
+import { selectThread } from "store/messages/selectors";
+import { createDeployment, type Deployment } from "./support/deployment";
+import { Phone } from "./support/phone";
+import { waitUntil } from "./support/processes";
+
+const PHONE_COUNT = 20;
+const GROUP_SIZE = 5;
+const MESSAGES_PER_PHONE = 100;
+const TYPING_INTERVAL_MS = 100;
+
+const test = base.extend<{ deployment: Deployment; phones: Phone[] }>({
+  deployment: async ({}, use) => {
+    const deployment = await createDeployment();
+    try {
+      await deployment.start();
+      await use(deployment);
+    } finally {
+      await deployment.remove();
+    }
+  },
+  phones: async ({ deployment: { servers } }, use) => {
+    const phones = Array.from(
+      { length: PHONE_COUNT },
+      (_, index) => new Phone(servers[index % 2 ? 1 : 0].proxy.url)
+    );
+    await Promise.all(phones.map((phone, index) => phone.signUp(`Person ${index}`)));
+    await use(phones);
+    phones.forEach(({ store }) => store.stop());
+  }
+});
+
+/** Neighbours are on different server processes, so every conversation depends on Redis. */
+const createConversations = async (phones: Phone[], size: number): Promise<void> => {
+  for (let start = 0; start < phones.length; start += size) {
+    const members = phones.slice(start, start + size);
+    const memberIds = members.slice(1).map(({ accountId }) => accountId);
+    const id = await members[0]!.store.dispatch(
+      size === 2 ? openDirectConversation(memberIds[0]!) : createGroup({ title: "Team", memberIds })
+    );
+    members.forEach(({ conversationIds }) => conversationIds.push(id));
+  }
+};
+
+const fetchHistory = async ({ store }: Phone, conversationId: string): Promise<Message[]> => {
+  const request = { client: store.dependencies.client, path: { conversation_id: conversationId } };
+  const history: Message[] = [];
+  for (let after: number | null = 0; after !== null;) {
+    const page = await listMessages({ ...request, query: { after, limit: 200 } });
+    history.push(...page.data.items);
+    after = page.data.next_cursor as number | null;
+  }
+  return history;
+};
+
+const expectOwnMessagesIntact = (phone: Phone, histories: Message[][]): void => {
+  const ownHistories = histories.map((history) =>
+    history.filter(({ sender_id }) => sender_id === phone.accountId)
+  );
+  const getIndexes = (messages: Message[]) => messages.map(({ body }) => Number(body));
+  const sortIndexes = (indexes: number[]) => [...indexes].sort((first, second) => first - second);
+
+  expect(sortIndexes(getIndexes(ownHistories.flat())), "each message is stored once").toEqual([
+    ...Array(MESSAGES_PER_PHONE).keys()
+  ]);
+  expect(ownHistories.flat(), "acknowledged messages are stored as acknowledged").toEqual(
+    expect.arrayContaining(phone.acknowledgedMessages)
+  );
+  for (const history of ownHistories) {
+    const indexes = getIndexes(
+      history.filter(({ client_id }) => !phone.failedClientIds.has(client_id))
+    );
+    expect(indexes, "messages are stored in the order typed").toEqual(sortIndexes(indexes));
+  }
+};
+
+const expectCacheEqualToServer = async (phone: Phone, id: string, history: Message[]) => {
+  const { store } = phone;
+  const { data } = await getConversation({
+    client: store.dependencies.client,
+    path: { conversation_id: id }
+  });
+  const { revision, last_message, unread_count } = data;
+  const getRange = () => selectThread(store.getState(), id)?.latest;
+  await waitUntil("the thread has caught up", () => getRange()?.syncedRevision === revision);
+
+  const range = getRange()!;
+  expect(range.messages).toEqual(history.slice(getFirstSequence(range) - 1));
+  await expect
+    .poll(() => selectConversation(store.getState(), id))
+    .toMatchObject({ revision, last_message, unread_count });
+};
+
+const expectEqualToServer = async (phone: Phone): Promise<void> => {
+  const histories = await Promise.all(phone.conversationIds.map((id) => fetchHistory(phone, id)));
+  expectOwnMessagesIntact(phone, histories);
+  for (const [index, id] of phone.conversationIds.entries()) {
+    await expectCacheEqualToServer(phone, id, histories[index] ?? []);
+  }
+};
+
+test("no message is lost, duplicated or reordered while servers, databases and connections fail", async ({
+  deployment: { servers, postgres, redis },
+  phones
+}) => {
+  test.setTimeout(240_000);
+  await createConversations(phones, 2);
+  await createConversations(phones, GROUP_SIZE);
+
+  const restart = async (process: { kill(): Promise<void>; start(): Promise<void> }) => {
+    await process.kill();
+    await process.start();
+  };
+  const faults = {
+    "drop every connection": async () => servers.forEach(({ proxy }) => proxy.dropConnections()),
+    "kill one server process": () => restart(servers[0]),
+    "kill Redis": () => restart(redis),
+    "crash PostgreSQL": () => restart(postgres),
+    "kill both server processes": () => Promise.all(servers.map(restart))
+  };
+  const roundSize = MESSAGES_PER_PHONE / Object.keys(faults).length;
+  const getAcknowledgedCount = () =>
+    phones.reduce((total, phone) => total + phone.acknowledgedMessages.length, 0);
+
+  for (const [round, [name, injectFault]] of Object.entries(faults).entries()) {
+    await test.step(name, async () => {
+      const faultThreshold = getAcknowledgedCount() + 4 * PHONE_COUNT;
+      const typeMessages = async () => {
+        for (let index = round * roundSize; index < (round + 1) * roundSize; index += 1) {
+          await Promise.all(phones.map((phone) => phone.send(index)));
+          await delay(TYPING_INTERVAL_MS);
+        }
+      };
+      const interrupt = async () => {
+        await waitUntil("messages are flowing", () => getAcknowledgedCount() >= faultThreshold);
+        await injectFault();
+      };
+      await Promise.all([typeMessages(), interrupt()]);
+      await phones[round]!.restart();
+    });
+  }
+
+  await test.step("empty the outboxes", () =>
+    waitUntil("every outbox is empty", () => {
+      phones.forEach((phone) => phone.retryFailedEntries());
+      return phones.every((phone) => phone.getOutbox().length === 0);
+    }));
+  // This runs the same synchronization as the 60 s poll, which finds a dropped last event.
+  phones.forEach((phone) => phone.returnToForeground());
+
+  await test.step("compare with the server", () => Promise.all(phones.map(expectEqualToServer)));
+  const failedCount = phones.reduce((total, phone) => total + phone.failedClientIds.size, 0);
+  test.info().annotations.push({ type: "retried by the user", description: String(failedCount) });
+});
