@@ -1,7 +1,7 @@
 import { defineServerEvent } from "core/realtime/server-event";
-import type { CallPing, CallPublic, CallSignal } from "shared/api/generated";
 import { selectIsForeground } from "../connection/selectors";
 import { isCatchUpAction } from "../connection/slice";
+import { conversationRemoved } from "../conversations/actions";
 import { selectConversation } from "../conversations/selectors";
 import { selectAccountId } from "../session/selectors";
 import { selectAreNotificationsEnabled } from "../settings/selectors";
@@ -14,11 +14,10 @@ import type { Call } from "./types";
 
 export const CALL_HISTORY_QUERY_KEY = "callHistory";
 
-const callRang = defineServerEvent<CallPublic>("call:ring");
-const callStateChanged = defineServerEvent<CallPublic>("call:state");
-const signalReceived = defineServerEvent<CallSignal>("call:signal");
-const pingReceived = defineServerEvent<CallPing>("call:ping");
-const conversationRemoved = defineServerEvent<{ conversation_id: string }>("conversation:removed");
+const callRang = defineServerEvent("call:ring");
+const callStateChanged = defineServerEvent("call:state");
+const signalReceived = defineServerEvent("call:signal");
+const pingReceived = defineServerEvent("call:ping");
 
 const shouldRing = (state: RootState, call: Call): boolean => {
   const session = selectCallSession(state);

@@ -19,8 +19,7 @@ export const getActionEvent = (
   response: Notifications.NotificationResponse
 ): SystemCallEvent | null => {
   const type = EVENT_TYPE_BY_ACTION[response.actionIdentifier];
-  const { identifier, content } = response.notification.request;
-  return type && content.categoryIdentifier === CATEGORY_ID ? { type, callId: identifier } : null;
+  return type ? { type, callId: response.notification.request.identifier } : null;
 };
 
 const presentNotification = async ({ callId, title, media }: SystemCall): Promise<void> => {

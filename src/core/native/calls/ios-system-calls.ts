@@ -35,9 +35,16 @@ export const createIosSystemCalls = (): SystemCalls => {
     ringingCallIds.add(callId);
   };
 
+  const forgetCall = (callId: string): void => {
+    for (const ids of [incomingCallIds, ringingCallIds, outgoingCallIds]) ids.delete(callId);
+  };
+
   const handleDisplay = (call: EventsPayload["didDisplayIncomingCall"]): void => {
-    if (!call.error && !incomingCallIds.has(call.callUUID)) addIncomingCall(call.callUUID);
-    if (call.fromPushKit === "1") emit({ type: "push", callId: call.callUUID });
+    const { callUUID: callId, error, errorCode } = call;
+    if (!error && !incomingCallIds.has(callId)) addIncomingCall(callId);
+    // CallKit refused the call, as in Do Not Disturb. Answering in the app then starts a new one.
+    if (error && errorCode !== "CallUUIDAlreadyExists") forgetCall(callId);
+    if (call.fromPushKit === "1") emit({ type: "push", callId });
   };
 
   // Must be the first listener: adding any listener flushes the early events into this one.
@@ -90,7 +97,7 @@ export const createIosSystemCalls = (): SystemCalls => {
     },
     setMuted: (callId, isMuted) => RNCallKeep.setMutedCall(callId, isMuted),
     end: (callId, reason) => {
-      for (const ids of [incomingCallIds, ringingCallIds, outgoingCallIds]) ids.delete(callId);
+      forgetCall(callId);
       reportCallEnded(callId, reason);
     }
   };

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { formatCount } from "shared/utils/text";
 import { foldText } from "store/contacts/entries";
+import { selectMatchedContacts } from "store/contacts/selectors";
 import { selectConversationAvatar, selectListedConversations } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import type { RootState } from "store/types";
@@ -12,8 +13,9 @@ export type Callee = {
 };
 
 const selectCallees = createSelector(
-  [(state: RootState) => state, selectListedConversations],
-  (state, conversations): Callee[] => {
+  [(state: RootState) => state, selectListedConversations, selectMatchedContacts],
+  (state, conversations, contacts): Callee[] => {
+    const peerIds = new Set(conversations.map(({ peer_id }) => peer_id));
     const chats = conversations
       .filter(({ read_only, blocked }) => !read_only && !blocked)
       .map(({ id, kind, member_count }) => ({
@@ -21,7 +23,13 @@ const selectCallees = createSelector(
         subtitle: kind === "group" ? formatCount(member_count, "member") : undefined,
         target: { conversationId: id }
       }));
-    return chats;
+    const otherContacts = contacts
+      .filter(({ userId }) => !peerIds.has(userId))
+      .map(({ name, userId, avatarPath }) => ({
+        avatar: { id: userId, name, photoPath: avatarPath },
+        target: { userId }
+      }));
+    return [...chats, ...otherContacts];
   }
 );
 

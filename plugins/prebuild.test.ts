@@ -1,0 +1,97 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+const ROOT_DIRECTORY = path.join(__dirname, "..");
+const PREBUILD_TIMEOUT_MS = 180_000;
+const APP_CONFIG = `module.exports = {
+  name: "Kithline",
+  slug: "kithline",
+  ios: { bundleIdentifier: "app.kithline" },
+  android: { package: "app.kithline" },
+  plugins: require("./plugins").callPlugins
+};`;
+
+let projectDirectory: string;
+
+const readGenerated = (file: string) => readFileSync(path.join(projectDirectory, file), "utf8");
+const readManifest = () => readGenerated("android/app/src/main/AndroidManifest.xml");
+const findManifestTag = (name: string) => readManifest().match(`<[^<]*${name}"[^>]*>`)?.[0];
+
+beforeAll(() => {
+  projectDirectory = mkdtempSync(path.join(tmpdir(), "kithline-prebuild-"));
+  const modulesDirectory = path.join(ROOT_DIRECTORY, "node_modules");
+  for (const name of ["package.json", "plugins"]) {
+    cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(modulesDirectory, path.join(projectDirectory, "node_modules"));
+  writeFileSync(path.join(projectDirectory, "app.config.js"), APP_CONFIG);
+  execFileSync(path.join(modulesDirectory, ".bin/expo"), ["prebuild", "--no-install"], {
+    cwd: projectDirectory,
+    env: { ...process.env, EXPO_OFFLINE: "1", CI: "1" },
+    stdio: "pipe"
+  });
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+describe("the iOS project", () => {
+  it("sets calls up before React Native starts", () => {
+    expect(readGenerated("ios/Kithline/AppDelegate.swift")).toMatch(
+      /didFinishLaunchingWithOptions[^}]*setUpCalls\(\)[^}]*startReactNative/
+    );
+  });
+
+  it("reports VoIP pushes to CallKit from the AppDelegate", () => {
+    expect(readGenerated("ios/Kithline/AppDelegate.swift")).toMatch(
+      /import PushKit.*extension AppDelegate: PKPushRegistryDelegate.*reportNewIncomingCall/s
+    );
+  });
+
+  it("exposes callkeep and the VoIP push manager to Swift", () => {
+    expect(readGenerated("ios/Kithline/Kithline-Bridging-Header.h")).toMatch(
+      /RNCallKeep\.h.*RNVoipPushNotificationManager\.h/s
+    );
+  });
+
+  it.each(["audio", "voip"])("has the background mode %p", (mode) => {
+    expect(readGenerated("ios/Kithline/Info.plist")).toContain(`<string>${mode}</string>`);
+  });
+
+  it("bundles the ringback tone", () => {
+    expect(readGenerated("ios/Kithline.xcodeproj/project.pbxproj")).toContain(
+      "incallmanager_ringback.mp3 in Resources"
+    );
+  });
+});
+
+describe("the Android manifest", () => {
+  it.each([
+    'android:label="@string/app_name"',
+    'android:foregroundServiceType="phoneCall|microphone|camera"',
+    'android:permission="android.permission.BIND_TELECOM_CONNECTION_SERVICE"'
+  ])("gives the connection service %s", (attribute) => {
+    expect(findManifestTag("VoiceConnectionService")).toContain(attribute);
+  });
+
+  it("does not export callkeep's background service", () => {
+    expect(findManifestTag("BackgroundMessagingService")).toContain('android:exported="false"');
+  });
+
+  it.each([
+    "MANAGE_OWN_CALLS",
+    "FOREGROUND_SERVICE_PHONE_CALL",
+    "FOREGROUND_SERVICE_MICROPHONE",
+    "FOREGROUND_SERVICE_CAMERA",
+    "RECORD_AUDIO"
+  ])("requests %s", (name) => {
+    expect(readManifest()).toContain(
+      `<uses-permission android:name="android.permission.${name}"/>`
+    );
+  });
+
+  it.each(["CALL_PHONE", "READ_PHONE_NUMBERS", "READ_PHONE_STATE"])("removes %s", (name) => {
+    expect(findManifestTag(`permission.${name}`)).toContain('tools:node="remove"');
+  });
+});

@@ -1,0 +1,118 @@
+import * as Notifications from "expo-notifications";
+import * as TaskManager from "expo-task-manager";
+import InCallManager from "react-native-incall-manager";
+import type { SystemCallEvent } from "core/services/calls/system-calls";
+import callKeep from "testing/fake-callkeep";
+import { createAndroidSystemCalls, TASK_LINGER_MS } from "./android-system-calls";
+
+jest.mock("react-native-callkeep", () => jest.requireActual("testing/fake-callkeep"));
+jest.mock("react-native-incall-manager", () => ({
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn()
+}));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+  addNotificationResponseReceivedListener: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn()
+}));
+jest.useFakeTimers();
+
+const CALL = { callId: "id", title: "Ben", media: "audio" } as const;
+
+beforeEach(() => jest.clearAllMocks());
+
+const buildPush = (data: object) => ({ data: { dataString: JSON.stringify(data) } });
+
+const createSubscribedCalls = () => {
+  const calls = createAndroidSystemCalls();
+  const events: SystemCallEvent[] = [];
+  calls.subscribe((event) => events.push(event));
+  const task = jest.mocked(TaskManager.defineTask).mock.calls[0]![1];
+  return { calls, events, runTask: (data: object) => task({ data } as never) };
+};
+
+it("registers a self-managed account", () => {
+  createAndroidSystemCalls();
+
+  expect(callKeep.setup.mock.calls[0]).toMatchObject([{ android: { selfManaged: true } }]);
+});
+
+it("hands a call push to the listener without ringing", () => {
+  const { events, runTask } = createSubscribedCalls();
+
+  void runTask(buildPush({ type: "call", call_id: "id" }));
+
+  expect(events).toEqual([{ type: "push", callId: "id" }]);
+  expect(InCallManager.startRingtone).not.toHaveBeenCalled();
+});
+
+it("ignores a message push", async () => {
+  const { events, runTask } = createSubscribedCalls();
+
+  await runTask(buildPush({ type: "message" }));
+
+  expect(events).toEqual([]);
+});
+
+it("keeps the background task running until the call has ended", async () => {
+  const { calls, runTask } = createSubscribedCalls();
+  const onFinish = jest.fn();
+  void runTask(buildPush({ type: "call", call_id: "id" })).then(onFinish);
+  await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+  expect(onFinish).not.toHaveBeenCalled();
+
+  calls.end("id", "ended");
+  await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+
+  expect(onFinish).toHaveBeenCalled();
+});
+
+it("rings and posts a notification for an incoming call", async () => {
+  createSubscribedCalls().calls.showIncoming(CALL);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(InCallManager.startRingtone).toHaveBeenCalled();
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
+    [{ identifier: "id", content: { title: "Ben", body: "Incoming audio call" } }]
+  ]);
+});
+
+it.each([
+  ["answer", "answer"],
+  ["decline", "end"]
+])("turns the notification's %p action into the event %p", (actionIdentifier, type) => {
+  const { events, runTask } = createSubscribedCalls();
+
+  void runTask({ actionIdentifier, notification: { request: { identifier: "id" } } });
+
+  expect(events).toEqual([{ type, callId: "id" }]);
+});
+
+it("dismisses the notification after it was posted when the call ends at once", async () => {
+  const { calls } = createSubscribedCalls();
+  calls.showIncoming(CALL);
+
+  calls.end("id", "unanswered");
+  await jest.advanceTimersByTimeAsync(0);
+
+  const [postOrder] = jest.mocked(Notifications.scheduleNotificationAsync).mock.invocationCallOrder;
+  const [dismissOrder] = jest.mocked(Notifications.dismissNotificationAsync).mock
+    .invocationCallOrder;
+  expect(dismissOrder).toBeGreaterThan(postOrder!);
+});
+
+it("stops ringing and activates the connection on answer", () => {
+  const { calls } = createSubscribedCalls();
+  calls.showIncoming(CALL);
+
+  calls.start(CALL);
+
+  expect(InCallManager.stopRingtone).toHaveBeenCalled();
+  expect(callKeep.setCurrentCallActive).toHaveBeenCalledWith("id");
+});
