@@ -3,15 +3,17 @@
 from asyncpg import PostgresError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 
 from kithline.errors import ConflictError, DomainError, UnavailableError
 
 # asyncpg raises OSError and PostgresError unwrapped while it connects.
-DATABASE_ERROR_TYPES = (DBAPIError, PoolTimeoutError, PostgresError, OSError)
+DATABASE_ERROR_TYPES = (DBAPIError, PoolTimeoutError, StaleDataError, PostgresError, OSError)
 
 # Connection exception, transaction rollback, insufficient resources, operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
-FOREIGN_KEY_VIOLATION = "23503"
+# Foreign key and unique violations: services check first, so these mean a concurrent change.
+CONFLICT_SQLSTATES = ("23503", "23505")
 
 
 def get_sqlstate(error: BaseException) -> str:
@@ -21,8 +23,8 @@ def get_sqlstate(error: BaseException) -> str:
 
 def convert_database_error(error: Exception) -> DomainError | None:
     sqlstate = get_sqlstate(error)
-    if sqlstate == FOREIGN_KEY_VIOLATION:
-        return ConflictError("a row that the request refers to was deleted meanwhile")
+    if sqlstate in CONFLICT_SQLSTATES or isinstance(error, StaleDataError):
+        return ConflictError("a concurrent request changed the same data")
     is_transient = (
         isinstance(error, PoolTimeoutError | OSError)
         or (isinstance(error, DBAPIError) and error.connection_invalidated)

@@ -6,7 +6,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from kithline.database_errors import DATABASE_ERROR_TYPES, convert_database_error
+from kithline.database_errors import DATABASE_ERROR_TYPES, convert_database_error, get_sqlstate
 from kithline.errors import DomainError, ErrorBody, InternalError, convert_validation_errors
 
 logger = logging.getLogger(__name__)
@@ -17,7 +17,7 @@ def convert_exception(error: Exception, *, operation: str) -> DomainError:
     if isinstance(error, DomainError):
         return error
     if database_error := convert_database_error(error):
-        logger.warning("%s failed: %s", operation, type(error).__name__)
+        logger.warning("%s failed: %s %s", operation, type(error).__name__, get_sqlstate(error))
         return database_error
     logger.error("%s failed", operation, exc_info=error)
     return InternalError(f"{operation} failed unexpectedly")

@@ -23,5 +23,7 @@ def create_push_sender(settings: ProductionSettings) -> GorushSender | None:
 
 configure_logging()
 settings = load_settings(ProductionSettings)
+if not settings.turn_urls:
+    logger.warning("TURN_URLS is not set, so calls connect only between phones on one network")
 mail_sender = SmtpMailSender(url=settings.smtp_url, mail_from=settings.mail_from)
 app = create_app(settings, mail_sender, create_push_sender(settings))

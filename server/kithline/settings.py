@@ -8,6 +8,8 @@ from pydantic import (
     SecretStr,
     UrlConstraints,
     ValidationError,
+    ValidationInfo,
+    field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -46,6 +48,13 @@ class Settings(DatabaseSettings):
     profile_searches_per_hour: PositiveInt = 60
     socket_events_per_second: PositiveInt = 50
     socket_event_burst: PositiveInt = 1000
+
+    @field_validator("turn_secret")
+    @classmethod
+    def check_turn_pair(cls, secret: SecretStr | None, info: ValidationInfo) -> SecretStr | None:
+        if bool(secret) != bool(info.data.get("turn_urls")):
+            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
+        return secret
 
 
 class ProductionSettings(Settings):

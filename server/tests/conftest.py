@@ -1,19 +1,17 @@
 """Each test gets a real server, an empty database, a stopped clock and recording senders."""
 
-import asyncio
 from contextlib import AsyncExitStack
-from uuid import uuid4
 
 import pytest
 from argon2 import PasswordHasher, profiles
-from sqlmodel import SQLModel
 
-from dev.database import drop_database, get_database_url, prepare_database, replace_database_name
 from kithline.app import create_app
 from kithline.auth import passwords
 from kithline.settings import Settings
 from tests.support.accounts import AccountFactory, create_http_client
+from tests.support.databases import create_test_database, delete_all_rows
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
+from tests.support.processes import SECRET_KEY
 from tests.support.server import serve_app
 from tests.support.sign_in import AuthClient
 
@@ -27,12 +25,8 @@ def pytest_configure(config):
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = replace_database_name(get_database_url(), f"kithline_test_{uuid4().hex}")
-    try:
-        asyncio.run(prepare_database(url))
+    with create_test_database() as url:
         yield url
-    finally:
-        asyncio.run(drop_database(url))
 
 
 @pytest.fixture
@@ -40,7 +34,7 @@ def settings(request, database_url, tmp_path):
     fields = {
         "database_url": database_url,
         "database_pool_size": 5,
-        "secret_key": "test-secret-key-of-at-least-32-bytes",
+        "secret_key": SECRET_KEY,
         "media_store_url": (tmp_path / "media").as_uri(),
         "redis_url": None,
         "run_background_jobs": False,
@@ -69,9 +63,7 @@ def push_sender():
 @pytest.fixture
 async def app(settings, mail_sender, push_sender, clock):
     app = create_app(settings, mail_sender, push_sender, clock=clock)
-    async with app.state.context.database.connect_autocommit() as connection:
-        for table in reversed(SQLModel.metadata.sorted_tables):
-            await connection.execute(table.delete())
+    await delete_all_rows(app.state.context.database)
     return app
 
 

@@ -1,6 +1,8 @@
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.auth.authentication import explain_missing_device
+from kithline.auth.tokens import Identity
 from kithline.context import Context
 from kithline.devices.models import Device
 from kithline.devices.revocation import revoke_devices
@@ -8,15 +10,22 @@ from kithline.domains import DOMAINS
 from kithline.profiles.models import Profile
 
 
-async def erase_account(context: Context, session: AsyncSession, profile: Profile) -> None:
-    """Erase the user's data in one transaction. Foreign keys cascade to the remaining rows."""
+async def erase_account(context: Context, session: AsyncSession, identity: Identity) -> None:
+    """Erase the user's data in one transaction."""
     # The lock blocks new rows that refer to the user, which the domains below would miss.
-    await session.refresh(profile, with_for_update=True)
+    profile = await session.get(Profile, identity.user_id, with_for_update=True)
+    if profile is None:
+        raise await explain_missing_device(context, identity)
     await revoke_devices(context, session, col(Device.user_id) == profile.id)
     for domain in DOMAINS:
         if domain.erase_user_data:
             await domain.erase_user_data(context, session, profile.id)
+    await delete_profile(context, session, profile)
+    await session.commit()
+
+
+async def delete_profile(context: Context, session: AsyncSession, profile: Profile) -> None:
+    """Foreign keys cascade to the rows that no domain erased."""
     context.media.schedule_deletion(session, [profile.avatar_path])
     await session.flush()
     await session.delete(profile)
-    await session.commit()

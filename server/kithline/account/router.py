@@ -29,5 +29,7 @@ async def change_password(
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
-async def delete_account(context: ContextDep, session: SessionDep, profile: CurrentUser) -> None:
-    await erase_account(context, session, profile)
+async def delete_account(
+    context: ContextDep, session: SessionDep, identity: CurrentIdentity
+) -> None:
+    await erase_account(context, session, identity)

@@ -34,6 +34,9 @@ class Gateway:
             server.on(event.name, partial(self._handle_event, event))
 
     async def _handle_connect(self, socket_id: str, environ: object, auth: object) -> None:
+        # python-socketio also calls these two handlers for a client's event of the same name.
+        if socket_id in self._context.realtime.connections:
+            return
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             connection = await self._authenticate(socket_id, token)
@@ -58,7 +61,10 @@ class Gateway:
         )
 
     async def _handle_disconnect(self, socket_id: str, reason: str) -> None:
-        if connection := self._context.realtime.connections.pop(socket_id, None):
+        realtime = self._context.realtime
+        if realtime.server.manager.is_connected(socket_id, "/"):
+            return
+        if connection := realtime.connections.pop(socket_id, None):
             await self._run_hooks(self._disconnect_hooks, connection)
 
     async def _run_hooks(self, hooks: Iterable[ConnectionHook], connection: Connection) -> None:

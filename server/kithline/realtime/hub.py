@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Generic, TypeVar
@@ -10,6 +11,10 @@ from kithline.realtime.connection import Connection
 from kithline.realtime.redis_manager import BufferedRedisManager
 
 MAX_EVENT_BYTES = 128 * 1024
+
+# Below this level, python-socketio logs the contents of packets.
+library_logger = logging.getLogger("socketio")
+library_logger.setLevel(logging.WARNING)
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 
@@ -35,6 +40,8 @@ class RealtimeHub:
             max_http_buffer_size=MAX_EVENT_BYTES,
             # Sockets authenticate with a token and not a cookie, so the origin grants nothing.
             cors_allowed_origins="*",
+            logger=library_logger,
+            engineio_logger=library_logger,
             client_manager=self._redis_manager,
         )
         # The sockets of this process only, by socket id.

@@ -85,3 +85,22 @@ async def test_socket_cannot_be_renewed_with_another_users_token(ana, create_acc
     acknowledgement = await socket.call("connection:renew", {"token": outsider.access_token})
 
     assert acknowledgement["error"]["code"] == "invalid_token"
+
+
+async def test_event_named_disconnect_does_not_exempt_the_socket_from_expiry(ana, context, clock):
+    socket = await ana.connect()
+    await socket.call("disconnect", "reason")
+    clock.advance(seconds=900)
+
+    await disconnect_unauthorized_sockets(context)
+
+    assert await socket.receive("disconnect") == "server disconnect"
+
+
+async def test_event_named_connect_does_not_change_the_sockets_user(ana, context, create_account):
+    socket = await ana.connect()
+    other = await create_account()
+
+    await socket.call("connect", ({}, {"token": other.access_token}))
+
+    assert [item.user_id for item in context.realtime.connections.values()] == [ana.id]
