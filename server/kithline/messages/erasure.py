@@ -19,7 +19,9 @@ DELETED_USER_ID = UUID(int=0)
 
 async def erase_messages(context: Context, session: AsyncSession, user_id: UUID) -> None:
     """Erase a deleted account's messages and reactions. The caller commits."""
-    is_in_scope = is_any_of(Message.conversation_id, await _lock_conversations(session, user_id))
+    is_in_scope = is_any_of(
+        Message.conversation_id, await lock_user_conversations(session, user_id)
+    )
     is_own = col(Message.sender_id) == user_id
     is_own_content = is_own & (col(Message.kind) != MessageKind.SYSTEM)
     own = aliased(Message)
@@ -47,7 +49,7 @@ async def erase_messages(context: Context, session: AsyncSession, user_id: UUID)
         await session.exec(statement.execution_options(synchronize_session=False))
 
 
-async def _lock_conversations(session: AsyncSession, user_id: UUID) -> list[UUID]:
+async def lock_user_conversations(session: AsyncSession, user_id: UUID) -> list[UUID]:
     """Lock the user's conversations, and the groups that they wrote or reacted in and left."""
     conversation_ids = union(
         select(Membership.conversation_id).where(Membership.user_id == user_id),
