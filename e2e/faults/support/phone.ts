@@ -16,6 +16,7 @@ import { createEmail } from "../../support/accounts";
 const IDLE_SERVICES = {
   addressBook: { getAccess: async () => "denied", addChangeListener: () => () => {} },
   appInfo: { version: "0", deviceName: "Fault test" },
+  callTransport: { subscribe: () => () => {} },
   localAlerts: { getScheduled: async () => [] },
   locale: { getSettings: () => ({ region: "US", uses24HourClock: false, firstWeekday: 7 }) },
   screenPrivacy: { setEnabled: async () => {} },

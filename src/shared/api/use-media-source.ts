@@ -5,7 +5,7 @@ import { useApi } from "./api-context";
 const URI_SCHEME = /^[a-z][a-z0-9+.-]*:/i;
 
 /**
- * Returns an expo-image source for a path on the server, which only signed-in users may fetch.
+ * Returns an expo-image source for a stored image's path, which only signed-in users may fetch.
  * A local URI, such as a photo that was just picked, passes through without the token.
  */
 export const useMediaSource = (path: string | null | undefined): ImageSource | undefined => {
@@ -20,7 +20,7 @@ export const useMediaSource = (path: string | null | undefined): ImageSource | u
     if (URI_SCHEME.test(path)) return { uri: path };
     if (!accessToken) return undefined;
     return {
-      uri: `${api.baseUrl}/${path.replace(/^\//, "")}`,
+      uri: `${api.baseUrl}/media/${path}`,
       headers: { Authorization: `Bearer ${accessToken}` },
       cacheKey: path
     };

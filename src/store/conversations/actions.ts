@@ -14,3 +14,6 @@ export const receiptUpdated = defineServerEvent("receipt:update");
 export const conversationListReceived = createAction<Conversation[]>("conversations/listReceived");
 
 export const conversationReceived = createAction<ConversationDetail>("conversations/received");
+
+/** The cached conversation and thread are wrong, but its draft and outbox entries are not. */
+export const conversationEvicted = createAction<string>("conversations/evicted");

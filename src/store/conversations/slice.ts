@@ -4,6 +4,7 @@ import type { Conversation, MemberRole } from "shared/api/models";
 import { isMessageAction } from "../messages/actions";
 import { signedIn } from "../session/actions";
 import {
+  conversationEvicted,
   conversationListReceived,
   conversationRead,
   conversationReceived,
@@ -115,6 +116,9 @@ const slice = createSlice({
         delete state.entities[id];
         delete state.members[id];
         state.removedIds[id] = true;
+      })
+      .addCase(conversationEvicted, (state, { payload: id }) => {
+        delete state.entities[id];
       })
       .addCase(conversationRead, (state, { payload }) =>
         updateConversation(state, payload.conversation_id, (conversation) =>

@@ -5,6 +5,7 @@ import type { Message, Quote } from "shared/api/models";
 import { countCodePoints } from "shared/utils/text";
 import { entryQueued } from "../outbox/slice";
 import type { OutgoingMessage, OutgoingPhoto } from "../outbox/types";
+import { selectAccountId } from "../session/selectors";
 import type { AppThunk } from "../types";
 
 export const MAX_MESSAGE_LENGTH = 4_000;
@@ -35,7 +36,7 @@ const queueMessage = (id: string, payload: OutgoingMessage) =>
 /** Text is queued synchronously, and a photo once it is copied. Blank text is not sent. */
 export const sendMessage =
   ({ conversationId, body: text, replyTo, photo }: NewMessage): AppThunk =>
-  async (dispatch, _getState, { files }) => {
+  async (dispatch, getState, { files }) => {
     const body = text.trim();
     if (!body && !photo) return;
     const length = countCodePoints(body);
@@ -46,7 +47,12 @@ export const sendMessage =
 
     const id = createUuid();
     const fileName = `${id}.jpg`;
-    if (photo) await files.save(fileName, photo.uri);
+    if (photo) {
+      const accountId = selectAccountId(getState());
+      await files.save(fileName, photo.uri);
+      // After a sign-out, the entry would wait in the outbox of the next account.
+      if (selectAccountId(getState()) !== accountId) return files.remove(fileName);
+    }
     dispatch(
       queueMessage(id, {
         conversationId,

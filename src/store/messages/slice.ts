@@ -1,5 +1,5 @@
 import { createSlice, original, type Draft, type PayloadAction } from "@reduxjs/toolkit";
-import { conversationRemoved } from "../conversations/actions";
+import { conversationEvicted, conversationRemoved } from "../conversations/actions";
 import { isMessageAction, messageAcknowledged, pageReceived } from "./actions";
 import {
   applyMessageToThread,
@@ -52,6 +52,9 @@ const slice = createSlice({
       })
       .addCase(conversationRemoved, (state, { payload }) => {
         delete state.threads[payload.conversation_id];
+      })
+      .addCase(conversationEvicted, (state, { payload: conversationId }) => {
+        delete state.threads[conversationId];
       })
       .addMatcher(isMessageAction, (state, { payload: message }) => {
         const thread = getThread(state, message.conversation_id);

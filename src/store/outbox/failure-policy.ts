@@ -1,6 +1,6 @@
 import type { ApiError } from "shared/api";
 
-const BASE_RETRY_DELAY_MS = 1_000;
+const BASE_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /**

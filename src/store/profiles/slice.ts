@@ -49,8 +49,8 @@ const slice = createSlice({
   reducers: {
     profilesReceived: (state, { payload }: PayloadAction<readonly Profile[]>) =>
       storeProfiles(state, payload),
-    accountsDeleted: (state, { payload }: PayloadAction<readonly string[]>) => {
-      for (const userId of payload) state.entities[userId] = null;
+    accountDeleted: (state, { payload: userId }: PayloadAction<string>) => {
+      state.entities[userId] = null;
     }
   },
   extraReducers: (builder) =>
@@ -72,7 +72,7 @@ const slice = createSlice({
 });
 
 export const profilesReducer = slice.reducer;
-export const { profilesReceived, accountsDeleted } = slice.actions;
+export const { profilesReceived, accountDeleted } = slice.actions;
 
 export const profilesPersistence: PersistedSlice = {
   name: "profiles",

@@ -103,6 +103,17 @@ it("drops the earlier messages of a member who was removed and added again", asy
   expect(getBodies(store)).toEqual(["Message 3"]);
 });
 
+it("follows a server that was restored from a backup", async () => {
+  const { chat, store, services } = await startChat(3);
+  services.network.setOnline(false);
+  Object.assign(chat, { messages: chat.messages.slice(0, 1), revision: 1 });
+  services.network.setOnline(true);
+  await settleStore();
+  chat.addMessage({ body: "After the restore" });
+
+  expect(getBodies(store)).toEqual(["Message 1", "After the restore"]);
+});
+
 it("lowers the badge and hides the text when the sender deletes the last unread message", async () => {
   const { chat, store } = await startChat(2);
   chat.changeMessage(2, { deleted: true, body: "" });

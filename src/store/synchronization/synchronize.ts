@@ -2,35 +2,40 @@ import { getErrorCode } from "shared/api";
 import { getConversation, listConversations, listPresence } from "shared/api/generated";
 import type { Conversation } from "shared/api/models";
 import {
+  conversationEvicted,
   conversationListReceived,
   conversationReceived,
   conversationRemoved
 } from "../conversations/actions";
-import { selectConversationEntities } from "../conversations/selectors";
+import { selectConversationEntities, type CachedConversation } from "../conversations/selectors";
 import { listRequested, listRequestFailed } from "../conversations/slice";
 import { presenceListReceived } from "../presence/slice";
-import { accountsDeleted } from "../profiles/slice";
+import { accountDeleted } from "../profiles/slice";
 import type { AppThunk } from "../types";
 import { catchUpThread, selectOutdatedThreadIds } from "./catch-up";
 
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
-/** Run this before the snapshots are stored, while the cache still names the former peers. */
-const forgetDeletedPeers =
-  (snapshots: Conversation[]): AppThunk<void> =>
-  (dispatch, getState) => {
-    const cached = selectConversationEntities(getState());
-    const userIds = snapshots.flatMap(({ id, peer_id }) => (!peer_id && cached[id]?.peer_id) || []);
-    if (userIds.length > 0) dispatch(accountsDeleted(userIds));
+/** Discards what the snapshots contradict. `before` is the cache when they were requested. */
+const evictContradictedState =
+  (snapshots: Conversation[], before: Record<string, CachedConversation>): AppThunk<void> =>
+  (dispatch) => {
+    for (const { id, peer_id, revision } of snapshots) {
+      const cached = before[id];
+      if (cached?.peer_id && !peer_id) dispatch(accountDeleted(cached.peer_id));
+      // A revision only goes back when the server's database was restored from a backup.
+      if (cached && revision < cached.revision) dispatch(conversationEvicted(id));
+    }
   };
 
 const fetchConversation =
   (id: string): AppThunk =>
-  async (dispatch, _getState, { client }) => {
+  async (dispatch, getState, { client }) => {
+    const before = selectConversationEntities(getState());
     const path = { conversation_id: id };
     try {
       const { data } = await getConversation({ client, path });
-      dispatch(forgetDeletedPeers([data]));
+      dispatch(evictContradictedState([data], before));
       dispatch(conversationReceived(data));
     } catch (error) {
       if (getErrorCode(error) !== "not_found") throw error;
@@ -50,7 +55,7 @@ const fetchConversationList =
     });
     const after = selectConversationEntities(getState());
     const snapshots = data.items.filter(({ id }) => id in after || !(id in before));
-    dispatch(forgetDeletedPeers(snapshots));
+    dispatch(evictContradictedState(snapshots, before));
     dispatch(conversationListReceived(snapshots));
 
     const listedIds = new Set(data.items.map(({ id }) => id));

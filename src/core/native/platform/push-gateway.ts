@@ -46,7 +46,14 @@ const getToken = async (): Promise<string | null> => {
   );
 };
 
-export const createPushGateway = (): PushGateway => ({
+/** The library keeps the last tap until it is cleared, and would repeat it after a reload. */
+const takeLaunchResponse = (): Notifications.NotificationResponse | null => {
+  const response = Notifications.getLastNotificationResponse();
+  if (response) Notifications.clearLastNotificationResponse();
+  return response;
+};
+
+export const createPushGateway = (launchResponse = takeLaunchResponse()): PushGateway => ({
   platform: Platform.OS === "ios" ? "ios" : "android",
   getPermission,
   requestPermission: async () => {
@@ -71,13 +78,11 @@ export const createPushGateway = (): PushGateway => ({
     return () => subscription.remove();
   },
   onOpen: (listener) => {
-    const handleResponse = (response: Notifications.NotificationResponse | null) => {
-      if (!response) return;
+    if (launchResponse) listener(toAppNotification(launchResponse.notification));
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
       Notifications.clearLastNotificationResponse();
       listener(toAppNotification(response.notification));
-    };
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    });
     return () => subscription.remove();
   },
   setForegroundFilter: (shouldShow) =>
