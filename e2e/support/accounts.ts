@@ -1,6 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { Agent } from "node:http";
 import axios, { type AxiosInstance } from "axios";
 import { SERVER_URL } from "./environment";
+
+// A reused connection can be closed by the server's idle timeout just as a request starts.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export type Account = {
   id: string;

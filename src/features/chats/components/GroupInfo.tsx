@@ -56,7 +56,13 @@ export const GroupInfo = ({ conversation }: { conversation: CachedConversation }
       }
       ListEmptyComponent={<MembersPlaceholder conversationId={conversationId} />}
       ListFooterComponent={
-        <ListRow icon={LogOut} title="Leave group" isDestructive onPress={leaveGroup} />
+        <ListRow
+          icon={LogOut}
+          title="Leave group"
+          isDestructive
+          disabled={!members}
+          onPress={leaveGroup}
+        />
       }
     />
   );
