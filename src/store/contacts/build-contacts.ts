@@ -1,5 +1,6 @@
 import type { ProfilePublic } from "shared/api/generated";
-import { compareSortKeys, createSortKey, foldText } from "./entries";
+import { foldText } from "shared/utils/fold-text";
+import { compareSortKeys, createSortKey } from "./entries";
 import { linkRecords } from "./relink";
 import type {
   AddressBookEntry,

@@ -1,4 +1,5 @@
 import type { DeviceContact } from "core/services/contacts";
+import { foldText } from "shared/utils/fold-text";
 import { extractDigits } from "shared/utils/phone-number";
 import type { AddressBookEntry } from "./types";
 
@@ -6,31 +7,8 @@ const UNNAMED_CONTACT = "No name";
 const OTHER_SECTION = "#";
 const LAST_SORT_PREFIX = "\uffff";
 
-const PRINTABLE_ASCII = /^[ -~]*$/;
-const ACCENTS_AND_FORMAT_CHARACTERS = /[\u0300-\u036f\u064b-\u0652\p{Cf}]/gu;
 // Ideographs and kana would each get a section of their own, so they share the last one.
 const STARTS_WITH_ALPHABETIC_LETTER = /^(?=[\0-\u2fff])\p{L}/u;
-
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  æ: "ae",
-  đ: "d",
-  ı: "i",
-  ł: "l",
-  ø: "o",
-  œ: "oe",
-  ß: "ss",
-  "’": "'"
-};
-
-export const foldText = (text: string): string =>
-  PRINTABLE_ASCII.test(text)
-    ? text.toLowerCase()
-    : text
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(ACCENTS_AND_FORMAT_CHARACTERS, "")
-        .replace(/[æđıłøœß’]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 
 /** Keys compare by code unit: Intl.Collator crosses into native code per comparison in Hermes. */
 export const createSortKey = (name: string): string => {

@@ -1,4 +1,4 @@
-import { foldText } from "./entries";
+import { foldText } from "shared/utils/fold-text";
 import { linkRecords } from "./relink";
 import type { ContactGroup, ContactRecord, Organizer } from "./types";
 

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { getErrorMessage } from "shared/api";
-import { showToast } from "shared/utils/toast";
+import { showErrorToast } from "shared/utils/toast";
 import { openDirectConversation } from "store/conversations/thunks";
 import { useAppDispatch } from "store/hooks";
 
@@ -13,7 +12,7 @@ export const useOpenChat = (userId: string): { openChat: () => void; isOpening: 
   const { mutate, isPending } = useMutation({
     mutationFn: () => dispatch(openDirectConversation(userId)),
     onSuccess: (conversationId) => navigation.navigate("Thread", { conversationId }),
-    onError: (error) => showToast(getErrorMessage(error, ERROR_MESSAGES), { tone: "error" })
+    onError: (error) => showErrorToast(error, ERROR_MESSAGES)
   });
   return { openChat: () => mutate(), isOpening: isPending };
 };

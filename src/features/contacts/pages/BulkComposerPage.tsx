@@ -1,7 +1,6 @@
 import { CommonActions } from "@react-navigation/native";
-import { FormikProvider, useFormik } from "formik";
+import { FormikProvider } from "formik";
 import Send from "lucide-react-native/icons/send";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { PageProps } from "core/navigation/routes";
 import { spacing } from "core/theme";
@@ -12,6 +11,7 @@ import { FormTextField } from "shared/components/FormTextField";
 import { Notice } from "shared/components/Notice";
 import { useDateFormat } from "shared/hooks/use-date-format";
 import { useDiscardGuard } from "shared/hooks/use-discard-guard";
+import { useRequestForm } from "shared/hooks/use-request-form";
 import { BulkRecipientList } from "../components/BulkRecipientList";
 import { useBulkAudience } from "../hooks/use-bulk-audience";
 import { useSendBulkBatch } from "../hooks/use-send-bulk-batch";
@@ -22,7 +22,6 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
   const audience = useBulkAudience(route.params);
   const sendBatch = useSendBulkBatch();
   const { formatTime } = useDateFormat();
-  const [sendError, setSendError] = useState<string | null>(null);
 
   // Leaving the summary returns to where the user started, not to the picker or this form.
   const showSummary = (batchId: string) => {
@@ -34,18 +33,14 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
     navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   };
 
-  const formik = useFormik({
+  const { formik, formError, submit } = useRequestForm({
     initialValues: { body: route.params.body ?? "" },
     validationSchema: bulkMessageSchema,
+    describeError: (error) => ({ message: getSendErrorMessage(error, formatTime) }),
     onSubmit: async ({ body }) => {
-      setSendError(null);
-      try {
-        const batchId = await sendBatch(audience, body.trim());
-        allowLeaving();
-        showSummary(batchId);
-      } catch (error) {
-        setSendError(getSendErrorMessage(error, formatTime));
-      }
+      const batchId = await sendBatch(audience, body.trim());
+      allowLeaving();
+      showSummary(batchId);
     }
   });
   const allowLeaving: () => void = useDiscardGuard(formik.dirty);
@@ -54,13 +49,13 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
   const countProblem = getRecipientCountProblem(recipientCount);
   const footer = (
     <>
-      <Notice tone="error" message={sendError} />
+      <Notice tone="error" message={formError} />
       <Button
         label={`Send to ${recipientCount}`}
         icon={Send}
         disabled={countProblem !== null}
         isBusy={formik.isSubmitting}
-        onPress={formik.submitForm}
+        onPress={submit}
       />
     </>
   );

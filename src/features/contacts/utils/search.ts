@@ -1,6 +1,6 @@
 import Fuse from "fuse.js";
+import { foldText } from "shared/utils/fold-text";
 import { extractDigits } from "shared/utils/phone-number";
-import { foldText } from "store/contacts/entries";
 import type { Contact } from "store/contacts/types";
 
 // Characters that Fuse's extended syntax would read as operators.
