@@ -1,18 +1,29 @@
-import type { AppThunk, PersistedSlice, RegisterListeners } from "../types";
+import type { PersistedSlice, RegisterListeners } from "../types";
+import { registerAlertListeners } from "./alert-listeners";
+import { LIST_QUERY_KEY } from "./queries";
+import { registerRefreshListeners } from "./refresh-listeners";
+import { calendarReducer } from "./slice";
+import { registerWriteListeners } from "./write-listeners";
 
-export const calendarReducers = {};
+export type { CalendarWrite } from "./calendar-write";
+export { sendCalendarWrite } from "./send-write";
 
-export const calendarPersistence: PersistedSlice[] = [];
+export const calendarReducers = { calendar: calendarReducer };
 
-export const registerCalendarListeners: RegisterListeners = () => {};
+export const calendarPersistence: PersistedSlice[] = [
+  {
+    name: "calendar",
+    scope: "cache",
+    version: 1,
+    getStoredState: ({ selectedDay, ...stored }) => stored
+  }
+];
+
+export const registerCalendarListeners: RegisterListeners = (startListening) => {
+  registerAlertListeners(startListening);
+  registerRefreshListeners(startListening);
+  registerWriteListeners(startListening);
+};
 
 /** Queries whose key starts with one of these are persisted until sign-out. */
-export const calendarQueryKeys = ["calendar"];
-
-/** The payload of an outbox entry of kind `calendar`. It must survive a JSON round trip. */
-export type CalendarWrite = object;
-
-/** The outbox removes the entry when this resolves, and retries or fails it when this rejects. */
-export const sendCalendarWrite =
-  (_write: CalendarWrite): AppThunk =>
-  async () => {};
+export const calendarQueryKeys = [LIST_QUERY_KEY];

@@ -1,0 +1,55 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, spacing, type ColorName } from "core/theme";
+import { Icon, type IconComponent } from "shared/components/Icon";
+import { Text } from "shared/components/Text";
+import { Touchable } from "shared/components/Touchable";
+import type { CalendarItem } from "store/calendar/items";
+import { useItemPress } from "../../hooks/use-item-press";
+import { SyncCaption } from "../SyncCaption";
+
+type Props = PropsWithChildren<{
+  item: CalendarItem;
+  icon?: { glyph: IconComponent; color: ColorName };
+  isMuted?: boolean;
+}>;
+
+/** A row's title, with its captions as children. */
+export const RowBody = ({ item, icon, isMuted, children }: Props) => {
+  const isDone = item.kind === "todo" && item.done;
+  return (
+    <Touchable {...useItemPress(item)} style={styles.body}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon icon={icon.glyph} size={18} color={icon.color} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text
+          weight="medium"
+          color={isMuted ? "textMuted" : "text"}
+          numberOfLines={2}
+          style={isDone && styles.done}
+        >
+          {item.title}
+        </Text>
+        {children}
+        <SyncCaption itemId={item.id} />
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingTop: 10,
+    paddingBottom: spacing.xxs
+  },
+  icon: { paddingTop: 3 },
+  texts: { flex: 1 },
+  done: { textDecorationLine: "line-through" }
+});

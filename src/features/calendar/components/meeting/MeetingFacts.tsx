@@ -1,0 +1,72 @@
+import Bell from "lucide-react-native/icons/bell";
+import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "core/theme";
+import { Icon, type IconComponent } from "shared/components/Icon";
+import { Text } from "shared/components/Text";
+import { useDateFormat } from "shared/hooks/use-date-format";
+import type { Meeting } from "store/calendar/items";
+import type { LinkedChat } from "../../hooks/use-linked-chat";
+import { formatChatSummary, formatMeetingTime } from "../../utils/labels";
+
+const ALERT_LABELS = { 5: "5 minutes before", 15: "15 minutes before", 60: "1 hour before" };
+
+const Fact = ({
+  icon,
+  text,
+  note
+}: {
+  icon: IconComponent;
+  text: string;
+  note?: string | false;
+}) => (
+  <View style={styles.fact}>
+    <View style={styles.icon}>
+      <Icon icon={icon} color="textMuted" />
+    </View>
+    <View style={styles.texts}>
+      <Text selectable>{text}</Text>
+      {!!note && (
+        <Text variant="label" color="textMuted">
+          {note}
+        </Text>
+      )}
+    </View>
+  </View>
+);
+
+type Props = { meeting: Meeting; chat: LinkedChat | null; isOwner: boolean };
+
+export const MeetingFacts = ({ meeting, chat, isOwner }: Props) => {
+  const format = useDateFormat();
+  const { location, notes, remind_minutes, shared } = meeting;
+  return (
+    <View style={styles.facts}>
+      <Fact icon={Clock} text={formatMeetingTime(meeting, format)} />
+      {!!location && <Fact icon={MapPin} text={location} />}
+      {chat && (
+        <Fact
+          icon={MessageSquare}
+          text={formatChatSummary(chat)}
+          note={!shared && "Only you can see this meeting"}
+        />
+      )}
+      {isOwner && (
+        <Fact icon={Bell} text={remind_minutes ? ALERT_LABELS[remind_minutes] : "No alert"} />
+      )}
+      {!!notes && (
+        <Fact icon={NotebookPen} text={notes} note={shared && "Only you can see your notes"} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.lg },
+  fact: { flexDirection: "row", gap: spacing.lg },
+  icon: { paddingTop: spacing.xxs },
+  texts: { flex: 1 }
+});

@@ -1,0 +1,82 @@
+import { v4 as createUuid } from "uuid";
+import type { ResponseStatus } from "shared/api/generated";
+import { entryQueued, entryRemoved, entryRetried } from "../outbox/slice";
+import type { CalendarEntry } from "../outbox/types";
+import type { AppThunk, RootState } from "../types";
+import { getChangedFields, type CalendarWrite } from "./calendar-write";
+import type { CalendarItem, Meeting, Todo } from "./items";
+import { selectFailedEntries } from "./selectors";
+
+const getNow = (): string => new Date().toISOString();
+
+const findFailedEntries = (state: RootState, itemId: string): CalendarEntry[] =>
+  selectFailedEntries(state).filter(({ payload }) => payload.item.id === itemId);
+
+export const queueWrite =
+  (payload: CalendarWrite): AppThunk<void> =>
+  (dispatch) => {
+    const queueKey = `calendar:${payload.item.id}`;
+    dispatch(entryQueued({ id: createUuid(), queueKey, kind: "calendar", payload }));
+  };
+
+export const retryFailedWrites =
+  (itemId: string): AppThunk<void> =>
+  (dispatch, getState) =>
+    findFailedEntries(getState(), itemId).forEach(({ id }) => dispatch(entryRetried(id)));
+
+export const discardFailedWrites =
+  (itemId: string): AppThunk<void> =>
+  (dispatch, getState) =>
+    findFailedEntries(getState(), itemId).forEach(({ id }) => dispatch(entryRemoved(id)));
+
+export const createItem =
+  (item: CalendarItem): AppThunk<void> =>
+  (dispatch) =>
+    dispatch(queueWrite({ operation: "create", item, savedAt: getNow() }));
+
+/**
+ * Sends only the fields that changed, so that edits from two phones merge. It also takes over the
+ * item's failed writes, whose later retry would overwrite this edit.
+ */
+export const updateItem =
+  <Item extends CalendarItem>(before: Item, item: Item): AppThunk<void> =>
+  (dispatch, getState) => {
+    const failedWrites = findFailedEntries(getState(), item.id).map(({ payload }) => payload);
+    const failedFields = failedWrites.flatMap((write) =>
+      write.operation === "update" ? write.changedFields : []
+    );
+    const changedFields = [...new Set([...failedFields, ...getChangedFields(before, item)])];
+    dispatch(discardFailedWrites(item.id));
+    // The failed create may have been stored after all, in which case its repeat changes nothing.
+    const { savedAt } = failedWrites.find(({ operation }) => operation === "create") ?? {};
+    if (savedAt) dispatch(queueWrite({ operation: "create", item, savedAt }));
+    if (changedFields.length > 0) {
+      dispatch(queueWrite({ operation: "update", item, changedFields, savedAt: getNow() }));
+    }
+  };
+
+export const setTodoDone = (todo: Todo, done: boolean): AppThunk<void> =>
+  updateItem(todo, { ...todo, done, done_at: done ? getNow() : null });
+
+export const createDeletion = (item: CalendarItem): CalendarWrite => ({
+  operation: "delete",
+  item,
+  savedAt: getNow()
+});
+
+export const respondToMeeting =
+  (
+    meeting: Meeting,
+    answer: { response: ResponseStatus; remind_minutes: Meeting["remind_minutes"] }
+  ): AppThunk<void> =>
+  (dispatch) => {
+    dispatch(discardFailedWrites(meeting.id));
+    dispatch(
+      queueWrite({
+        operation: "respond",
+        item: { ...meeting, ...answer },
+        changedFields: Object.keys(answer),
+        savedAt: getNow()
+      })
+    );
+  };
