@@ -188,6 +188,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presence")),
     )
     op.create_table(
+        "reminder",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("source_sequence", sa.Integer(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["profile.id"], name=op.f("fk_reminder_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminder")),
+    )
+    op.create_index(
+        "ix_reminder_owner_id_remind_at", "reminder", ["owner_id", "remind_at"], unique=False
+    )
+    op.create_table(
         "remote_sign_out",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -199,6 +217,25 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_remote_sign_out_user_id"), "remote_sign_out", ["user_id"], unique=False
     )
+    op.create_table(
+        "todo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("source_sequence", sa.Integer(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["profile.id"], name=op.f("fk_todo_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_todo")),
+    )
+    op.create_index("ix_todo_owner_id_done_at", "todo", ["owner_id", "done_at"], unique=False)
+    op.create_index("ix_todo_owner_id_due_date", "todo", ["owner_id", "due_date"], unique=False)
     op.create_table(
         "bulk_recipient",
         sa.Column("batch_id", sa.Uuid(), nullable=False),
@@ -292,6 +329,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_index(op.f("ix_call_started_by"), "call", ["started_by"], unique=False)
+    op.create_table(
+        "meeting",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("remind_minutes", sa.Integer(), nullable=True),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_meeting_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversation.id"],
+            name=op.f("fk_meeting_conversation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["profile.id"], name=op.f("fk_meeting_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting")),
+    )
+    op.create_index(
+        op.f("ix_meeting_conversation_id"), "meeting", ["conversation_id"], unique=False
+    )
+    op.create_index(
+        "ix_meeting_owner_id_ends_at", "meeting", ["owner_id", "ends_at", "starts_at"], unique=False
+    )
     op.create_table(
         "membership",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -473,6 +539,59 @@ def upgrade() -> None:
         "ix_call_participant_user_id_state", "call_participant", ["user_id", "state"], unique=False
     )
     op.create_table(
+        "follow_up",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("bulk_batch_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(message_id IS NULL) <> (bulk_batch_id IS NULL)", name=op.f("ck_follow_up_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["message.id"], name=op.f("fk_follow_up_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["profile.id"], name=op.f("fk_follow_up_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_up")),
+    )
+    op.create_index(
+        "ix_follow_up_due_at",
+        "follow_up",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_follow_up_message_id"), "follow_up", ["message_id"], unique=False)
+    op.create_index(
+        "ix_follow_up_owner_id_due_at", "follow_up", ["owner_id", "due_at"], unique=False
+    )
+    op.create_table(
+        "invitation",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("card_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "owner_id"],
+            ["membership.conversation_id", "membership.user_id"],
+            name=op.f("fk_invitation_conversation_id_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meeting.id"],
+            name=op.f("fk_invitation_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", name=op.f("pk_invitation")),
+    )
+    op.create_index(
+        "ix_invitation_owner_id", "invitation", ["owner_id", "conversation_id"], unique=False
+    )
+    op.create_table(
         "reaction",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -503,12 +622,68 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("conversation_id", "user_id", "sequence", name=op.f("pk_receipt")),
     )
+    op.create_table(
+        "meeting_response",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("going", "declined", name="responsestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("remind_minutes", sa.Integer(), nullable=True),
+        sa.Column("alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "user_id"],
+            ["membership.conversation_id", "membership.user_id"],
+            name=op.f("fk_meeting_response_conversation_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["invitation.meeting_id"],
+            name=op.f("fk_meeting_response_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", "user_id", name=op.f("pk_meeting_response")),
+    )
+    op.create_index(
+        "ix_meeting_response_alert_at",
+        "meeting_response",
+        ["alert_at"],
+        unique=False,
+        postgresql_where=sa.text("alert_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_meeting_response_user_id",
+        "meeting_response",
+        ["user_id", "conversation_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_meeting_response_user_id", table_name="meeting_response")
+    op.drop_index(
+        "ix_meeting_response_alert_at",
+        table_name="meeting_response",
+        postgresql_where=sa.text("alert_at IS NOT NULL"),
+    )
+    op.drop_table("meeting_response")
     op.drop_table("receipt")
     op.drop_index(op.f("ix_reaction_user_id"), table_name="reaction")
     op.drop_table("reaction")
+    op.drop_index("ix_invitation_owner_id", table_name="invitation")
+    op.drop_table("invitation")
+    op.drop_index("ix_follow_up_owner_id_due_at", table_name="follow_up")
+    op.drop_index(op.f("ix_follow_up_message_id"), table_name="follow_up")
+    op.drop_index(
+        "ix_follow_up_due_at",
+        table_name="follow_up",
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.drop_table("follow_up")
     op.drop_index("ix_call_participant_user_id_state", table_name="call_participant")
     op.drop_index(op.f("ix_call_participant_device_id"), table_name="call_participant")
     op.drop_index("ix_call_participant_call_id_user_id", table_name="call_participant")
@@ -542,6 +717,9 @@ def downgrade() -> None:
     op.drop_table("message")
     op.drop_index(op.f("ix_membership_user_id"), table_name="membership")
     op.drop_table("membership")
+    op.drop_index("ix_meeting_owner_id_ends_at", table_name="meeting")
+    op.drop_index(op.f("ix_meeting_conversation_id"), table_name="meeting")
+    op.drop_table("meeting")
     op.drop_index(op.f("ix_call_started_by"), table_name="call")
     op.drop_index(
         "ix_call_live_room_name", table_name="call", postgresql_where=sa.text("ended_at IS NULL")
@@ -556,8 +734,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bulk_recipient_user_id"), table_name="bulk_recipient")
     op.drop_index(op.f("ix_bulk_recipient_conversation_id"), table_name="bulk_recipient")
     op.drop_table("bulk_recipient")
+    op.drop_index("ix_todo_owner_id_due_date", table_name="todo")
+    op.drop_index("ix_todo_owner_id_done_at", table_name="todo")
+    op.drop_table("todo")
     op.drop_index(op.f("ix_remote_sign_out_user_id"), table_name="remote_sign_out")
     op.drop_table("remote_sign_out")
+    op.drop_index("ix_reminder_owner_id_remind_at", table_name="reminder")
+    op.drop_table("reminder")
     op.drop_table("presence")
     op.drop_index(op.f("ix_heartbeat_user_id"), table_name="heartbeat")
     op.drop_table("heartbeat")
