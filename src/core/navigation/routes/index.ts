@@ -12,7 +12,7 @@ export type TabRoutes = {
   Chats: undefined;
   Calls: undefined;
   Contacts: undefined;
-  Calendar: { date?: string } | undefined;
+  Calendar: undefined;
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &

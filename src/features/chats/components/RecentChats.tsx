@@ -3,6 +3,7 @@ import Archive from "lucide-react-native/icons/archive";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { memo } from "react";
 import { NotificationPromptCard } from "core/notifications/NotificationPromptCard";
+import { UpNextCard } from "features/calendar/components/UpNextCard";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
 import { ListRow } from "shared/components/ListRow";
@@ -39,6 +40,7 @@ export const RecentChats = memo(function RecentChats() {
       conversationIds={conversationIds}
       header={
         <>
+          <UpNextCard />
           {conversationIds.length > 0 && <NotificationPromptCard />}
           {archivedCount > 0 && (
             <ListRow
