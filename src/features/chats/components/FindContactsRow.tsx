@@ -10,8 +10,8 @@ export const FindContactsRow = () => {
   return (
     <ListRow
       icon={BookUser}
-      title="Find people from your contacts"
-      subtitle="Only hashed numbers leave your phone."
+      title="Find your contacts"
+      subtitle="See who’s already on Kithline"
       hasChevron
       onPress={() => dispatch(requestAddressBookAccess())}
     />

@@ -1,7 +1,7 @@
 import { getChatRowLabel, getPreviewLine } from "./chat-row-text";
 
 it("isolates a right-to-left sender, so the preview reads name, colon, text", () => {
-  expect(getPreviewLine({ senderName: "نور", text: "ok!" })).toBe("\u2068نور\u2069: ok!");
+  expect(getPreviewLine({ senderName: "نور", text: "ok!" })).toBe("\u200e\u2068نور\u2069: ok!");
 });
 
 it("names in the label the states that the row shows only as icons", () => {

@@ -3,9 +3,12 @@ import type { ConversationPreview } from "store/conversations/preview";
 
 type PreviewText = Pick<ConversationPreview, "senderName" | "text">;
 
-/** The sender's name is isolated so that a right-to-left name stays before its colon. */
+// Some text engines take a line's direction from its first letter, even an isolated one.
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
+/** A right-to-left name stays before its colon. */
 export const getSenderPrefix = (senderName: string | null): string =>
-  senderName ? `${isolateBidirectionalText(senderName)}: ` : "";
+  senderName ? `${LEFT_TO_RIGHT_MARK}${isolateBidirectionalText(senderName)}: ` : "";
 
 export const getPreviewLine = ({ senderName, text }: PreviewText): string =>
   getSenderPrefix(senderName) + text;
