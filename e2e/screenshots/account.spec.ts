@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import axios from "axios";
 import {
   enableAppLock,
@@ -107,6 +108,15 @@ test("settings", async ({ openPhone }) => {
   await captureScreen(page, "settings-change-password");
 });
 
+test("settings with notifications refused", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount("Maya Chen"), {
+    prepare: (phone) =>
+      phone.addInitScript(() => localStorage.setItem("preview:notification-permission", "denied"))
+  });
+  await pressButton(page, "Settings");
+  await captureScreen(page, "settings-notifications-refused");
+});
+
 test("devices", async ({ openPhone }) => {
   const account = await createAccount("Maya Chen");
   await account.api.put("/devices/current", { platform: "ios", name: "iPhone 16 Pro" });
@@ -120,8 +130,11 @@ test("devices", async ({ openPhone }) => {
   const page = await openPhone(account);
   await pressButton(page, "Settings");
 
-  await page.route("**/devices", (route) => route.abort());
+  const pendingRequest = new Promise<Route>((resolve) => page.route("**/devices", resolve));
   await pressButton(page, "Devices");
+  await captureScreen(page, "settings-devices-loading");
+
+  await (await pendingRequest).abort();
   await expect(page.getByText("Couldn’t load your devices")).toBeVisible();
   await captureScreen(page, "settings-devices-error");
 

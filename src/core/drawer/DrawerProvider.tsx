@@ -26,6 +26,7 @@ export const DrawerProvider = ({ children }: PropsWithChildren) => {
     };
 
     const closeDrawer = () => {
+      Keyboard.dismiss();
       setSheet((current) => current && { ...current, isOpen: false });
       replaceOnClose();
     };

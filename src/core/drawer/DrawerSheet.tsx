@@ -5,7 +5,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type PropsWithChildren } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, radius, spacing } from "core/theme";
@@ -51,6 +51,8 @@ type Props = PropsWithChildren<{
 export const DrawerSheet = ({ title, isOpen, onDismiss, onClosed, children }: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The sheet follows its content's height, so padding lifts any text field above the keyboard.
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const sheetRef = useRef<BottomSheet>(null);
 
   useBackHandler(isOpen, onDismiss);
@@ -64,50 +66,52 @@ export const DrawerSheet = ({ title, isOpen, onDismiss, onClosed, children }: Pr
     onClosed();
   };
 
+  // The library ignores a request to close that precedes its first layout, and opens anyway.
+  const handleChange = () => {
+    if (!isOpen) onClosed();
+  };
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
+      role="dialog"
+      aria-label={title ?? "Options"}
       aria-hidden={!isOpen}
+      onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <View
-        role="dialog"
-        aria-label={title ?? "Options"}
-        onAccessibilityEscape={onDismiss}
-        style={styles.container}
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top + spacing.xxxl}
+        animationConfigs={ANIMATION}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={handleClose}
+        onChange={handleChange}
       >
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          topInset={insets.top + spacing.xxxl}
-          animationConfigs={ANIMATION}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={handleClose}
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.xl
+          }}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
-          >
-            {!!title && (
-              <Text role="heading" variant="subheading" numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-            )}
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </KeyboardAvoidingView>
+          {!!title && (
+            <Text role="heading" variant="subheading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1 },
   closing: { pointerEvents: "none" },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {

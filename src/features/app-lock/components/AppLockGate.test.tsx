@@ -4,6 +4,7 @@ import { DrawerProvider, useDrawer } from "core/drawer";
 import type { AppStatus } from "core/services/platform";
 import { Button } from "shared/components/Button";
 import { Text } from "shared/components/Text";
+import { showToast } from "shared/utils/toast";
 import { selectSessionStatus } from "store/session/selectors";
 import { enterPin, pressButton } from "testing/interactions";
 import { createLockedContext, TEST_PIN } from "testing/app-lock";
@@ -56,6 +57,13 @@ it("hides a drawer that was open when the app locked", async () => {
   await pressButton("Private chat");
   await setAppStatuses(context, "background", "active");
   expect(screen.getByText("Private menu", { includeHiddenElements: true })).not.toBeVisible();
+});
+
+it("draws no toast of its own while locked", async () => {
+  await renderGate(await createLockedContext());
+  act(() => showToast("Omar is calling"));
+  // The test harness mounts a second toast host outside the gate.
+  expect(screen.getAllByText("Omar is calling")).toHaveLength(1);
 });
 
 it("shows only the overlay during a call", async () => {
