@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import { DrawerProvider, useDrawer } from "core/drawer";
 import type { AppStatus } from "core/services/platform";
@@ -8,8 +8,8 @@ import { showToast } from "shared/utils/toast";
 import { selectSessionStatus } from "store/session/selectors";
 import { enterPin, pressButton } from "testing/interactions";
 import { createLockedContext, TEST_PIN } from "testing/app-lock";
-import { renderWithProviders } from "testing/render";
 import type { TestContext } from "testing/store";
+import { AppProviders } from "../../../AppProviders";
 import { AppLockGate } from "./AppLockGate";
 
 const PrivatePage = () => {
@@ -19,15 +19,20 @@ const PrivatePage = () => {
   );
 };
 
-const renderGate = (context: TestContext, overlay?: ReactNode) =>
-  renderWithProviders(
-    <AppLockGate overlay={overlay} isOverlayVisible={overlay !== undefined}>
-      <DrawerProvider>
-        <PrivatePage />
-      </DrawerProvider>
-    </AppLockGate>,
-    { context }
+// The gate brings its own toast host, so it is not rendered inside the common harness.
+const renderGate = async (context: TestContext, overlay?: ReactNode) => {
+  render(
+    <AppProviders services={context.services} store={context.store}>
+      <AppLockGate overlay={overlay} isOverlayVisible={overlay !== undefined}>
+        <DrawerProvider>
+          <PrivatePage />
+        </DrawerProvider>
+      </AppLockGate>
+    </AppProviders>
   );
+  await act(async () => {});
+  return context;
+};
 
 const setAppStatuses = async ({ services }: TestContext, ...statuses: AppStatus[]) => {
   for (const status of statuses) await act(async () => services.appState.setStatus(status));
@@ -59,11 +64,10 @@ it("hides a drawer that was open when the app locked", async () => {
   expect(screen.getByText("Private menu", { includeHiddenElements: true })).not.toBeVisible();
 });
 
-it("draws no toast of its own while locked", async () => {
+it("draws no toast while locked", async () => {
   await renderGate(await createLockedContext());
   act(() => showToast("Omar is calling"));
-  // The test harness mounts a second toast host outside the gate.
-  expect(screen.getAllByText("Omar is calling")).toHaveLength(1);
+  expect(screen.queryByText("Omar is calling")).toBeNull();
 });
 
 it("shows only the overlay during a call", async () => {
