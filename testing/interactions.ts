@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-/** Also lets the promises that the press started settle. */
+/** Lets started promises settle, without awaiting a handler that waits for a confirmation. */
 export const pressButton = (name: string | RegExp): Promise<void> =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+  act(async () => void fireEvent.press(screen.getByRole("button", { name })));
 
 export const fillField = (label: string, text: string): Promise<void> =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  act(async () => void fireEvent.changeText(screen.getByLabelText(label), text));
 
 export const enterPin = async (pin: string): Promise<void> => {
   for (const digit of pin) await pressButton(digit);

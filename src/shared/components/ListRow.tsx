@@ -34,7 +34,9 @@ export const ListRow = ({
     <>
       {icon && <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />}
       <View style={styles.titles}>
-        <Text color={isDestructive ? "error" : "text"}>{title}</Text>
+        <Text align="left" color={isDestructive ? "error" : "text"}>
+          {title}
+        </Text>
         {!!subtitle && (
           <Text variant="label" color="textMuted">
             {subtitle}

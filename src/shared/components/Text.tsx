@@ -26,13 +26,15 @@ export const Text = ({
   ...props
 }: TextProps) => {
   const { colors } = useTheme();
+  // A one-line name in a right-to-left script would otherwise move away from its avatar.
+  const textAlign = align ?? (props.numberOfLines === 1 ? "left" : undefined);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
+        { color: colors[color], textAlign },
         weight && { fontFamily: fontFamily[weight] },
         style
       ]}
