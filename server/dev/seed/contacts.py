@@ -1,5 +1,7 @@
+from datetime import timedelta
 from uuid import uuid4
 
+from dev.seed.chat_builder import rewind
 from dev.seed.people import People
 from kithline.bulk.schemas import BulkBatchCreate
 from kithline.bulk.sending import send_batch
@@ -13,5 +15,6 @@ async def seed_contacts(context: Context, people: People) -> None:
         recipient_ids=[people.julia.id, people.noor.id],
         body="We have moved! Housewarming is on the first Saturday of next month.",
     )
+    past_context = rewind(context, timedelta(days=14))
     async with context.database.open_session() as session:
-        await send_batch(context, session, sender_id=people.ana.id, request=request)
+        await send_batch(past_context, session, sender_id=people.ana.id, request=request)

@@ -3,6 +3,8 @@ import { foldText } from "shared/utils/fold-text";
 import { extractDigits } from "shared/utils/phone-number";
 import type { AddressBookEntry } from "./types";
 
+export { foldText };
+
 const UNNAMED_CONTACT = "No name";
 const OTHER_SECTION = "#";
 const LAST_SORT_PREFIX = "\uffff";

@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { PageProps } from "core/navigation/routes";
 import { spacing } from "core/theme";
+import { BulkFollowUpButton } from "features/calendar/components/BulkFollowUpButton";
 import { getErrorMessage } from "shared/api";
+import type { BulkRecipientPublic } from "shared/api/generated";
 import { Button } from "shared/components/Button";
 import { DetailHeader } from "shared/components/DetailHeader";
 import { ErrorState } from "shared/components/ErrorState";
@@ -14,6 +16,9 @@ import { BulkResult } from "../components/BulkResult";
 import { BulkStatusRow } from "../components/BulkStatusRow";
 import { InviteeList } from "../components/InviteeList";
 import { useBulkBatch } from "../hooks/use-bulk-batch";
+
+const isAwaitingReply = ({ status }: BulkRecipientPublic) =>
+  status !== "replied" && status !== "failed";
 
 export const BulkSummaryPage = ({ navigation, route }: PageProps<"BulkSummary">) => {
   const { batchId } = route.params;
@@ -43,6 +48,9 @@ export const BulkSummaryPage = ({ navigation, route }: PageProps<"BulkSummary">)
             <InviteeList invitees={invitees ?? []} />
           </ScrollView>
           <View style={styles.footer}>
+            {batch.recipients.some(isAwaitingReply) && (
+              <BulkFollowUpButton batchId={batchId} body={batch.body} />
+            )}
             <Button label="Done" onPress={navigation.goBack} />
           </View>
         </>
