@@ -17,7 +17,7 @@ export const MailBanner = ({ store }: { store: AppStore }) => {
       if (response.config.url?.endsWith("/auth/code/request")) {
         const email: string = JSON.parse(response.config.data).email.trim().toLowerCase();
         void instance
-          .get<{ items: Mail[] }>("/dev/mail", { params: { email } })
+          .get<{ items: Mail[] }>(`${store.dependencies.apiUrl}/dev/mail`, { params: { email } })
           .then(({ data }) => setMail(data.items[0]));
       }
       return response;
