@@ -22,7 +22,7 @@ type Props = PropsWithChildren<{
 }>;
 
 /** The outlined card with the input and its toolbar. `children` go above the input. */
-export const ComposerCard = (props: Props) => {
+export const ComposerCard = ({ inputRef, ...props }: Props) => {
   const { label, text, isTextOptional, tools, submit, children } = props;
   const styles = useStyles();
   const { colors } = useTheme();
@@ -33,7 +33,7 @@ export const ComposerCard = (props: Props) => {
     <View style={styles.card}>
       {children}
       <TextInput
-        ref={props.inputRef}
+        ref={inputRef}
         aria-label={label}
         multiline
         autoFocus={props.autoFocus}
