@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "store/hooks";
 import { loadNewer, loadOlder } from "store/messages/paging";
 import type { Timeline } from "store/messages/selectors";
+import { useHighlightedSequence } from "../hooks/use-highlighted-sequence";
 import { BOTTOM_THRESHOLD, useListPosition } from "../hooks/use-list-position";
 import { useMarkRead } from "../hooks/use-mark-read";
 import { usePageLoader } from "../hooks/use-page-loader";
@@ -33,11 +34,12 @@ export const MessageList = (props: Props) => {
   const isWritable = useAppSelector((state) => selectIsWritable(state, conversationId));
   const older = usePageLoader(() => loadOlder(conversationId));
   const newer = usePageLoader(() => loadNewer(conversationId));
-  const { initialScrollIndex, highlightedSequence, isAtBottom, updateIsAtBottom } = useListPosition(
+  const { initialScrollIndex, isAtBottom, updateIsAtBottom } = useListPosition(
     listRef,
     items,
     target
   );
+  const highlightedSequence = useHighlightedSequence(target, searchQuery !== "");
   const isAtNewest = isAtBottom && !hasNewer;
   useMarkRead(conversationId, isAtNewest);
 

@@ -2,10 +2,9 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
 import { Notice } from "shared/components/Notice";
-import { isolateBidirectionalText } from "shared/utils/text";
 import { selectConversation } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
-import { selectDisplayName, selectProfile } from "store/profiles/selectors";
+import { selectProfile } from "store/profiles/selectors";
 import { useBlocking } from "../hooks/use-blocking";
 import { selectIsWritable } from "../utils/thread-selectors";
 
@@ -16,16 +15,13 @@ export const StrangerBar = ({ conversationId }: { conversationId: string }) => {
     const isStranger = conversation?.stranger && selectIsWritable(state, conversationId);
     return isStranger ? selectProfile(state, conversation.peer_id) : null;
   });
-  const name = useAppSelector((state) =>
-    isolateBidirectionalText(selectDisplayName(state, stranger?.id ?? null))
-  );
   const { block } = useBlocking(stranger?.id ?? null);
   if (!stranger) return null;
 
   return (
     <Notice
       icon={UserRound}
-      message={`You haven’t chatted with ${name} (${stranger.masked_email}) before.`}
+      message={`New chat from ${stranger.masked_email}`}
       action={{ label: "Block", onPress: block }}
       style={styles.bar}
     />

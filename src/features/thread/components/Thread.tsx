@@ -5,22 +5,20 @@ import type { RootRoutes } from "core/navigation/routes";
 import { JoinCallBar } from "features/calls/components/JoinCallBar";
 import type { Message } from "shared/api/models";
 import { Screen } from "shared/components/Screen";
+import { showToast } from "shared/utils/toast";
 import { setDraft } from "store/drafts/slice";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { toQuote } from "store/messages/sending";
 import { useScrollTarget } from "../hooks/use-scroll-target";
 import { useUnreadMarker } from "../hooks/use-unread-marker";
 import { selectIsWritable } from "../utils/thread-selectors";
-import { Composer } from "./composer/Composer";
-import { MessageEditor } from "./composer/MessageEditor";
 import { MessageActionsProvider } from "./MessageActionsProvider";
-import { ReadOnlyNotice } from "./ReadOnlyNotice";
 import { SearchHeader } from "./SearchHeader";
 import { SearchNavigator } from "./SearchNavigator";
 import { StrangerBar } from "./StrangerBar";
+import { ThreadFooter } from "./ThreadFooter";
 import { ThreadHeader } from "./ThreadHeader";
 import { ThreadMessages } from "./ThreadMessages";
-import { TypingIndicator } from "./TypingIndicator";
 
 export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thread"]) => {
   const dispatch = useAppDispatch();
@@ -36,15 +34,19 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
   );
   const isSearching = searchQuery !== null;
 
-  const handleReply = (message: Message) => {
+  /** Reveals the footer. Returns false when an edit occupies it, whose text would be lost. */
+  const claimFooter = () => {
     setSearchQuery(null);
-    setEditedMessage(null);
-    dispatch(setDraft({ conversationId, replyTo: toQuote(message) }));
+    if (editedMessage) showToast("Save or cancel your edit first.");
+    return !editedMessage;
+  };
+
+  const handleReply = (message: Message) => {
+    if (claimFooter()) dispatch(setDraft({ conversationId, replyTo: toQuote(message) }));
   };
 
   const handleEdit = (message: Message) => {
-    setSearchQuery(null);
-    setEditedMessage(message);
+    if (claimFooter()) setEditedMessage(message);
   };
 
   const handleSend = () => {
@@ -90,31 +92,17 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
           {isSearching && <SearchNavigator conversationId={conversationId} query={searchQuery} />}
         </MessageActionsProvider>
 
-        {/* Hidden, not unmounted, so that picked photos and an edit in progress are kept. */}
-        <View style={[styles.footer, isSearching && styles.hidden]}>
-          <TypingIndicator conversationId={conversationId} />
-          {editedMessage && (
-            <MessageEditor
-              key={editedMessage.id}
-              message={editedMessage}
-              onClose={() => setEditedMessage(null)}
-            />
-          )}
-          <View style={[styles.footer, editedMessage && styles.hidden]}>
-            {isWritable ? (
-              <Composer conversationId={conversationId} onSend={handleSend} />
-            ) : (
-              <ReadOnlyNotice conversationId={conversationId} />
-            )}
-          </View>
-        </View>
+        <ThreadFooter
+          conversationId={conversationId}
+          isWritable={isWritable}
+          isHidden={isSearching}
+          editedMessage={editedMessage}
+          onCloseEditor={() => setEditedMessage(null)}
+          onSend={handleSend}
+        />
       </KeyboardAvoidingView>
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  footer: { flexShrink: 1 },
-  hidden: { display: "none" }
-});
+const styles = StyleSheet.create({ body: { flex: 1 } });

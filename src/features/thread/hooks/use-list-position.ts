@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useUpdateEffect } from "ahooks";
-import { useCallback, useEffect, useState, type RefObject } from "react";
+import { useCallback, useState, type RefObject } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { findItemIndex, getContextStartIndex, type ThreadItem } from "../utils/thread-items";
 import type { ScrollTarget } from "./use-scroll-target";
@@ -8,11 +8,8 @@ import type { ScrollTarget } from "./use-scroll-target";
 /** As a fraction of the list's height. Within it, the list follows new messages. */
 export const BOTTOM_THRESHOLD = 0.2;
 
-const HIGHLIGHT_DURATION_MS = 2_500;
-
 type ListPosition = {
   initialScrollIndex: number | undefined;
-  highlightedSequence: number | undefined;
   isAtBottom: boolean;
   updateIsAtBottom: () => void;
 };
@@ -36,13 +33,6 @@ export const useListPosition = (
     else void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated });
   }, [target]);
 
-  const [expiredTarget, setExpiredTarget] = useState<ScrollTarget>();
-  useEffect(() => {
-    if (!target.isHighlighted) return;
-    const timer = setTimeout(() => setExpiredTarget(target), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [target]);
-
   const [isAtBottom, setIsAtBottom] = useState(true);
   const updateIsAtBottom = useCallback(() => {
     const list = listRef.current;
@@ -56,8 +46,6 @@ export const useListPosition = (
   return {
     initialScrollIndex:
       initialIndex === undefined ? undefined : getContextStartIndex(items, initialIndex),
-    highlightedSequence:
-      target.isHighlighted && target !== expiredTarget ? target.sequence : undefined,
     isAtBottom,
     updateIsAtBottom
   };

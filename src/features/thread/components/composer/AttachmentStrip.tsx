@@ -24,7 +24,7 @@ export const AttachmentStrip = ({ photos, onRemove }: Props) => {
           aria-label={`Remove photo ${index + 1}`}
           onPress={() => onRemove(photo)}
         >
-          <Image alt="" source={photo} style={styles.photo} />
+          <Image accessibilityLabel="" source={photo} style={styles.photo} />
           <View style={styles.removeMark}>
             <Icon icon={X} size={12} color="onPrimary" strokeWidth={3} />
           </View>

@@ -59,7 +59,7 @@ export const MessagePhoto = ({ message, photo, onOpenMenu }: Props) => {
         </>
       ) : (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={source}
           // Unchanged by the upload, so the local image stays until the stored one has loaded.
           recyclingKey={isStored(message) ? message.client_id : message.id}
