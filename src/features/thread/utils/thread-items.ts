@@ -32,8 +32,8 @@ const findFirstUnread = ({ timeline, accountId, unreadMarker }: Options) => {
   const firstSequence = timeline.messages[0]?.sequence ?? 0;
   if (timeline.hasOlder && firstSequence > afterSequence + 1) return undefined;
   return timeline.messages.find(
-    ({ sequence, sender_id, kind, deleted }) =>
-      sequence > afterSequence && sender_id !== accountId && kind !== "system" && !deleted
+    ({ sequence, sender_id, deleted }) =>
+      sequence > afterSequence && sender_id !== null && sender_id !== accountId && !deleted
   );
 };
 
