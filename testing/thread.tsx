@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { RootRoutes } from "core/navigation/routes";
 import { ThreadPage } from "features/thread/pages/ThreadPage";
-import { loadLatest } from "store/messages/paging";
 import { createChatStore, FakeChat, settleStore } from "./fake-chat";
+import { failWithNetworkError } from "./fake-http";
 import { createPageProps } from "./page-props";
 import { renderWithProviders } from "./render";
 import type { TestContext } from "./store";
@@ -20,18 +20,19 @@ export const createReadChat = (count: number): FakeChat => {
   return chat;
 };
 
+export const failPageRequests = (chat: FakeChat): jest.SpyInstance =>
+  jest.spyOn(chat, "getPage").mockImplementation(failWithNetworkError);
+
 type Options = {
   params?: Partial<RootRoutes["Thread"]>;
-  /** Runs after the newest page is cached, and before the thread is rendered. */
+  /** Runs after the store has synchronized, and before the thread is rendered. */
   arrange?: (context: TestContext) => unknown;
-  isCached?: boolean;
 };
 
 /** Renders the thread of `chat` on a real store. Needs Jest's fake timers. */
 export const renderThread = async (chat: FakeChat, options: Options = {}) => {
-  const { params, arrange, isCached = true } = options;
+  const { params, arrange } = options;
   const context = await createChatStore(chat);
-  if (isCached) await context.store.dispatch(loadLatest("chat"));
   await arrange?.(context);
   const props = createPageProps("Thread", { conversationId: "chat", ...params });
   const result = await renderWithProviders(<ThreadPage {...props} />, {

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { RootRoutes } from "core/navigation/routes";
+import { NextMeetingBar } from "features/calendar/components/NextMeetingBar";
 import { JoinCallBar } from "features/calls/components/JoinCallBar";
 import type { Message } from "shared/api/models";
 import { Screen } from "shared/components/Screen";
@@ -70,6 +71,7 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
         />
       )}
       <JoinCallBar conversationId={conversationId} />
+      {!isSearching && <NextMeetingBar conversationId={conversationId} />}
       <StrangerBar conversationId={conversationId} />
 
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -2,8 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 import { enableLock } from "store/app-lock/thunks";
 import { lockTimeoutChanged } from "store/settings/slice";
 import { FakeChat } from "testing/fake-chat";
-import { failWithNetworkError } from "testing/fake-http";
-import { createReadChat, renderThread, settleThread, THREAD_NOW } from "testing/thread";
+import {
+  createReadChat,
+  failPageRequests,
+  renderThread,
+  settleThread,
+  THREAD_NOW
+} from "testing/thread";
 
 beforeEach(() => jest.useFakeTimers({ now: THREAD_NOW }));
 
@@ -83,11 +88,9 @@ it("marks nothing read behind the app lock", async () => {
 it("marks nothing read when the messages could not be loaded", async () => {
   const chat = new FakeChat();
   chat.addMessages(2);
+  failPageRequests(chat);
 
-  await renderThread(chat, {
-    isCached: false,
-    arrange: ({ http }) => http.on("GET /conversations/chat/messages", failWithNetworkError)
-  });
+  await renderThread(chat);
 
   expect(chat.lastReadSequence).toBe(0);
 });

@@ -1,32 +1,14 @@
+import { foldText } from "shared/utils/fold-text";
+
 /** A half-open range of UTF-16 offsets. */
 export type TextRange = { start: number; end: number };
 
 // These rules follow server/kithline/search/tokens.py, so a found message shows its match.
 const TERM_PATTERN = /[\p{L}\p{N}\p{M}]+|[^\s.,:;!?()"\-¡¿،؟।\u2010-\u201f、。]/gu;
 const WORD_PATTERN = /^[\p{L}\p{N}\p{M}]+$/u;
-// Accents and invisible characters, except the voicing marks that distinguish kana.
-const IGNORED_PATTERN = /(?![\u3099\u309a])[\p{Mn}\p{Cf}]/gu;
 // Thai, Lao, Tibetan, Myanmar, Khmer, kana and Han do not separate words with spaces.
 const UNSPACED_PATTERN =
   /[\u0e00-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
-const REPLACEMENTS: Record<string, string> = {
-  æ: "ae",
-  ø: "o",
-  đ: "d",
-  ı: "i",
-  ł: "l",
-  œ: "oe",
-  ß: "ss",
-  ς: "σ",
-  "’": "'"
-};
-
-const foldText = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(IGNORED_PATTERN, "")
-    .replace(/[^ -~]/g, (character) => REPLACEMENTS[character] ?? character);
 
 const getTerms = (query: string): string[] => foldText(query).match(TERM_PATTERN) ?? [];
 

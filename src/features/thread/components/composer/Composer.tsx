@@ -4,6 +4,7 @@ import Reply from "lucide-react-native/icons/reply";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
+import { ScheduleMeetingButton } from "features/calendar/components/ScheduleMeetingButton";
 import type { Quote } from "shared/api/models";
 import { IconButton } from "shared/components/IconButton";
 import { isolateBidirectionalText } from "shared/utils/text";
@@ -84,6 +85,7 @@ export const Composer = ({ conversationId, onSend }: Props) => {
             onPress={() => composer.addPhotos("camera")}
             {...toolProps}
           />
+          <ScheduleMeetingButton conversationId={conversationId} />
         </>
       }
     >

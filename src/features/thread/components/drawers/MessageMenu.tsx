@@ -8,6 +8,7 @@ import Smile from "lucide-react-native/icons/smile";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useDrawer } from "core/drawer";
 import { ActionMenu } from "core/drawer/ActionMenu";
+import { MessagePlanActions } from "features/calendar/components/MessagePlanActions";
 import type { Message } from "shared/api/models";
 import { useNow } from "shared/hooks/use-current-time";
 import { useAppSelector } from "store/hooks";
@@ -15,6 +16,7 @@ import { selectAccountId } from "store/session/selectors";
 import { useMessageCommands } from "../../hooks/use-message-commands";
 import { getMessagePermissions } from "../../utils/message-rules";
 import { selectIsWritable } from "../../utils/thread-selectors";
+import { ActionTiles } from "./ActionTiles";
 import { MessageInfo } from "./MessageInfo";
 import { MessagePreview } from "./MessagePreview";
 import { ReactionPicker } from "./ReactionPicker";
@@ -47,7 +49,7 @@ export const MessageMenu = ({ message, onReply, onEdit, onShowReactions }: Props
     <>
       <MessagePreview message={message} />
       {isWritable && <ReactionPicker message={message} />}
-      <ActionMenu
+      <ActionTiles
         actions={[
           canReply && { label: "Reply", icon: Reply, onPress: onReply },
           canCopy && { label: "Copy", icon: Copy, onPress: () => copyText(message.body) },
@@ -55,6 +57,7 @@ export const MessageMenu = ({ message, onReply, onEdit, onShowReactions }: Props
           canForward && { label: "Forward", icon: Forward, onPress: forwardMessage }
         ]}
       />
+      <MessagePlanActions message={message} />
       <ActionMenu
         actions={[
           message.reactions.length > 0 && {

@@ -78,10 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
     justifyContent: "space-evenly",
-    marginBottom: spacing.xs,
-    paddingBottom: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider
+    paddingBottom: spacing.lg
   },
   grid: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: spacing.md },
   cell: { width: "16.66%", alignItems: "center", paddingVertical: spacing.xs },

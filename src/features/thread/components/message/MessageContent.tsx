@@ -3,6 +3,7 @@ import Forward from "lucide-react-native/icons/forward";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "core/services";
 import { spacing, type TextVariant } from "core/theme";
+import { MeetingCard } from "features/calendar/components/MeetingCard";
 import { Icon, type IconComponent } from "shared/components/Icon";
 import { Text } from "shared/components/Text";
 import { useMessageActions } from "../../hooks/use-message-actions";
@@ -30,6 +31,14 @@ export const MessageContent = ({ message, searchQuery }: Props) => {
     return <Note icon={Ban} text="Message deleted" variant="body" />;
   }
 
+  if (isStored(message) && message.kind === "meeting") {
+    return (
+      <View style={[styles.content, styles.card]}>
+        <MeetingCard message={message} />
+      </View>
+    );
+  }
+
   const content = getDisplayedContent(message, files);
   const handleOpenMenu = () => openMenu(message);
   return (
@@ -53,5 +62,6 @@ export const MessageContent = ({ message, searchQuery }: Props) => {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  card: { paddingVertical: spacing.xxs },
   note: { flexDirection: "row", alignItems: "center", gap: spacing.sm }
 });

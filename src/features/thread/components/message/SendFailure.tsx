@@ -31,7 +31,7 @@ export const SendFailure = ({ entry }: { entry: MessageEntry }) => {
           label="Delete"
           size="small"
           color="textMuted"
-          onPress={() => discardEntry(entry)}
+          onPress={() => void discardEntry(entry)}
         />
       </View>
     </>
