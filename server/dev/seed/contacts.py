@@ -12,7 +12,7 @@ async def seed_contacts(context: Context, people: People) -> None:
     """Groups, favorites and notes live on the phone, so the server holds only a past batch."""
     request = BulkBatchCreate(
         client_id=uuid4(),
-        recipient_ids=[people.julia.id, people.noor.id],
+        recipient_ids=[people.julia.id, people.priya.id],
         body="We have moved! Housewarming is on the first Saturday of next month.",
     )
     past_context = rewind(context, timedelta(days=14))

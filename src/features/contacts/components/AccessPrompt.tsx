@@ -13,13 +13,13 @@ import { useAppDispatch } from "store/hooks";
 const TEXTS = {
   undetermined: {
     title: "Find your people",
-    message: "See who already uses Kithline. Names and numbers stay on this phone.",
+    message:
+      "See who already uses Kithline. Numbers are checked in scrambled form, and names never leave this phone.",
     label: "Find my contacts"
   },
   denied: {
     title: "Contacts access is off",
-    message:
-      "Turn it on in Settings to see who uses Kithline. Names and numbers stay on this phone.",
+    message: "Turn it on in Settings to see which of your contacts use Kithline.",
     label: "Open Settings"
   }
 };

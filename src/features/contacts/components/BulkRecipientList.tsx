@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import X from "lucide-react-native/icons/x";
-import { IconButton } from "shared/components/IconButton";
 import { PersonRow } from "shared/components/PersonRow";
 import { SectionHeader } from "shared/components/SectionHeader";
 import { formatCount } from "shared/utils/text";
@@ -8,6 +6,7 @@ import { getAvatarProps } from "../utils/avatar";
 import { MAX_BULK_RECIPIENTS, type BulkAudience } from "../utils/bulk-audience";
 import { ContactRow } from "./ContactRow";
 import { InviteeList } from "./InviteeList";
+import { RemoveButton } from "./RemoveButton";
 
 /** A selection far over the limit is shortened in the picker, not row by row. */
 const MAX_ROW_COUNT = 2 * MAX_BULK_RECIPIENTS;
@@ -28,13 +27,7 @@ export const BulkRecipientList = ({ audience, onRemove }: Props) => {
           {...getAvatarProps(contact)}
           actions={
             recipients.length > 1 && (
-              <IconButton
-                icon={X}
-                label={`Remove ${contact.name}`}
-                color="textMuted"
-                iconSize={20}
-                onPress={() => onRemove(contact.account.userId)}
-              />
+              <RemoveButton name={contact.name} onPress={() => onRemove(contact.account.userId)} />
             )
           }
         />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "core/theme";
 import { SearchField } from "shared/components/SearchField";
 import { SectionHeader } from "shared/components/SectionHeader";
@@ -92,7 +92,11 @@ export const ContactBrowser = ({
             {header}
           </>
         }
-        ListEmptyComponent={<NoContacts list={list} />}
+        ListEmptyComponent={
+          <View style={!isLoading && styles.empty}>
+            <NoContacts list={list} />
+          </View>
+        }
         contentContainerStyle={styles.content}
       />
     </>
@@ -101,5 +105,6 @@ export const ContactBrowser = ({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
+  empty: { paddingTop: spacing.section },
   letter: { paddingTop: spacing.lg }
 });

@@ -1,10 +1,10 @@
 import BookUser from "lucide-react-native/icons/book-user";
 import SearchX from "lucide-react-native/icons/search-x";
 import Star from "lucide-react-native/icons/star";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { EmptyState } from "shared/components/EmptyState";
-import { ErrorState } from "shared/components/ErrorState";
 import { SkeletonRows } from "shared/components/SkeletonRows";
 import { contactsRefreshRequested } from "store/contacts/address-book-slice";
 import { selectAddressBook, selectContacts } from "store/contacts/selectors";
@@ -31,12 +31,18 @@ export const NoContacts = ({ list }: { list: ContactListState }) => {
 
   if (status === "loading") return <SkeletonRows />;
   if (!hasContacts && status === "failed") {
+    const retry = {
+      label: "Try again",
+      isBusy: isRefreshing,
+      onPress: () => dispatch(contactsRefreshRequested())
+    };
+    const message = "Something went wrong on this phone.";
     return (
-      <ErrorState
+      <EmptyState
+        icon={TriangleAlert}
         title="Couldn’t read your contacts"
-        message="The phone didn’t hand them over this time."
-        isRetrying={isRefreshing}
-        onRetry={() => dispatch(contactsRefreshRequested())}
+        message={message}
+        action={retry}
       />
     );
   }

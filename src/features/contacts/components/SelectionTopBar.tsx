@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "core/theme";
 import { TextButton } from "shared/components/TextButton";
 import { TopBar } from "shared/components/TopBar";
 import type { Contact } from "store/contacts/types";
@@ -19,10 +21,11 @@ export const SelectionTopBar = ({ title, selection, visibleContacts, onCancel }:
   return (
     <TopBar
       title={selectedCount > 0 ? `${selectedCount.toLocaleString("en-US")} selected` : title}
-      leading={<TextButton label="Cancel" onPress={onCancel} />}
+      leading={<TextButton label="Cancel" onPress={onCancel} style={styles.button} />}
       trailing={
         <TextButton
           label={isAllSelected ? "Clear" : "Select all"}
+          style={styles.button}
           disabled={visibleContacts.length === 0}
           onPress={() => selection.setSelected(visibleContacts, !isAllSelected)}
         />
@@ -30,3 +33,5 @@ export const SelectionTopBar = ({ title, selection, visibleContacts, onCancel }:
     />
   );
 };
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.xxs } });

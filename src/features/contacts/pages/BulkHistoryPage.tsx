@@ -65,7 +65,7 @@ export const BulkHistoryPage = ({ navigation }: PageProps<"BulkHistory">) => {
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
           <PersonRow
-            id={item.id}
+            id="bulk"
             name={item.body.replace(/\s+/g, " ")}
             icon={Send}
             subtitle={`Sent to ${item.sent_count}/${item.recipient_count} · ${formatDayAndTime(item.created_at)}`}

@@ -4,7 +4,7 @@ import { useCallback } from "react";
 import { TabTopBar } from "features/chats/components/TabTopBar";
 import { Screen } from "shared/components/Screen";
 import { ContactBrowser } from "../components/ContactBrowser";
-import { ContactListHeader } from "../components/ContactListHeader";
+import { ContactToolbar } from "../components/ContactToolbar";
 import { SelectionFooter } from "../components/SelectionFooter";
 import { SelectionTopBar } from "../components/SelectionTopBar";
 import { useContactList } from "../hooks/use-contact-list";
@@ -51,7 +51,7 @@ export const ContactsPage = () => {
     <Screen hasBottomInset={selection !== undefined}>
       {selection ? (
         <SelectionTopBar
-          title="Select contacts"
+          title="Contacts"
           selection={selection}
           visibleContacts={list.contacts}
           onCancel={stopSelecting}
@@ -62,7 +62,7 @@ export const ContactsPage = () => {
       <ContactBrowser
         list={list}
         selectedKeys={selection?.keys}
-        header={!selection && <ContactListHeader list={list} onPressSelect={startSelecting} />}
+        header={!selection && <ContactToolbar list={list} onPressSelect={startSelecting} />}
         onPressContact={selection?.toggle ?? openContact}
         onLongPressContact={startSelecting}
       />

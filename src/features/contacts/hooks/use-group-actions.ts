@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Send from "lucide-react-native/icons/send";
-import { StyleSheet, View } from "react-native";
-import { spacing } from "core/theme";
-import { Button } from "shared/components/Button";
+import type { IconComponent } from "shared/components/Icon";
 import { showToast } from "shared/utils/toast";
 import { selectGroupMembers } from "store/contacts/selectors";
 import type { ContactGroup } from "store/contacts/types";
@@ -12,10 +10,13 @@ import { createBulkAudience } from "../utils/bulk-audience";
 
 const MIN_CHAT_MEMBER_COUNT = 2;
 
-export const GroupActions = ({ group }: { group: ContactGroup }) => {
+export type ListAction = { label: string; icon: IconComponent; onPress: () => void };
+
+/** The ways to message a whole group. Empty while the group has no listed members. */
+export const useGroupActions = (group: ContactGroup | undefined): ListAction[] => {
   const navigation = useNavigation();
-  const members = useAppSelector((state) => selectGroupMembers(state, group.id));
-  if (members.length === 0) return null;
+  const members = useAppSelector((state) => group && selectGroupMembers(state, group.id));
+  if (!group || !members?.length) return [];
 
   const startBulkMessage = () =>
     navigation.navigate("BulkComposer", { contactKeys: members.map(({ key }) => key) });
@@ -29,28 +30,8 @@ export const GroupActions = ({ group }: { group: ContactGroup }) => {
     }
   };
 
-  return (
-    <View style={styles.row}>
-      <Button
-        label="Bulk message"
-        size="small"
-        icon={Send}
-        onPress={startBulkMessage}
-        style={styles.button}
-      />
-      <Button
-        label="Group chat"
-        size="small"
-        variant="secondary"
-        icon={MessagesSquare}
-        onPress={startGroupChat}
-        style={styles.button}
-      />
-    </View>
-  );
+  return [
+    { label: "Bulk message", icon: Send, onPress: startBulkMessage },
+    { label: "Group chat", icon: MessagesSquare, onPress: startGroupChat }
+  ];
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.gutter },
-  button: { flexGrow: 1, flexShrink: 1 }
-});
