@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from dev.seed.calendar import seed_launch_review
 from dev.seed.chat_builder import open_direct_chat, open_group_chat
 from dev.seed.people import People
 from kithline.context import Context
@@ -15,6 +16,7 @@ async def seed_launch_team(context: Context, people: People) -> None:
     question = await chat.send(
         ana, "Can we go through it once more before we ship?", timedelta(minutes=33)
     )
+    await seed_launch_review(context, people, chat.id)
     answer = await chat.send(daniel, "Works for me. I'll bring the numbers.", timedelta(minutes=25))
     await chat.react(answer, "👍", ana, priya, people.julia)
     await chat.react(answer, "🎉", people.james)

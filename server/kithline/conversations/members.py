@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.calendar.announcements import announce_owner_departure
 from kithline.context import Context
 from kithline.conversations.access import LockedConversation
 from kithline.conversations.events import CONVERSATION_REMOVED, emit_after_commit
@@ -117,6 +118,7 @@ def _get_target_membership(group: LockedConversation, member_id: UUID) -> Member
 async def _delete_membership(
     context: Context, session: AsyncSession, group: LockedConversation, membership: Membership
 ) -> None:
+    await announce_owner_departure(context, session, membership.user_id, membership.conversation_id)
     del group.memberships[membership.user_id]
     await session.delete(membership)
     emit_after_commit(

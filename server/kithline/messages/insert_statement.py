@@ -8,7 +8,6 @@ A batch holds at most one draft per conversation.
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     CTE,
     DateTime,
     Select,
@@ -35,8 +34,8 @@ from kithline.blocks.models import Block
 from kithline.conversations.models import Conversation, ConversationKind, Membership
 from kithline.messages.models import Message, MessageKind
 from kithline.profiles.models import Profile
+from kithline.sql import unnest_parameters
 
-# The statement takes one array parameter per field, named "draft_" + field.
 DRAFT_FIELDS: dict[str, TypeEngine[Any]] = {
     "id": Uuid(),
     "conversation_id": Uuid(),
@@ -50,12 +49,7 @@ NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
 def _select_accepted_drafts() -> CTE:
-    # Subqueries hide the array lengths, so PostgreSQL reuses one plan for every batch size.
-    arrays = (
-        select(bindparam(f"draft_{field}", type_=ARRAY(field_type))).scalar_subquery()
-        for field, field_type in DRAFT_FIELDS.items()
-    )
-    draft = func.unnest(*arrays).table_valued(*DRAFT_FIELDS).render_derived("draft")
+    draft = unnest_parameters("draft", **DRAFT_FIELDS)
     # SKIP LOCKED keeps one busy conversation from stalling or deadlocking the batch.
     locked = (
         select(col(Conversation.kind), col(Conversation.revision))

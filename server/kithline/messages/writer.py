@@ -6,9 +6,9 @@ from uuid import UUID
 
 from sqlalchemy.exc import DBAPIError
 
+from kithline.batching import Batcher
 from kithline.clock import Clock
 from kithline.database import Database
-from kithline.messages.batching import Batcher
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.insert_statement import INSERT_MESSAGES
 from kithline.messages.models import MessageKind, generate_message_id

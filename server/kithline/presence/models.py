@@ -12,6 +12,8 @@ class Heartbeat(Table, table=True):
     socket_id: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", index=True)
     expires_at: datetime
+    # False while the app is in the background, where it keeps its socket for calls.
+    is_active: bool = True
 
 
 class Presence(Table, table=True):

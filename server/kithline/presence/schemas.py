@@ -10,6 +10,10 @@ class PresencePublic(Schema):
     last_seen_at: datetime | None
 
 
+class PresenceUpdate(Schema):
+    is_active: bool
+
+
 class TypingPublic(Schema):
     conversation_id: UUID
     user_id: UUID

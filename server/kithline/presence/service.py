@@ -51,6 +51,16 @@ async def record_disconnect(context: Context, connection: Connection) -> None:
         await _commit_presence(context, session, connection.user_id, seen_at=context.clock.now())
 
 
+async def record_activity(context: Context, connection: Connection, *, is_active: bool) -> None:
+    async with context.database.open_session() as session:
+        await session.exec(
+            update(Heartbeat)
+            .where(col(Heartbeat.socket_id) == connection.socket_id)
+            .values(is_active=is_active)
+        )
+        await _commit_presence(context, session, connection.user_id, seen_at=context.clock.now())
+
+
 async def renew_heartbeats(context: Context) -> None:
     """Renew this process's sockets, and restore the rows that a database outage let lapse."""
     connections = dict(context.realtime.connections)
@@ -87,7 +97,8 @@ async def _commit_presence(
 ) -> None:
     """Derive the user's state from their heartbeats, commit, and announce it if it changed."""
     presence = await session.get(Presence, user_id, with_for_update=True, populate_existing=True)
-    online = (await session.exec(select(exists().where(col(Heartbeat.user_id) == user_id)))).one()
+    is_active = exists().where(col(Heartbeat.user_id) == user_id, col(Heartbeat.is_active))
+    online = (await session.exec(select(is_active))).one()
     if presence is None or presence.online == online:
         await session.commit()
         return

@@ -25,9 +25,9 @@ async def search_messages(
     if not prefixes:
         return SearchPage(items=[], next_cursor=None, profiles=[])
     parameters = {
-        "conversation_ids": list(memberships),
-        "joined_sequences": [member.joined_sequence for member in memberships.values()],
-        "queries": [build_search_query(scope, prefixes) for scope in memberships],
+        "scope_conversation_id": list(memberships),
+        "scope_joined_sequence": [member.joined_sequence for member in memberships.values()],
+        "scope_query": [build_search_query(scope, prefixes) for scope in memberships],
         "user_id": user_id,
         "cursor": query.cursor or MAX_UUID,
         "limit": query.limit + 1,

@@ -1,15 +1,12 @@
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     Integer,
     Select,
     Text,
     Uuid,
     bindparam,
     cast,
-    column,
-    func,
     or_,
     select,
     true,
@@ -18,17 +15,12 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import col
 
 from kithline.messages.models import Message
+from kithline.sql import unnest_parameters
 
 
 def _build_select_matching_ids() -> Select[UUID]:
-    scopes = (
-        func.unnest(
-            bindparam("conversation_ids", type_=ARRAY(Uuid)),
-            bindparam("joined_sequences", type_=ARRAY(Integer)),
-            bindparam("queries", type_=ARRAY(Text)),
-        )
-        .table_valued(column("conversation_id"), column("joined_sequence"), column("query"))
-        .render_derived()
+    scopes = unnest_parameters(
+        "scope", conversation_id=Uuid(), joined_sequence=Integer(), query=Text()
     )
     # OFFSET 0 keeps the outer conditions out of this subquery. PostgreSQL would otherwise walk a
     # conversation's whole history by sequence instead of using the search index.

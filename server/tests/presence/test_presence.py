@@ -67,6 +67,15 @@ async def test_user_stays_online_while_one_phone_is_connected(ana, ben, group, c
     assert await get_online_states(ana) == {ben.id: True}
 
 
+async def test_app_in_the_background_is_offline(ana, ben, chat):
+    await post_message(ben, chat)
+    socket = await ben.connect()
+
+    await socket.call("presence:update", {"is_active": False})
+
+    assert await get_online_states(ana) == {ben.id: False}
+
+
 async def test_user_of_a_crashed_process_goes_offline(ana, ben, chat, context, clock):
     await post_message(ben, chat)
     await ben.connect()

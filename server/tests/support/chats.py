@@ -2,15 +2,14 @@
 
 import asyncio
 from contextlib import asynccontextmanager
-from io import BytesIO
 from pathlib import Path
 from urllib.parse import unquote, urlsplit
 from uuid import uuid4
 
-from PIL import Image
 from sqlalchemy import event
 
 from kithline.media.jobs import delete_scheduled_media
+from tests.support.images import encode_image
 
 
 def get_json(response):
@@ -65,9 +64,7 @@ async def post_message(account, conversation, body="Hello", **fields):
 
 
 def build_image_upload(*, size=(40, 30), **save_options):
-    content = BytesIO()
-    Image.new("RGB", size, "teal").save(content, "JPEG", **save_options)
-    return {"file": ("photo.jpg", content.getvalue(), "image/jpeg")}
+    return {"file": ("photo.jpg", encode_image(size, **save_options), "image/jpeg")}
 
 
 async def post_photo(account, conversation, body="", *, files=None, **fields):
@@ -135,7 +132,7 @@ async def list_stored_images(context):
     """Run the pending deletions, and return the files that remain in the media store."""
     await delete_scheduled_media(context)
     directory = Path(unquote(urlsplit(context.settings.media_store_url).path))
-    return await asyncio.to_thread(list, directory.rglob("*.jpg"))
+    return await asyncio.to_thread(lambda: list(directory.rglob("*.jpg")))
 
 
 @asynccontextmanager

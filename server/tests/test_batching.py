@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from kithline.messages.batching import Batcher
+from kithline.batching import Batcher
 
 
 @pytest.fixture
