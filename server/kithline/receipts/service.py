@@ -4,12 +4,7 @@ from kithline.context import Context
 from kithline.conversations.access import ConversationNotFoundError
 from kithline.realtime.router import EventRouter
 from kithline.receipts.schemas import ConversationRead, ReceiptCreate, ReceiptUpdate
-from kithline.receipts.statements import (
-    ADVANCE_DELIVERED,
-    ADVANCE_READ,
-    SELECT_READ_STATE,
-    SELECT_SENDER_WATERMARKS,
-)
+from kithline.receipts.writer import ReceiptDraft
 
 events = EventRouter()
 
@@ -21,40 +16,16 @@ async def record_receipt(
     context: Context, receipt: ReceiptCreate, *, user_id: UUID, is_read: bool
 ) -> None:
     """Advance the member's watermarks, and tell the senders whose ticks change."""
-    conversation_id = receipt.conversation_id
-    parameters = {
-        "receipt_conversation_id": conversation_id,
-        "receipt_user_id": user_id,
-        "receipt_sequence": receipt.sequence,
-        "now": context.clock.now(),
-    }
-    async with context.database.connect_autocommit() as connection:
-        statement = ADVANCE_READ if is_read else ADVANCE_DELIVERED
-        previous = (await connection.execute(statement, parameters)).one_or_none()
-        if previous is None:
-            raise ConversationNotFoundError(conversation_id)
-        if not previous.advanced:
-            return
-        # Read after the commit, so that the later of two concurrent receipts sees both.
-        parameters["previous_sequence"] = (
-            previous.last_read_sequence if is_read else previous.last_delivered_sequence
-        )
-        senders = (await connection.execute(SELECT_SENDER_WATERMARKS, parameters)).all()
-        read_states = (
-            (await connection.execute(SELECT_READ_STATE, parameters)).all() if is_read else []
-        )
-
-    for sender_id, delivered_sequence, read_sequence in senders:
-        if (
-            delivered_sequence > previous.last_delivered_sequence
-            or read_sequence > previous.last_read_sequence
-        ):
-            update = ReceiptUpdate(
-                conversation_id=conversation_id,
-                delivered_sequence=delivered_sequence,
-                read_sequence=read_sequence,
-            )
-            await context.realtime.emit_to_users(RECEIPT_UPDATE, update, [sender_id])
-    for read_state in read_states:
-        payload = ConversationRead.model_validate(read_state)
-        await context.realtime.emit_to_users(CONVERSATION_READ, payload, [user_id])
+    draft = ReceiptDraft(
+        conversation_id=receipt.conversation_id,
+        user_id=user_id,
+        sequence=receipt.sequence,
+        is_read=is_read,
+    )
+    written = await context.receipt_writer.write(draft)
+    if written is None:
+        raise ConversationNotFoundError(receipt.conversation_id)
+    for sender_id, update in written.updates_by_sender.items():
+        await context.realtime.emit_to_users(RECEIPT_UPDATE, update, [sender_id])
+    if written.read_state:
+        await context.realtime.emit_to_users(CONVERSATION_READ, written.read_state, [user_id])

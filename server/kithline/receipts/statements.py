@@ -1,8 +1,9 @@
-"""Prebuilt statements: every message is followed by two receipts, so they are a hot path."""
+"""Prebuilt statements over a batch of receipts, with at most one receipt per membership."""
 
 from typing import Any
 
 from sqlalchemy import (
+    Boolean,
     DateTime,
     Integer,
     Select,
@@ -10,9 +11,9 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
-    null,
     select,
     true,
+    union,
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
@@ -24,98 +25,135 @@ from kithline.messages.models import Message
 from kithline.messages.queries import IS_VISIBLE_TO_MEMBER
 from kithline.messages.unread import UNREAD_COUNT
 from kithline.receipts.models import Receipt
+from kithline.sql import unnest_parameters
 
-CONVERSATION_ID = bindparam("receipt_conversation_id", type_=Uuid)
-USER_ID = bindparam("receipt_user_id", type_=Uuid)
-SEQUENCE = bindparam("receipt_sequence", type_=Integer)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 
-IS_OWN_MEMBERSHIP = (col(Membership.conversation_id) == CONVERSATION_ID) & (
-    col(Membership.user_id) == USER_ID
-)
 
-
-def _build_advance_watermarks(*, is_read: bool) -> Select[*tuple[Any, ...]]:
-    """Return no row for a non-member. Otherwise return the old watermarks and the new sequence."""
+def _build_advance_watermarks() -> Select[*tuple[Any, ...]]:
+    """Return a row per receipt of a member, with the previous and the new watermark."""
+    request = unnest_parameters(
+        "request", conversation_id=Uuid(), user_id=Uuid(), sequence=Integer(), is_read=Boolean()
+    )
     # A receipt stops at the newest message that the member can see, so it never covers a future
     # message, or the latest ones from a blocked sender.
     visible_sequence = (
         select(func.coalesce(func.max(Message.sequence), 0))
-        .where(IS_VISIBLE_TO_MEMBER, col(Message.sequence) <= SEQUENCE)
-        .correlate(Membership)
+        .where(IS_VISIBLE_TO_MEMBER, col(Message.sequence) <= request.c.sequence)
+        .correlate(Membership, request)
         .scalar_subquery()
     )
-    previous = (
+    locked = (
         select(
-            col(Membership.user_id),
             col(Membership.last_delivered_sequence),
-            col(Membership.last_read_sequence),
+            case(
+                (request.c.is_read, Membership.last_read_sequence),
+                else_=Membership.last_delivered_sequence,
+            ).label("previous_sequence"),
             visible_sequence.label("sequence"),
         )
-        .where(IS_OWN_MEMBERSHIP)
+        .where(
+            col(Membership.conversation_id) == request.c.conversation_id,
+            col(Membership.user_id) == request.c.user_id,
+        )
         .with_for_update(key_share=True)
-        .cte("previous")
+        .lateral("locked")
     )
-    sequence = previous.c.sequence
-    delivers = sequence > previous.c.last_delivered_sequence
-    advances = sequence > previous.c.last_read_sequence if is_read else delivers
-    read_values = {"last_read_sequence": sequence, "last_read_at": NOW} if is_read else {}
-    update_membership = (
+    accepted = (
+        select(request.c.conversation_id, request.c.user_id, request.c.is_read, locked)
+        .join_from(request, locked, true())
+        .cte("accepted")
+    )
+    sequence, is_read = accepted.c.sequence, accepted.c.is_read
+    advances = sequence > accepted.c.previous_sequence
+    update_memberships = (
         update(Membership)
-        .where(IS_OWN_MEMBERSHIP, col(Membership.user_id) == previous.c.user_id, advances)
+        .where(
+            col(Membership.conversation_id) == accepted.c.conversation_id,
+            col(Membership.user_id) == accepted.c.user_id,
+            advances,
+        )
         .values(
-            last_delivered_sequence=func.greatest(previous.c.last_delivered_sequence, sequence),
-            **read_values,
+            last_delivered_sequence=func.greatest(Membership.last_delivered_sequence, sequence),
+            last_read_sequence=case((is_read, sequence), else_=Membership.last_read_sequence),
+            last_read_at=case((is_read, NOW), else_=Membership.last_read_at),
         )
     )
-    receipt = select(
-        CONVERSATION_ID, USER_ID, sequence, case((delivers, NOW)), NOW if is_read else null()
+    receipts = select(
+        accepted.c.conversation_id,
+        accepted.c.user_id,
+        sequence,
+        case((sequence > accepted.c.last_delivered_sequence, NOW)),
+        case((is_read, NOW)),
     ).where(advances)
-    insert_receipt = (
+    insert_receipts = (
         insert(Receipt)
-        .from_select(["conversation_id", "user_id", "sequence", "delivered_at", "read_at"], receipt)
+        .from_select(
+            ["conversation_id", "user_id", "sequence", "delivered_at", "read_at"], receipts
+        )
+        # Only a read can find a row at its sequence: that of the delivery.
         .on_conflict_do_update(constraint="pk_receipt", set_={"read_at": NOW})
     )
-    return select(previous, advances.label("advanced")).add_cte(
-        update_membership.cte("updated_membership"), insert_receipt.cte("inserted_receipt")
+    return select(
+        accepted.c.conversation_id, accepted.c.user_id, accepted.c.previous_sequence, sequence
+    ).add_cte(update_memberships.cte("updated"), insert_receipts.cte("inserted"))
+
+
+def _build_select_effects() -> Select[*tuple[Any, ...]]:
+    """Return a row for the reader, and for each sender of the newly acknowledged messages."""
+    advance = unnest_parameters(
+        "advance",
+        conversation_id=Uuid(),
+        user_id=Uuid(),
+        previous_sequence=Integer(),
+        sequence=Integer(),
+        is_read=Boolean(),
     )
-
-
-def _build_select_sender_watermarks() -> Select[*tuple[Any, ...]]:
-    """For each other sender of the acknowledged messages, the watermarks that drive their ticks."""
+    sender_ids = (
+        select(col(Message.sender_id))
+        .where(
+            col(Message.conversation_id) == advance.c.conversation_id,
+            col(Message.sequence) > advance.c.previous_sequence,
+            col(Message.sequence) <= advance.c.sequence,
+            col(Message.sender_id) != advance.c.user_id,
+        )
+        .correlate(advance)
+    )
+    affected = union(
+        sender_ids, select(advance.c.user_id).where(advance.c.is_read).correlate(advance)
+    ).lateral("affected")
     other = aliased(Membership)
-    sender_ids = select(col(Message.sender_id)).where(
-        col(Message.conversation_id) == CONVERSATION_ID,
-        col(Message.sequence) > bindparam("previous_sequence"),
-        col(Message.sequence) <= SEQUENCE,
-    )
     watermarks = (
         select(
             func.min(other.last_delivered_sequence).label("delivered_sequence"),
             func.min(other.last_read_sequence).label("read_sequence"),
         )
         .where(
-            col(other.conversation_id) == CONVERSATION_ID, col(other.user_id) != Membership.user_id
+            col(other.conversation_id) == Membership.conversation_id,
+            col(other.user_id) != Membership.user_id,
         )
         .correlate(Membership)
-        .lateral()
+        .lateral("watermarks")
     )
+    is_reader = col(Membership.user_id) == advance.c.user_id
     return (
-        select(col(Membership.user_id), watermarks)
-        .join_from(Membership, watermarks, true())
-        .where(
-            col(Membership.conversation_id) == CONVERSATION_ID,
-            col(Membership.user_id) != USER_ID,
-            col(Membership.user_id).in_(sender_ids),
+        select(
+            advance.c.conversation_id,
+            advance.c.user_id,
+            col(Membership.user_id).label("affected_id"),
+            col(Membership.last_read_sequence),
+            case((is_reader, UNREAD_COUNT)).label("unread_count"),
+            watermarks,
         )
+        .join_from(advance, affected, true())
+        .join(
+            Membership,
+            (col(Membership.conversation_id) == advance.c.conversation_id)
+            & (col(Membership.user_id) == affected.c.sender_id),
+        )
+        .join(watermarks, true())
     )
 
 
-ADVANCE_DELIVERED = _build_advance_watermarks(is_read=False)
-ADVANCE_READ = _build_advance_watermarks(is_read=True)
-SELECT_SENDER_WATERMARKS = _build_select_sender_watermarks()
-SELECT_READ_STATE = select(
-    col(Membership.conversation_id),
-    col(Membership.last_read_sequence),
-    UNREAD_COUNT.label("unread_count"),
-).where(IS_OWN_MEMBERSHIP)
+ADVANCE_WATERMARKS = _build_advance_watermarks()
+SELECT_EFFECTS = _build_select_effects()

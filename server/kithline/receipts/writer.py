@@ -9,7 +9,7 @@ from kithline.batching import Batcher
 from kithline.clock import Clock
 from kithline.database import Database
 from kithline.receipts.schemas import ConversationRead, ReceiptUpdate
-from kithline.receipts.batch_statements import ADVANCE_WATERMARKS, SELECT_EFFECTS
+from kithline.receipts.statements import ADVANCE_WATERMARKS, SELECT_EFFECTS
 
 MAX_BATCH_SIZE = 100
 

@@ -171,6 +171,7 @@ def upgrade() -> None:
         sa.Column("socket_id", sa.String(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["profile.id"], name=op.f("fk_heartbeat_user_id"), ondelete="CASCADE"
         ),
