@@ -20,7 +20,7 @@ export const enterPin = async (page: Page, pin: string): Promise<void> => {
 
 /** Starts and ends on Settings. */
 export const enableAppLock = async (page: Page, pin: string): Promise<void> => {
-  await page.getByRole("switch", { name: "App lock" }).first().click();
+  await page.getByRole("switch", { name: "App lock" }).click();
   await enterPin(page, pin);
   await pressButton(page, "Continue");
   await enterPin(page, pin);

@@ -30,6 +30,8 @@ export const Checkbox = ({ label, isChecked, onChange }: Props) => {
     <View style={styles.target}>
       <CheckboxMark isChecked={isChecked} />
       <ExpoCheckbox
+        role="checkbox"
+        aria-checked={isChecked}
         aria-label={label}
         value={isChecked}
         onValueChange={handleValueChange}

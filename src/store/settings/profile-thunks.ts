@@ -7,8 +7,8 @@ import type { AppThunk } from "../types";
 type ProfileChanges = {
   displayName: string;
   phoneE164: string | null;
-  /** The current `avatar_path` to keep the photo, a local URI to replace it, or null to remove it. */
-  photo: string | null;
+  /** A local URI replaces the photo, null removes it, and undefined keeps it. */
+  photoUri?: string | null;
 };
 
 const uploadPhoto =
@@ -20,12 +20,13 @@ const uploadPhoto =
   };
 
 export const saveProfile =
-  ({ displayName, phoneE164, photo }: ProfileChanges): AppThunk =>
+  ({ displayName, phoneE164, photoUri }: ProfileChanges): AppThunk =>
   async (dispatch, getState, { client }) => {
     // The photo goes first: a saved name ends profile setup, which could not show a failure then.
-    if (photo !== selectOwnProfile(getState())?.avatar_path) {
-      if (photo) await dispatch(uploadPhoto(photo));
-      else dispatch(ownProfileReceived((await removeAvatar({ client })).data));
+    if (photoUri) {
+      await dispatch(uploadPhoto(photoUri));
+    } else if (photoUri === null && selectOwnProfile(getState())?.avatar_path) {
+      dispatch(ownProfileReceived((await removeAvatar({ client })).data));
     }
     const body = { display_name: displayName, phone_e164: phoneE164 };
     dispatch(ownProfileReceived((await updateProfile({ client, body })).data));

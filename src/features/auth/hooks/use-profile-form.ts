@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { object, string } from "yup";
 import { useServices } from "core/services";
 import { useRequestForm, type RequestForm } from "shared/hooks/use-request-form";
@@ -14,6 +15,7 @@ export type ProfileValues = { name: string; phone: string; photo: string | null 
 export const useProfileForm = (onSaved?: () => void): RequestForm<ProfileValues> => {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectOwnProfile);
+  const [initialPhoto] = useState(profile?.avatar_path ?? null);
   const { region } = useServices().locale.getSettings();
   const regions = [region, getPhoneRegion(profile?.phone_e164)];
 
@@ -21,7 +23,7 @@ export const useProfileForm = (onSaved?: () => void): RequestForm<ProfileValues>
     initialValues: {
       name: profile?.display_name ?? "",
       phone: profile?.phone_e164 ? formatPhoneNumber(profile.phone_e164) : "",
-      photo: profile?.avatar_path ?? null
+      photo: initialPhoto
     },
     validationSchema: object({
       name: nameSchema,
@@ -36,7 +38,8 @@ export const useProfileForm = (onSaved?: () => void): RequestForm<ProfileValues>
     describeError: describeAccountError,
     onSubmit: async ({ name, phone, photo }) => {
       const phoneE164 = normalizePhoneNumber(phone, regions);
-      await dispatch(saveProfile({ displayName: name.trim(), phoneE164, photo }));
+      const photoUri = photo !== null && photo === initialPhoto ? undefined : photo;
+      await dispatch(saveProfile({ displayName: name.trim(), phoneE164, photoUri }));
       onSaved?.();
     }
   });

@@ -6,7 +6,7 @@ import { useDateFormat } from "shared/hooks/use-date-format";
 import { getDeviceName, useDeviceSignOut } from "../hooks/use-devices";
 
 export const DeviceRow = ({ device }: { device: DevicePublic }) => {
-  const { formatDayAndTime } = useDateFormat();
+  const { formatTimestamp } = useDateFormat();
   const { confirmSignOut, isSigningOut } = useDeviceSignOut(device);
   const name = getDeviceName(device);
 
@@ -15,7 +15,7 @@ export const DeviceRow = ({ device }: { device: DevicePublic }) => {
     <ListRow
       icon={Smartphone}
       title={name}
-      subtitle={`Last active: ${formatDayAndTime(device.last_active_at)}`}
+      subtitle={`Last active: ${formatTimestamp(device.last_active_at)}`}
       trailing={
         <Button
           label="Sign out"

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "core/services";
 import { spacing } from "core/theme";
 import { DetailHeader } from "shared/components/DetailHeader";
@@ -12,10 +13,11 @@ import { ThemeSection } from "../components/ThemeSection";
 
 export const SettingsPage = () => {
   const { appInfo } = useServices();
+  const insets = useSafeAreaInsets();
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <DetailHeader title="Settings" />
-      <ScrollView>
+      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <ProfileCard />
         <ThemeSection />
         <PrivacySection />
