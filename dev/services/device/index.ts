@@ -8,7 +8,7 @@ export type DeviceFakeState = {
   locale: LocaleSettings;
   copiedTexts: string[];
   sharedTexts: string[];
-  sharedFileUris: string[];
+  sharedImageUrls: string[];
   openedUrls: string[];
   systemSettingsOpenCount: number;
 };
@@ -25,7 +25,7 @@ const DEFAULT_STATE: DeviceFakeState = {
   locale: { region: "US", uses24HourClock: true, firstWeekday: 1 },
   copiedTexts: [],
   sharedTexts: [],
-  sharedFileUris: [],
+  sharedImageUrls: [],
   openedUrls: [],
   systemSettingsOpenCount: 0
 };
@@ -66,8 +66,7 @@ export const createPreviewDeviceServices = (): DeviceServices => {
     screenPrivacy: { setEnabled: async () => undefined },
     sharing: {
       shareText: async (text) => void state.sharedTexts.push(text),
-      shareFile: async ({ uri }) => void state.sharedFileUris.push(uri),
-      shareImage: async ({ url }) => void state.sharedFileUris.push(url)
+      shareImage: async ({ url }) => void state.sharedImageUrls.push(url)
     }
   };
 };

@@ -14,7 +14,6 @@ export const sharing: Sharing = {
   shareText: async (message) => {
     await Share.share({ message });
   },
-  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
   shareImage: async ({ url, headers }) => {
     // One name, so that shared photos do not accumulate in the cache.
     const destination = new File(Paths.cache, "Kithline photo.jpg");

@@ -13,8 +13,6 @@ export type Clipboard = { copyText(text: string): Promise<void> };
 
 export type Sharing = {
   shareText(text: string): Promise<void>;
-  /** `uri` is a local file. */
-  shareFile(file: { uri: string; mimeType: string }): Promise<void>;
   /** Downloads a JPEG and offers it to the share sheet. Rejects when the download fails. */
   shareImage(image: { url: string; headers?: Record<string, string> }): Promise<void>;
 };
