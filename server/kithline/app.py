@@ -25,6 +25,7 @@ from kithline.push.sender import PushSender
 from kithline.rate_limits.limiter import RateLimiter
 from kithline.realtime.gateway import Gateway
 from kithline.realtime.hub import RealtimeHub
+from kithline.receipts.writer import ReceiptWriter
 from kithline.settings import Settings
 
 EVENT_ROUTERS = [router for domain in DOMAINS for router in domain.events]
@@ -85,6 +86,7 @@ def create_context(
         media=MediaStore(url=settings.media_store_url, clock=clock),
         mail=MailDispatcher(mail_sender),
         message_writer=MessageWriter(database=database, clock=clock),
+        receipt_writer=ReceiptWriter(database=database, clock=clock),
     )
 
 

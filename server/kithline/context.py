@@ -8,6 +8,7 @@ from kithline.messages.writer import MessageWriter
 from kithline.push.dispatcher import PushDispatcher
 from kithline.rate_limits.limiter import RateLimiter
 from kithline.realtime.hub import RealtimeHub
+from kithline.receipts.writer import ReceiptWriter
 from kithline.settings import Settings
 
 
@@ -24,3 +25,4 @@ class Context:
     media: MediaStore
     mail: MailDispatcher
     message_writer: MessageWriter
+    receipt_writer: ReceiptWriter

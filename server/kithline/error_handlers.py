@@ -6,8 +6,8 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from kithline.database_errors import DATABASE_ERROR_TYPES, convert_database_error, get_sqlstate
 from kithline.errors import DomainError, ErrorBody, InternalError, convert_validation_errors
+from kithline.storage_errors import STORAGE_ERROR_TYPES, convert_storage_error, get_sqlstate
 
 logger = logging.getLogger(__name__)
 
@@ -16,9 +16,9 @@ def convert_exception(error: Exception, *, operation: str) -> DomainError:
     """Return what the client is told about `error`, and log it unless it is a refusal."""
     if isinstance(error, DomainError):
         return error
-    if database_error := convert_database_error(error):
+    if storage_error := convert_storage_error(error):
         logger.warning("%s failed: %s %s", operation, type(error).__name__, get_sqlstate(error))
-        return database_error
+        return storage_error
     logger.error("%s failed", operation, exc_info=error)
     return InternalError(f"{operation} failed unexpectedly")
 
@@ -36,7 +36,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_error(request: Request, error: Exception) -> JSONResponse:
         return create_error_response(convert_exception(error, operation=request.url.path))
 
-    for error_type in (DomainError, *DATABASE_ERROR_TYPES, Exception):
+    for error_type in (DomainError, *STORAGE_ERROR_TYPES, Exception):
         app.add_exception_handler(error_type, handle_error)
 
     @app.exception_handler(RequestValidationError)

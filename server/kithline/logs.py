@@ -4,7 +4,7 @@ import logging
 import traceback
 from types import TracebackType
 
-from kithline.database_errors import get_sqlstate
+from kithline.storage_errors import get_sqlstate
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 

@@ -17,7 +17,10 @@ def create_push_sender(settings: ProductionSettings) -> GorushSender | None:
         logger.warning("PUSH_RELAY_URL is not set, so no push notifications are sent")
         return None
     return GorushSender(
-        relay_url=settings.push_relay_url, ios_bundle_id=settings.ios_bundle_id, clock=SystemClock()
+        relay_url=settings.push_relay_url,
+        relay_token=settings.push_relay_token,
+        ios_bundle_id=settings.ios_bundle_id,
+        clock=SystemClock(),
     )
 
 

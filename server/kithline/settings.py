@@ -63,6 +63,7 @@ class ProductionSettings(Settings):
     smtp_url: SmtpUrl = Field(repr=False)
     mail_from: str
     push_relay_url: str | None = Field(default=None, pattern=r"^https?://")
+    push_relay_token: str | None = Field(default=None, repr=False)
     ios_bundle_id: str = "app.kithline"
 
 

@@ -7,12 +7,15 @@ from kithline.context import Context
 from kithline.devices.models import Device
 from kithline.devices.revocation import revoke_devices
 from kithline.domains import DOMAINS
+from kithline.messages.erasure import lock_user_conversations
 from kithline.profiles.models import Profile
 
 
 async def erase_account(context: Context, session: AsyncSession, identity: Identity) -> None:
     """Erase the user's data in one transaction."""
-    # The lock blocks new rows that refer to the user, which the domains below would miss.
+    # Senders lock a conversation before they refer to the profile, so the order here is the same.
+    await lock_user_conversations(session, identity.user_id)
+    # This lock blocks new rows that refer to the user, which the domains below would miss.
     profile = await session.get(Profile, identity.user_id, with_for_update=True)
     if profile is None:
         raise await explain_missing_device(context, identity)

@@ -2,10 +2,11 @@ import asyncio
 from collections.abc import Iterable
 from contextlib import suppress
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import uuid4
 
 from fastapi import Response
-from obstore.store import from_url
+from obstore.store import ObjectStore, from_url
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.clock import Clock
@@ -30,7 +31,7 @@ class MediaStore:
     """Images under random, immutable paths. Callers check access."""
 
     def __init__(self, *, url: str, clock: Clock) -> None:
-        self._store = from_url(url, mkdir=True) if url.startswith("file:") else from_url(url)
+        self._store = open_store(url)
         self._clock = clock
         self._encoding_slots = asyncio.Semaphore(MAX_CONCURRENT_ENCODINGS)
 
@@ -72,6 +73,13 @@ class MediaStore:
     async def delete_file(self, path: str) -> None:
         with suppress(FileNotFoundError):
             await self._store.delete_async(path)
+
+
+def open_store(url: str) -> ObjectStore:
+    if url.startswith("file:"):
+        return from_url(url, mkdir=True)
+    # By default, obstore retries for three minutes, long after the phone has given up.
+    return from_url(url, retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=10)})
 
 
 def create_image_path(directory: str) -> str:

@@ -37,8 +37,13 @@ class RelayResponse(BaseModel):
 
 
 class GorushSender:
-    def __init__(self, *, relay_url: str, ios_bundle_id: str, clock: Clock) -> None:
-        self._client = httpx.AsyncClient(base_url=relay_url, timeout=TIMEOUT_SECONDS)
+    def __init__(
+        self, *, relay_url: str, relay_token: str | None, ios_bundle_id: str, clock: Clock
+    ) -> None:
+        headers = {"Authorization": f"Bearer {relay_token}"} if relay_token else {}
+        self._client = httpx.AsyncClient(
+            base_url=relay_url, headers=headers, timeout=TIMEOUT_SECONDS
+        )
         self._ios_bundle_id = ios_bundle_id
         self._clock = clock
 

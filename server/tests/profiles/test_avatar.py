@@ -62,5 +62,12 @@ async def test_oversized_upload_is_refused(ana):
     assert get_error(response) == (413, "body_too_large")
 
 
+async def test_failure_of_the_media_store_is_a_503(ana, tmp_path):
+    # A file occupies the name of the store's directory.
+    (tmp_path / "media" / "avatars").touch()
+
+    assert get_error(await upload_avatar(ana)) == (503, "unavailable")
+
+
 async def test_upload_that_is_not_an_image_is_refused(ana):
     assert get_error(await upload_avatar(ana, b"<svg/>")) == (422, "invalid_image")

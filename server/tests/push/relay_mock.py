@@ -5,6 +5,7 @@ import asyncio
 from aiohttp import web
 
 MAX_NOTIFICATION_COUNT = 100
+RELAY_TOKEN = "relay-token"
 
 
 class RelayMock:
@@ -18,6 +19,8 @@ class RelayMock:
         self.app.router.add_post("/api/push", self._handle_push)
 
     async def _handle_push(self, request):
+        if request.headers.get("Authorization") != f"Bearer {RELAY_TOKEN}":
+            return web.json_response({"code": 401, "message": "Unauthorized"}, status=401)
         notifications = (await request.json())["notifications"]
         await self.is_responding.wait()
         if self.override_response is not None:

@@ -10,7 +10,7 @@ from kithline.push import gorush
 from kithline.push.rendering import render_push
 from kithline.push.sender import PushError
 from tests.push.factories import create_notification
-from tests.push.relay_mock import RelayMock
+from tests.push.relay_mock import RELAY_TOKEN, RelayMock
 
 DATA = {"body": {"type": "message"}}
 
@@ -24,7 +24,9 @@ def relay():
 async def send(relay, clock):
     async def send(*pushes):
         url = str(server.make_url("/"))
-        sender = gorush.GorushSender(relay_url=url, ios_bundle_id="app.kithline", clock=clock)
+        sender = gorush.GorushSender(
+            relay_url=url, relay_token=RELAY_TOKEN, ios_bundle_id="app.kithline", clock=clock
+        )
         try:
             return await sender.send(pushes)
         finally:

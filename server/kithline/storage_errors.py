@@ -1,6 +1,7 @@
-"""Separates database failures that the client should retry from defects."""
+"""Tells transient failures of the database and the media store from defects."""
 
 from asyncpg import PostgresError
+from obstore.exceptions import BaseError as MediaStoreError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
@@ -8,7 +9,14 @@ from sqlalchemy.orm.exc import StaleDataError
 from kithline.errors import ConflictError, DomainError, UnavailableError
 
 # asyncpg raises OSError and PostgresError unwrapped while it connects.
-DATABASE_ERROR_TYPES = (DBAPIError, PoolTimeoutError, StaleDataError, PostgresError, OSError)
+STORAGE_ERROR_TYPES = (
+    DBAPIError,
+    PoolTimeoutError,
+    StaleDataError,
+    PostgresError,
+    OSError,
+    MediaStoreError,
+)
 
 # Connection exception, transaction rollback, insufficient resources, operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
@@ -21,12 +29,12 @@ def get_sqlstate(error: BaseException) -> str:
     return getattr(source, "sqlstate", None) or ""
 
 
-def convert_database_error(error: Exception) -> DomainError | None:
+def convert_storage_error(error: Exception) -> DomainError | None:
     sqlstate = get_sqlstate(error)
     if sqlstate in CONFLICT_SQLSTATES or isinstance(error, StaleDataError):
         return ConflictError("a concurrent request changed the same data")
     is_transient = (
-        isinstance(error, PoolTimeoutError | OSError)
+        isinstance(error, PoolTimeoutError | OSError | MediaStoreError)
         or (isinstance(error, DBAPIError) and error.connection_invalidated)
         or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
     )
