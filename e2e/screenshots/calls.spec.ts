@@ -6,6 +6,7 @@ import {
   createAccount,
   createDirectChat,
   createGroupChat,
+  DEMO_ACCOUNT,
   expect,
   openChat,
   openTab,
@@ -14,7 +15,6 @@ import {
   test
 } from "../support";
 
-const SEEDED_ACCOUNT = { email: "ana@example.com", password: "kithline-demo" };
 const MEMBER_NAMES = [
   ...["Priya Shah", "Daniel Kim", "Sofia Marino", "James Okafor", "Éric Lambert", "Julia Park"],
   ...["Maximiliane von Hohenberg-Waldenburg", "Noor Haddad", "Elena Novak"],
@@ -134,7 +134,7 @@ test("join and full", async ({ openPhone }) => {
 });
 
 test("history", async ({ openPhone }) => {
-  const page = await openPhone(SEEDED_ACCOUNT);
+  const page = await openPhone(DEMO_ACCOUNT);
   await openTab(page, "Calls");
   await expect(page.getByText("Outgoing · 12:08")).toBeVisible();
   await captureScreen(page, "calls", { small: true });
