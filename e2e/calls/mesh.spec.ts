@@ -1,5 +1,15 @@
 import type { Page } from "@playwright/test";
-import { createAccount, createGroupChat, expect, openChat, pressButton, test } from "../support";
+import type { CallTransport } from "core/services/calls/call-transport";
+import {
+  createAccount,
+  createDirectChat,
+  postMessage,
+  createGroupChat,
+  expect,
+  openChat,
+  pressButton,
+  test
+} from "../support";
 import { enableMesh, getInboundCounters } from "./support";
 
 const MEDIA_TIMEOUT_MS = 60_000;
@@ -34,4 +44,32 @@ test("a three-person video call carries frames and audio between every pair", as
   // The first round waits for media to start, and the second shows that it keeps flowing.
   for (const page of [...pages, ...pages]) await expectMediaToGrow(page, 2);
   for (const page of pages) await expect(page.locator("video")).toHaveCount(3);
+});
+
+const getIceUsername = (page: Page) =>
+  page.evaluate(
+    () => window.peerConnections[0]?.remoteDescription?.sdp.match(/ice-ufrag:\S+/)?.[0]
+  );
+
+test("video that is switched on in an audio call survives an ICE restart", async ({
+  openPhone
+}) => {
+  test.slow();
+  const [ana, ben] = await Promise.all([createAccount("Ana"), createAccount("Ben")]);
+  await postMessage(ben, await createDirectChat(ana, ben), "Call me");
+  const anaPage = await openPhone(ana, { prepare: enableMesh });
+  const benPage = await openPhone(ben, { prepare: enableMesh });
+  await openChat(anaPage, "Ben");
+  await pressButton(anaPage, "Audio call");
+  await pressButton(benPage, "Accept");
+  await benPage.getByRole("switch", { name: "Camera" }).click();
+  await expectMediaToGrow(anaPage, 1);
+  const firstUsername = await getIceUsername(anaPage);
+
+  await anaPage.evaluate(() =>
+    (Reflect.get(window, "callTransport") as CallTransport).restartIce()
+  );
+
+  await expect.poll(() => getIceUsername(anaPage)).not.toBe(firstUsername);
+  await expectMediaToGrow(anaPage, 1);
 });

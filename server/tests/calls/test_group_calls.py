@@ -127,6 +127,16 @@ async def test_account_deletion_ends_a_direct_call(ana, ben, active_call, advanc
     assert (event["state"], event["started_by"], event["profiles"]) == ("ended", None, [])
 
 
+async def test_account_deletion_of_the_caller_stops_the_ringing(
+    ana, ben, ringing_call, advance_and_sweep
+):
+    (await ana.http.delete("/account")).raise_for_status()
+
+    await advance_and_sweep(seconds=0)
+
+    assert await get_state(ben, ringing_call) == "missed"
+
+
 async def test_call_to_a_deleted_account_is_refused(ana, ben, direct_chat):
     (await ben.http.delete("/account")).raise_for_status()
 

@@ -18,7 +18,9 @@ const isSessionCall = ({ getState }: ListenerApi, callId: string): boolean =>
 
 /** A push may be stale, so the server decides. Receiving a call that still rings shows it. */
 const verifyCall = async (api: ListenerApi, callId: string): Promise<boolean> => {
-  if (!isSessionCall(api, callId) && selectAccountId(api.getState())) {
+  const state = api.getState();
+  const mayRing = selectAccountId(state) && !state.calls.dismissedIds.includes(callId);
+  if (mayRing && !isSessionCall(api, callId)) {
     await api.dispatch(refreshCall(callId));
   }
   if (isSessionCall(api, callId)) return true;

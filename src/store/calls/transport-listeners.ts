@@ -56,7 +56,8 @@ export const registerTransportListeners: RegisterListeners = (startListening) =>
   });
 
   watch(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch, getState }) => {
-    if (hasVideoSlot || selectCallSession(getState())?.media !== "video") return;
+    const session = selectCallSession(getState());
+    if (hasVideoSlot || !(session?.isCameraOn || session?.media === "video")) return;
     dispatch(sessionChanged({ isCameraOn: false }));
     dispatch(toastRequested({ message: NOTICES.videoFull }));
   });

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
+import { AppState } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent } from "core/services/calls/system-calls";
 import callKeep from "testing/fake-callkeep";
@@ -105,6 +106,15 @@ it("dismisses the notification after it was posted when the call ends at once", 
   const [dismissOrder] = jest.mocked(Notifications.dismissNotificationAsync).mock
     .invocationCallOrder;
   expect(dismissOrder).toBeGreaterThan(postOrder!);
+});
+
+it("renews the foreground service when the app becomes visible during a call", () => {
+  createSubscribedCalls().calls.setConnected("id");
+  const handleAppState = jest.mocked(AppState.addEventListener).mock.lastCall![1];
+
+  handleAppState("active");
+
+  expect(callKeep.setCurrentCallActive).toHaveBeenCalledTimes(2);
 });
 
 it("stops ringing and activates the connection on answer", () => {

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
+import { AppState } from "react-native";
 import RNCallKeep from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent, SystemCalls } from "core/services/calls/system-calls";
@@ -40,6 +41,7 @@ export const createAndroidSystemCalls = (): SystemCalls => {
   const { emit, subscribe } = createEventQueue();
   const ringer = createRinger();
   const incomingCallIds = new Set<string>();
+  let connectedCallId: string | null = null;
   let runningTasks: { callId: string; finish: () => void }[] = [];
 
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(
@@ -64,6 +66,11 @@ export const createAndroidSystemCalls = (): SystemCalls => {
   RNCallKeep.addEventListener("silenceIncomingCall", () => InCallManager.stopRingtone());
   void RNCallKeep.setup(CALLKEEP_OPTIONS);
 
+  // The foreground service can gain the microphone only while the app is visible and permitted.
+  AppState.addEventListener("change", (status) => {
+    if (status === "active" && connectedCallId) RNCallKeep.setCurrentCallActive(connectedCallId);
+  });
+
   return {
     subscribe,
     showIncoming: (call) => {
@@ -80,12 +87,16 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       RNCallKeep.answerIncomingCall(callId);
       RNCallKeep.setCurrentCallActive(callId);
     },
-    setConnected: (callId) => RNCallKeep.setCurrentCallActive(callId),
+    setConnected: (callId) => {
+      connectedCallId = callId;
+      RNCallKeep.setCurrentCallActive(callId);
+    },
     // Telecom has no mute control of its own to keep in step.
     setMuted: () => undefined,
     end: (callId, reason) => {
       ringer.stop(callId);
       incomingCallIds.delete(callId);
+      if (callId === connectedCallId) connectedCallId = null;
       reportCallEnded(callId, reason);
       for (const task of runningTasks) {
         if (task.callId === callId) setTimeout(task.finish, TASK_LINGER_MS);

@@ -14,10 +14,10 @@ import { IconButton } from "shared/components/IconButton";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { useDateFormat } from "shared/hooks/use-date-format";
-import { formatDuration } from "shared/utils/date-format";
 import { selectConversation, selectConversationAvatar } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { useStartCall } from "../hooks/use-start-call";
+import { formatCallLength } from "../utils/call-length";
 
 const OUTCOMES = {
   outgoing: { icon: PhoneOutgoing, label: "Outgoing" },
@@ -27,7 +27,7 @@ const OUTCOMES = {
 };
 
 const describeEntry = ({ outcome, duration_seconds: duration }: CallHistoryEntry): string => {
-  if (duration !== null) return `${OUTCOMES[outcome].label} · ${formatDuration(duration)}`;
+  if (duration !== null) return `${OUTCOMES[outcome].label} · ${formatCallLength(duration)}`;
   return outcome === "outgoing" ? "No answer" : OUTCOMES[outcome].label;
 };
 

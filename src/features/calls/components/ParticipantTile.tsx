@@ -9,6 +9,7 @@ import { useAppSelector } from "store/hooks";
 import { selectDisplayName, selectProfile } from "store/profiles/selectors";
 import type { Tile } from "../utils/tiles";
 
+const COMPACT_AVATAR_SIZE = 44;
 const STATUS_TEXTS = { connecting: "Connecting…", reconnecting: "Reconnecting…", connected: null };
 
 type Props = { tile: Tile; avatarSize: number; isInset?: boolean };
@@ -19,6 +20,7 @@ export const ParticipantTile = ({ tile, avatarSize, isInset }: Props) => {
   const name = useAppSelector((state) => selectDisplayName(state, tile.userId));
   const photoPath = useAppSelector((state) => selectProfile(state, tile.userId)?.avatar_path);
   const label = tile.isLocal ? "You" : name;
+  const isCompact = !isInset && avatarSize < COMPACT_AVATAR_SIZE;
   const statusText = STATUS_TEXTS[tile.status];
 
   return (
@@ -31,7 +33,7 @@ export const ParticipantTile = ({ tile, avatarSize, isInset }: Props) => {
       {tile.streamUrl ? (
         <VideoView streamUrl={tile.streamUrl} isMirrored={tile.isMirrored} isOnTop={isInset} />
       ) : (
-        <View style={statusText && styles.dimmed}>
+        <View style={[isCompact && styles.raised, statusText && styles.dimmed]}>
           <Avatar
             id={tile.userId ?? tile.key}
             name={name}
@@ -73,7 +75,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface
   },
-  inset: { backgroundColor: colors.surfaceStrong },
+  inset: { borderWidth: 2, borderColor: colors.background, backgroundColor: colors.surfaceStrong },
+  // Lifts a small tile's avatar clear of the name.
+  raised: { marginBottom: spacing.xxxl },
   dimmed: { opacity: 0.5 },
   footer: {
     position: "absolute",

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { foldText } from "shared/utils/fold-text";
 import { formatCount } from "shared/utils/text";
-import { foldText } from "store/contacts/entries";
 import { selectMatchedContacts } from "store/contacts/selectors";
 import { selectConversationAvatar, selectListedConversations } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
