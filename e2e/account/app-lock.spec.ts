@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { postCall } from "../calls/support";
 import {
   createAccount,
   createDirectChat,
@@ -9,6 +10,7 @@ import {
   setAppState,
   test
 } from "../support";
+import { getMessage } from "../thread/thread-page";
 import { enableAppLock, enterPin } from "./support";
 
 const PIN = "2580";
@@ -16,6 +18,22 @@ const PIN = "2580";
 const leaveAndReturn = async (page: Page) => {
   await setAppState(page, "background");
   await setAppState(page, "active");
+};
+
+const createChat = async () => {
+  const [maya, omar] = await Promise.all([
+    createAccount("Maya Chen"),
+    createAccount("Omar Haddad")
+  ]);
+  const chatId = await createDirectChat(maya, omar);
+  await postMessage(maya, chatId, "Lunch tomorrow?");
+  return { maya, omar, chatId };
+};
+
+const enableAppLockFromChats = async (page: Page) => {
+  await pressButton(page, "Settings");
+  await enableAppLock(page, PIN);
+  await pressButton(page, "Back");
 };
 
 test("the lock shows on return, and five wrong PINs block input for 30 s", async ({
@@ -41,15 +59,9 @@ test("the lock shows on return, and five wrong PINs block input for 30 s", async
 });
 
 test("unlocking returns to the same chat with the typed text intact", async ({ openPhone }) => {
-  const [maya, omar] = await Promise.all([
-    createAccount("Maya Chen"),
-    createAccount("Omar Haddad")
-  ]);
-  await postMessage(maya, await createDirectChat(maya, omar), "Lunch tomorrow?");
+  const { maya } = await createChat();
   const page = await openPhone(maya);
-  await pressButton(page, "Settings");
-  await enableAppLock(page, PIN);
-  await pressButton(page, "Back");
+  await enableAppLockFromChats(page);
   await openChat(page, "Omar Haddad");
   await page.getByRole("textbox").fill("Or maybe dinn");
 
@@ -58,4 +70,40 @@ test("unlocking returns to the same chat with the typed text intact", async ({ o
   await enterPin(page, PIN);
 
   await expect(page.getByRole("textbox")).toHaveValue("Or maybe dinn");
+});
+
+test("with the lock on, a push has no text and its tap leads to the lock first", async ({
+  openPhone
+}) => {
+  const { maya, omar, chatId } = await createChat();
+  const page = await openPhone(maya);
+  const deviceUpdate = page.waitForResponse(
+    (response) => response.request().postData()?.includes('"hide_previews":true') ?? false
+  );
+  await enableAppLockFromChats(page);
+  await deviceUpdate;
+  await setAppState(page, "background");
+
+  await postMessage(omar, chatId, "The door code is 4471");
+  const banner = page.getByRole("button", { name: /^Notification:/ });
+  await expect(banner).toHaveAccessibleName("Notification: Kithline: New message");
+  await banner.click();
+  await setAppState(page, "active");
+
+  await enterPin(page, PIN);
+  await expect(getMessage(page, "The door code is 4471")).toBeVisible();
+});
+
+test("a call is answered while locked, and ends at the lock", async ({ openPhone }) => {
+  const { maya, omar, chatId } = await createChat();
+  const page = await openPhone(maya);
+  await enableAppLockFromChats(page);
+  await leaveAndReturn(page);
+
+  await postCall(omar, chatId);
+  await pressButton(page, "Accept");
+  await expect(page.getByRole("tab")).toHaveCount(0);
+  await pressButton(page, "Hang up");
+
+  await expect(page.getByRole("heading", { name: "Kithline is locked" })).toBeVisible();
 });
