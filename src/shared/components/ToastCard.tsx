@@ -37,6 +37,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
+    // The edge sets a light-theme toast off from the call screen, which is always dark.
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
     borderRadius: radius.card,
     backgroundColor: colors.primary,
     pointerEvents: "box-none"
