@@ -25,7 +25,7 @@ const findSeriousViolations = async (page: Page): Promise<string[]> => {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     // expo-checkbox's browser version adds an input that takes no label; a phone has none.
-    .exclude('input[type="checkbox"]')
+    .exclude('[role="checkbox"]:has(> input)')
     // The screen behind a drawer is hidden from screen readers, and a phone has no Tab key.
     .disableRules(["aria-hidden-focus", "scrollable-region-focusable"])
     .analyze();
