@@ -1,5 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
-import { expect, test as base } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 import { getConversation, listMessages } from "shared/api/generated";
 import type { Message } from "shared/api/models";
 import { createGroup } from "store/conversations/group-thunks";
@@ -16,29 +16,28 @@ const GROUP_SIZE = 5;
 const MESSAGES_PER_PHONE = 100;
 const TYPING_INTERVAL_MS = 100;
 
-const test = base.extend<{ deployment: Deployment; phones: Phone[] }>({
-  deployment: async ({}, use) => {
-    const deployment = await createDeployment();
-    try {
-      await deployment.start();
-      await use(deployment);
-    } finally {
-      await deployment.remove();
-    }
-  },
-  phones: async ({ deployment: { servers } }, use) => {
-    const phones = Array.from(
-      { length: PHONE_COUNT },
-      (_, index) => new Phone(servers[index % 2 ? 1 : 0].proxy.url)
-    );
-    await Promise.all(phones.map((phone, index) => phone.signUp(`Person ${index}`)));
-    await use(phones);
-    phones.forEach(({ store }) => store.stop());
-  }
+let deployment: Deployment;
+let phones: Phone[] = [];
+
+test.describe.configure({ timeout: 240_000 });
+
+test.beforeEach(async () => {
+  deployment = await createDeployment();
+  await deployment.start();
+  phones = Array.from(
+    { length: PHONE_COUNT },
+    (_, index) => new Phone(deployment.servers[index % 2 ? 1 : 0].proxy.url)
+  );
+  await Promise.all(phones.map((phone, index) => phone.signUp(`Person ${index}`)));
+});
+
+test.afterEach(async () => {
+  phones.forEach(({ store }) => store.stop());
+  await deployment?.remove();
 });
 
 /** Neighbours are on different server processes, so every conversation depends on Redis. */
-const createConversations = async (phones: Phone[], size: number): Promise<void> => {
+const createConversations = async (size: number): Promise<void> => {
   for (let start = 0; start < phones.length; start += size) {
     const members = phones.slice(start, start + size);
     const memberIds = members.slice(1).map(({ accountId }) => accountId);
@@ -106,13 +105,10 @@ const expectEqualToServer = async (phone: Phone): Promise<void> => {
   }
 };
 
-test("no message is lost, duplicated or reordered while servers, databases and connections fail", async ({
-  deployment: { servers, postgres, redis },
-  phones
-}) => {
-  test.setTimeout(240_000);
-  await createConversations(phones, 2);
-  await createConversations(phones, GROUP_SIZE);
+test("no message is lost, duplicated or reordered while servers, databases and connections fail", async () => {
+  const { servers, postgres, redis } = deployment;
+  await createConversations(2);
+  await createConversations(GROUP_SIZE);
 
   const restart = async (process: { kill(): Promise<void>; start(): Promise<void> }) => {
     await process.kill();

@@ -38,16 +38,46 @@ const createManifest = ({ migrations = {} }: PersistedSlice): MigrationManifest 
     ])
   );
 
-export const readSlice = async (
+/**
+ * - `corrupt`: the record is not JSON. A copy is set aside, and the slice starts over.
+ * - `unavailable`: a later launch or release may read the record, so it must not be overwritten.
+ */
+export type ReadResult = { state?: object; failure?: "corrupt" | "unavailable" };
+
+export const getCorruptCopyKey = (key: string): string => `${key}:corrupt`;
+
+const readRecord = async (
   storage: KeyValueStorage,
   key: string,
   slice: PersistedSlice
-): Promise<object | undefined> => {
+): Promise<ReadResult> => {
   const record = (await getStoredState(createConfig(storage, key))) as StoredRecord | undefined;
-  if (slice.scope === "cache" && record?._persist.version !== slice.version) return undefined;
+  if (!record || record._persist.version === slice.version) return { state: record?.state };
+  if (slice.scope === "cache") return {};
+  if (record._persist.version > slice.version) return { failure: "unavailable" };
   const migrated = await createMigrate(createManifest(slice))(record, slice.version);
-  return (migrated as StoredRecord | undefined)?.state;
+  return { state: (migrated as StoredRecord).state };
 };
+
+const setAsideCorruptRecord = async (storage: KeyValueStorage, key: string): Promise<void> => {
+  await storage.setItem(getCorruptCopyKey(key), (await storage.getItem(key)) ?? "");
+  await storage.removeItem(key);
+};
+
+/** Never rejects, since an unreadable record must not stop the app from opening. */
+export const readSlice = (
+  storage: KeyValueStorage,
+  key: string,
+  slice: PersistedSlice
+): Promise<ReadResult> =>
+  readRecord(storage, key, slice)
+    .catch(async (error: unknown): Promise<ReadResult> => {
+      if (slice.scope === "cache") return {};
+      if (!(error instanceof SyntaxError)) throw error;
+      await setAsideCorruptRecord(storage, key);
+      return { failure: "corrupt" };
+    })
+    .catch(() => ({ failure: "unavailable" }));
 
 export const createSliceWriter = (
   storage: KeyValueStorage,
@@ -65,4 +95,17 @@ export const createSliceWriter = (
   };
   const persistoid = createPersistoid(config);
   return { update: (state) => persistoid.update({ _persist, state }), flush: persistoid.flush };
+};
+
+/** Leaves the stored record alone, and reports the first change that is therefore not saved. */
+export const createRefusingWriter = (onFirstChange: () => void): SliceWriter => {
+  let hasChanged = false;
+  return {
+    update: () => {
+      if (hasChanged) return;
+      hasChanged = true;
+      onFirstChange();
+    },
+    flush: async () => {}
+  };
 };

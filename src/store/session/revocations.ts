@@ -22,7 +22,7 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
   let activeFlush: Promise<void> | undefined;
 
   const load = async (): Promise<Credentials[]> =>
-    JSON.parse((await secureStorage.getItem("pending-revocations")) ?? "[]");
+    JSON.parse((await secureStorage.getItem("pending-revocations").catch(() => null)) ?? "[]");
   const update = async (change: (pending: Credentials[]) => Credentials[]) =>
     secureStorage.setItem("pending-revocations", JSON.stringify(change(await load())));
 
@@ -56,7 +56,11 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
   };
 
   return {
-    add: (credentials) => update((pending) => [...pending, credentials]),
+    add: (credentials) =>
+      update((pending) => [
+        ...pending.filter((item) => item.refreshToken !== credentials.refreshToken),
+        credentials
+      ]),
     has: async ({ refreshToken }) =>
       (await load()).some((pending) => pending.refreshToken === refreshToken),
     flush: () =>

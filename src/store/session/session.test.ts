@@ -8,6 +8,7 @@ import { selectDraftText } from "../drafts/selectors";
 import { setDraft } from "../drafts/slice";
 import { sendMessage } from "../messages/sending";
 import { selectUnsentCount } from "../outbox/selectors";
+import { PERSISTED_SLICES } from "../registry";
 import { selectOwnProfile, selectSessionStatus } from "./selectors";
 import { deleteAccount, signOut } from "./thunks";
 
@@ -23,9 +24,14 @@ const startSession = async () => {
   const context = await createChatStore(chat);
   context.store.dispatch(setDraft({ conversationId: "chat", text: "Unfinished" }));
   await context.store.dependencies.persistence.flush();
-  const getAccountKeys = () =>
-    [...context.services.storage.items.keys()].filter((key) => key.includes(":ana:"));
-  return { ...context, getAccountKeys };
+  const getStoredScopes = () => {
+    const keys = [...context.services.storage.items.keys()].filter((key) => key.includes(":ana:"));
+    const scopes = keys.map(
+      (key) => PERSISTED_SLICES.find(({ name }) => key.endsWith(`:${name}`))?.scope ?? key
+    );
+    return [...new Set(scopes)];
+  };
+  return { ...context, getStoredScopes };
 };
 
 describe("at launch", () => {
@@ -45,15 +51,25 @@ describe("at launch", () => {
     expect(selectAllConversations(store.getState())).toHaveLength(1);
   });
 
+  it("signs out when the settings of a locked app are unreadable", async () => {
+    const { store: previous, services } = await startSession();
+    previous.stop();
+    await services.secureStorage.setItem("pin-hash", "hash");
+    await services.storage.setItem("kithline:settings", "{truncated");
+    const { store } = await createTestStore({ services, isSignedIn: false });
+
+    expect(selectSessionStatus(store.getState())).toBe("signedOut");
+  });
+
   it("finishes a sign-out that was interrupted", async () => {
-    const { store: previous, services, getAccountKeys } = await startSession();
+    const { store: previous, services, getStoredScopes } = await startSession();
     const { api, revocations } = previous.dependencies;
     await revocations.add(api.getCredentials()!);
     previous.stop();
     const { store } = await createTestStore({ services, isSignedIn: false });
 
     expect(selectSessionStatus(store.getState())).toBe("signedOut");
-    expect(getAccountKeys()).toEqual(["kithline:ana:drafts"]);
+    expect(getStoredScopes()).toEqual(["account"]);
   });
 });
 
@@ -119,13 +135,13 @@ describe("signing out", () => {
   });
 
   it("leaves no cache behind, even with a write pending", async () => {
-    const { store, services, getAccountKeys } = await startSession();
+    const { store, services, getStoredScopes } = await startSession();
     services.socketServer.emit("profile:updated", BEN);
     store.dependencies.queryClient.setQueryData(["calendar"], "Dentist");
     await store.dispatch(signOut());
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(getAccountKeys()).toEqual(["kithline:ana:drafts"]);
+    expect(getStoredScopes()).toEqual(["account"]);
   });
 
   it("rejects a response that arrives after it", async () => {
@@ -162,25 +178,25 @@ describe("a session that the server ends", () => {
   it.each([
     ["device_revoked", []],
     ["account_deleted", []],
-    ["signed_out", ["kithline:ana:drafts"]]
-  ])("with %s leaves the keys %j", async (code, expectedKeys) => {
-    const { store, services, http, getAccountKeys } = await startSession();
+    ["signed_out", ["account"]]
+  ])("with %s leaves the scopes %j", async (code, expectedScopes) => {
+    const { store, services, http, getStoredScopes } = await startSession();
     http.on("POST /auth/refresh", failWith(401, code));
     services.socketServer.reject();
     await settleStore();
 
     expect(selectSessionStatus(store.getState())).toBe("signedOut");
-    expect(getAccountKeys()).toEqual(expectedKeys);
+    expect(getStoredScopes()).toEqual(expectedScopes);
   });
 });
 
 describe("deleting the account", () => {
   it("erases its data and tokens", async () => {
-    const { store, services, http, getAccountKeys } = await startSession();
+    const { store, services, http, getStoredScopes } = await startSession();
     http.on("DELETE /account", () => undefined);
     await store.dispatch(deleteAccount());
 
-    expect(getAccountKeys()).toEqual([]);
+    expect(getStoredScopes()).toEqual([]);
     expect(services.secureStorage.items.has("session")).toBe(false);
   });
 

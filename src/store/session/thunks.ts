@@ -42,21 +42,21 @@ const closeSession =
 export const restoreSession =
   (): AppThunk =>
   async (dispatch, _getState, { api, persistence, revocations, secureStorage }) => {
-    const [credentials] = await Promise.all([
-      // Android cannot decrypt the tokens once the system has invalidated their key.
-      loadCredentials(secureStorage).catch(() => null),
+    const [credentials, { unreadableNames }] = await Promise.all([
+      loadCredentials(secureStorage),
       persistence.openDevice()
     ]);
-    if (!credentials) {
-      dispatch(sessionNotFound());
-    } else if (await revocations.has(credentials)) {
-      // The process ended during a sign-out.
-      await persistence.openAccount(credentials.accountId);
-      api.setCredentials(credentials);
-      await dispatch(closeSession({ isErased: false }));
-    } else {
-      await dispatch(openSession(credentials));
-    }
+    if (!credentials) return void dispatch(sessionNotFound());
+
+    // The default settings have no lock, so opening the session would bypass the user's PIN.
+    const isLockLost =
+      unreadableNames.includes("settings") && (await secureStorage.getItem("pin-hash")) !== null;
+    const isSignOutUnfinished = await revocations.has(credentials);
+    if (!isLockLost && !isSignOutUnfinished) return dispatch(openSession(credentials));
+
+    await persistence.openAccount(credentials.accountId);
+    api.setCredentials(credentials);
+    await dispatch(signOut());
   };
 
 /** Takes the response of any sign-in, sign-up or password reset request. */
