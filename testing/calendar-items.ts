@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { FollowUp, Meeting, Reminder, Todo } from "store/calendar/items";
 
-export const OWNER_ID = "00000000-0000-4000-8000-00000000000a";
+/** The account that `createTestStore` signs in. */
+export const OWNER_ID = "ana";
 
 const NO_SOURCE = { source_message_id: null, source_conversation_id: null, source_sequence: null };
 

@@ -28,13 +28,13 @@ export const postTodo = async (owner: Account, title: string, dayOffset?: number
 };
 
 /** `saved_at` makes the server accept a time that has passed, as from a phone that was offline. */
-export const postDueFollowUp = async (owner: Account, target: object) => {
-  const now = DateTime.now();
-  const times = {
-    saved_at: now.minus({ hours: 2 }).toISO(),
-    due_at: now.minus({ minutes: 1 }).toISO()
-  };
-  return (await owner.api.post("/follow-ups", { ...target, ...times })).data;
+export const makeFollowUpsDue = async (owner: Account): Promise<void> => {
+  const listPending = async (): Promise<{ id: string }[]> =>
+    (await owner.api.get("/calendar/pending")).data.items;
+  await expect.poll(listPending).not.toEqual([]);
+  const dueAt = DateTime.now().minus({ minutes: 1 });
+  const times = { due_at: dueAt.toISO(), saved_at: dueAt.minus({ hours: 1 }).toISO() };
+  for (const { id } of await listPending()) await owner.api.patch(`/follow-ups/${id}`, times);
 };
 
 export const openCalendar = async (phone: Page | Promise<Page>): Promise<Page> => {

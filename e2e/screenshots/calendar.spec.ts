@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
 import { DateTime } from "luxon";
 import {
   MORNING,
   chooseInDrawer,
-  getDay,
   getRow,
   getTime,
+  makeFollowUpsDue,
   openCalendar,
   openEditor,
   pickValue,
-  postDueFollowUp,
   postMeeting,
   postTodo
 } from "../calendar/calendar-page";
@@ -24,6 +24,7 @@ import {
   pressLong,
   test
 } from "../support";
+import { chooseMessageAction, getMessage, openThread } from "../thread/thread-page";
 
 const createPlans = async () => {
   const [ana, daniel, priya, james] = await Promise.all([
@@ -128,6 +129,26 @@ test("invitation", async ({ openPhone }) => {
   await captureScreen(page, "calendar-meeting-gone");
 });
 
+test("plans in a chat", async ({ openPhone }) => {
+  const { ana, priya, meeting } = await createPlans();
+  await postMeeting(priya, getTime(0, 10, 15), { title: "Dentist" });
+  const anaPage = await openPhone(ana, MORNING);
+  await expect(anaPage.getByText("Up next")).toBeVisible();
+  await captureScreen(anaPage, "calendar-up-next");
+  await openThread(Promise.resolve(anaPage), "Launch team");
+  await expect(anaPage.getByText("No answer")).toBeVisible();
+  await captureScreen(anaPage, "calendar-card-owner");
+  await chooseMessageAction(getMessage(anaPage, "Final screens"), "Add to-do");
+  await captureScreen(anaPage, "calendar-todo-from-message");
+
+  const priyaPage = await openThread(openPhone(priya, MORNING), "Launch team");
+  await priyaPage.getByRole("radio", { name: "Going" }).click();
+  await captureScreen(priyaPage, "calendar-card-invitee", { small: true });
+  await ana.api.delete(`/meetings/${meeting.id}`);
+  await expect(getMessage(priyaPage, "Launch review")).toContainText("Cancelled");
+  await captureScreen(priyaPage, "calendar-card-cancelled");
+});
+
 test("follow-ups", async ({ openPhone }) => {
   const [ana, daniel, ...others] = await Promise.all([
     createAccount("Ana Rivera"),
@@ -145,7 +166,8 @@ test("follow-ups", async ({ openPhone }) => {
   });
   await postMessage(daniel, chatId, "The ridge. And noted!");
   const waiting = await postMessage(ana, chatId, "Can you bring the map?");
-  await postDueFollowUp(ana, { bulk_batch_id: batch.data.id });
+  await ana.api.post("/follow-ups", { bulk_batch_id: batch.data.id, due_at: getTime(1).toISO() });
+  await makeFollowUpsDue(ana);
   await ana.api.post("/follow-ups", { message_id: answered.id, due_at: getTime(0, 14).toISO() });
   await ana.api.post("/follow-ups", { message_id: waiting.id, due_at: getTime(0, 18).toISO() });
 
@@ -185,7 +207,7 @@ test("loading, error and empty", async ({ openPhone }) => {
 test("alerts off, offline and a refused change", async ({ openPhone }) => {
   const ana = await createAccount("Ana Rivera");
   const todo = await postTodo(ana, "Buy stamps", 0);
-  const prepare = (page: Awaited<ReturnType<typeof openPhone>>) =>
+  const prepare = (page: Page) =>
     page.addInitScript(() => localStorage.setItem("preview:notification-permission", "denied"));
   const page = await openCalendar(openPhone(ana, { ...MORNING, prepare }));
   await expect(getRow(page, "Buy stamps")).toBeVisible();
@@ -201,7 +223,7 @@ test("alerts off, offline and a refused change", async ({ openPhone }) => {
   await captureScreen(page, "calendar-not-saved-item");
 });
 
-test("long content", async ({ openPhone }) => {
+test("long content, with a 12-hour clock and weeks from Sunday", async ({ openPhone }) => {
   const [ana, ...others] = await Promise.all([
     createAccount("Ana Rivera"),
     createAccount("Daniel Kim"),
@@ -215,7 +237,7 @@ test("long content", async ({ openPhone }) => {
     others
   );
   const message = await postMessage(ana, chatId, title);
-  await postTodo(ana, title, 1, { source_message_id: message.id });
+  await postTodo(ana, title, 0, { source_message_id: message.id });
   await postMeeting(ana, DateTime.now(), {
     title,
     ends_at: getTime(3, 17).toISO(),
@@ -223,11 +245,14 @@ test("long content", async ({ openPhone }) => {
     notes: "Bring the printouts.\nBook the train by Thursday.",
     conversation_id: chatId
   });
-  const page = await openCalendar(openPhone(ana, MORNING));
-  await getDay(page, 1)
-    .or(page.getByRole("button", { name: "Next month" }))
-    .last()
-    .click();
+  await ana.api.post("/reminders", { title, remind_at: getTime(0, 22, 30).toISO() });
+  const page = await openPhone(ana, MORNING);
+  const locale = { region: "US", uses24HourClock: false, firstWeekday: 7 };
+  await page.evaluate(
+    (value) => Object.assign(Reflect.get(window, "deviceFake").locale, value),
+    locale
+  );
+  await openCalendar(page);
   await captureScreen(page, "calendar-long");
   await getRow(page, "Quarterly.*Conference").click();
   await captureScreen(page, "calendar-meeting-long", { small: true });

@@ -16,11 +16,19 @@ const ERROR_MESSAGES = {
   conversation_read_only: "This chat can no longer get invitations."
 };
 
-export const FailedWriteNotice = ({ itemId }: { itemId: string }) => {
+type Props = { itemId: string; onDiscard?: () => void };
+
+export const FailedWriteNotice = ({ itemId, onDiscard }: Props) => {
   const dispatch = useAppDispatch();
   const failure = useAppSelector((state) => selectFirstFailure(state, itemId));
   if (!failure) return null;
   const reason = failure.errorCode ? getMessageForCode(failure.errorCode, ERROR_MESSAGES) : "";
+
+  const discardChange = () => {
+    dispatch(discardFailedWrites(itemId));
+    onDiscard?.();
+  };
+
   return (
     <View style={styles.container}>
       <Notice tone="error" message={`Your change wasn’t saved. ${reason}`.trim()} />
@@ -29,7 +37,7 @@ export const FailedWriteNotice = ({ itemId }: { itemId: string }) => {
           size="small"
           variant="secondary"
           label="Discard change"
-          onPress={() => dispatch(discardFailedWrites(itemId))}
+          onPress={discardChange}
           style={styles.button}
         />
         <Button

@@ -1,11 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
 import { TabTopBar } from "features/chats/components/TabTopBar";
 import { KeepInTouchList } from "features/contacts/components/KeepInTouchList";
 import { useKeepInTouchDue } from "features/contacts/hooks/use-keep-in-touch-due";
-import { EmptyState } from "shared/components/EmptyState";
 import { Screen } from "shared/components/Screen";
 import { SectionHeader } from "shared/components/SectionHeader";
 import { SkeletonRows } from "shared/components/SkeletonRows";
@@ -13,6 +11,7 @@ import { selectIsOnline } from "store/connection/selectors";
 import { useAppSelector } from "store/hooks";
 import { AgendaItem } from "../components/agenda/AgendaItem";
 import { AgendaNotices } from "../components/agenda/AgendaNotices";
+import { EmptyDay } from "../components/agenda/EmptyDay";
 import { MonthGrid } from "../components/agenda/MonthGrid";
 import { useAgenda } from "../hooks/use-agenda";
 import { useNewItemMenu } from "../hooks/use-new-item-menu";
@@ -27,15 +26,7 @@ export const CalendarPage = () => {
   const renderEmptyDay = () => {
     if (status === "loading") return <SkeletonRows rowCount={3} />;
     if (status === "error" || hasKeepInTouch) return null;
-    return (
-      <EmptyState
-        icon={CalendarCheck}
-        title="Nothing planned"
-        message="Add a meeting, a reminder or a to-do."
-        action={{ label: "Add a plan", variant: "secondary", onPress: showNewMenu }}
-        style={styles.empty}
-      />
-    );
+    return <EmptyDay onAdd={showNewMenu} />;
   };
 
   return (
@@ -55,8 +46,8 @@ export const CalendarPage = () => {
         ListHeaderComponent={
           <>
             <MonthGrid today={today} day={day} itemsByDay={itemsByDay} onSelect={selectDay} />
-            <AgendaNotices hasLoadFailed={status === "error"} onRetry={refetch} />
             <SectionHeader title={formatAgendaHeading(day, today)} />
+            <AgendaNotices hasLoadFailed={status === "error"} onRetry={refetch} />
           </>
         }
         ListEmptyComponent={renderEmptyDay()}
@@ -67,6 +58,5 @@ export const CalendarPage = () => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
-  empty: { gap: spacing.lg, paddingVertical: spacing.md }
+  content: { paddingBottom: spacing.xl }
 });

@@ -36,7 +36,7 @@ describe.each(TIME_ZONES)("in %s", (zone) => {
   test.each([
     ["2027-03-23", "10:04", "23 10:30"],
     ["2027-03-23", "10:28", "23 11:00"],
-    [undefined, "23:50", "24 00:00"],
+    [undefined, "23:40", "24 00:00"],
     ["2027-03-28", "10:04", "28 09:00"]
   ])("the default time for day %s at %s is %s", (day, clockTime, expected) => {
     const now = DateTime.fromISO(`2027-03-23T${clockTime}`);

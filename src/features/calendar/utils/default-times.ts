@@ -4,11 +4,12 @@ import { formatDay, parseDay, type Day } from "./days";
 const MORNING_HOUR = 8;
 const WORKDAY_START_HOUR = 9;
 const EVENING_HOUR = 18;
-const MIN_LEAD_MINUTES = 5;
+/** A suggested time is at least this far ahead, which leaves room for the default alert. */
+const MIN_LEAD_MINUTES = 15;
 
 export type QuickTime = { key: "hour" | "evening" | "tomorrow"; label: string; time: DateTime };
 
-/** Returns the times offered by "Remind me". "This evening" is offered until it has begun. */
+/** Returns the times offered by "Remind me". */
 export const getQuickTimes = (now: DateTime): QuickTime[] => {
   const today = now.startOf("day");
   const times: QuickTime[] = [

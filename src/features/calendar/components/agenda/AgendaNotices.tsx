@@ -41,5 +41,5 @@ export const AgendaNotices = memo(function AgendaNotices({ hasLoadFailed, onRetr
 });
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.lg }
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs }
 });

@@ -10,7 +10,6 @@ import type { Meeting } from "store/calendar/items";
 import { useItemPress } from "../../hooks/use-item-press";
 import { useLinkedChat } from "../../hooks/use-linked-chat";
 import { getDayOf, type Day } from "../../utils/days";
-import { formatChatSummary } from "../../utils/labels";
 import { Caption } from "../Caption";
 import { ChatButtons } from "../meeting/ChatButtons";
 import { SyncCaption } from "../SyncCaption";
@@ -37,9 +36,16 @@ export const MeetingRow = ({ meeting, day }: { meeting: Meeting; day: Day }) => 
             {meeting.title}
           </Text>
           {chat && (
-            <Text variant="label" color="textMuted" numberOfLines={1}>
-              {formatChatSummary(chat)}
-            </Text>
+            <View style={styles.chat}>
+              <Text variant="label" color="textMuted" numberOfLines={1} style={styles.chatTitle}>
+                {chat.title}
+              </Text>
+              {chat.unreadCount > 0 && (
+                <Text variant="label" color="textMuted">
+                  · {chat.unreadCount} unread
+                </Text>
+              )}
+            </View>
           )}
           {!!meeting.location && <Caption icon={MapPin} text={meeting.location} />}
           <SyncCaption itemId={meeting.id} />
@@ -58,5 +64,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, marginVertical: spacing.xs },
   texts: { paddingHorizontal: spacing.lg, paddingVertical: 11 },
   textsAboveButtons: { paddingBottom: spacing.xs },
+  chat: { flexDirection: "row", gap: spacing.xs },
+  chatTitle: { flexShrink: 1 },
   buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md }
 });

@@ -1,23 +1,21 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useDrawer } from "core/drawer";
 import { spacing } from "core/theme";
 import { PersonRow } from "shared/components/PersonRow";
 import { SearchField } from "shared/components/SearchField";
 import { Text } from "shared/components/Text";
+import { foldText } from "shared/utils/fold-text";
 import {
   selectConversationAvatar,
   selectConversationTitle,
   selectListedConversations
 } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
-import { shallowEqual } from "react-redux";
 
 /** A drawer cannot hold a virtualized list, so the search reaches the chats beyond these. */
 const MAX_ROW_COUNT = 20;
-
-const foldText = (text: string): string =>
-  text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 
 const ChatRow = ({ id, onPress }: { id: string; onPress: () => void }) => {
   const avatar = useAppSelector((state) => selectConversationAvatar(state, id));

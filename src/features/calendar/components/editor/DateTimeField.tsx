@@ -35,21 +35,23 @@ export const DateTimeField = ({ label, value, error, onChange }: Props) => {
   });
 
   return (
-    <Field label={label} error={error}>
-      <View style={styles.buttons}>
-        <FieldButton
-          {...getButtonProps("date")}
-          icon={Calendar}
-          value={formatDay(value)}
-          style={styles.date}
-        />
-        <FieldButton
-          {...getButtonProps("time")}
-          icon={Clock}
-          value={formatTime(value)}
-          style={styles.time}
-        />
-      </View>
+    <View style={styles.field}>
+      <Field label={label} error={error}>
+        <View style={styles.buttons}>
+          <FieldButton
+            {...getButtonProps("date")}
+            icon={Calendar}
+            value={formatDay(value)}
+            style={styles.date}
+          />
+          <FieldButton
+            {...getButtonProps("time")}
+            icon={Clock}
+            value={formatTime(value)}
+            style={styles.time}
+          />
+        </View>
+      </Field>
       {openMode && (
         <SystemPicker
           mode={openMode}
@@ -59,11 +61,12 @@ export const DateTimeField = ({ label, value, error, onChange }: Props) => {
           onClose={() => setOpenMode(null)}
         />
       )}
-    </Field>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   buttons: { flexDirection: "row", gap: spacing.md },
   date: { flex: 5 },
   time: { flex: 4 }

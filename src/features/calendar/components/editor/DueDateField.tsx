@@ -3,6 +3,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { spacing } from "core/theme";
 import { IconButton } from "shared/components/IconButton";
 import { useToday } from "shared/hooks/use-current-time";
 import { useDateFormat } from "shared/hooks/use-date-format";
@@ -30,27 +31,29 @@ export const DueDateField = () => {
   };
 
   return (
-    <Field label="Due date" error={error}>
-      <View style={styles.row}>
-        <FieldButton
-          label="Due date"
-          icon={Calendar}
-          value={value ? format.formatDay(value) : "No date"}
-          isPlaceholder={!value}
-          isActive={isPickerOpen}
-          onPress={togglePicker}
-          style={styles.button}
-        />
-        {value && (
-          <IconButton
-            icon={X}
-            iconSize={20}
-            color="textMuted"
-            label="Remove due date"
-            onPress={clearDate}
+    <View style={styles.field}>
+      <Field label="Due date" error={error}>
+        <View style={styles.row}>
+          <FieldButton
+            label="Due date"
+            icon={Calendar}
+            value={value ? format.formatDay(value) : "No date"}
+            isPlaceholder={!value}
+            isActive={isPickerOpen}
+            onPress={togglePicker}
+            style={styles.button}
           />
-        )}
-      </View>
+          {value && (
+            <IconButton
+              icon={X}
+              iconSize={20}
+              color="textMuted"
+              label="Remove due date"
+              onPress={clearDate}
+            />
+          )}
+        </View>
+      </Field>
       {isPickerOpen && (
         <SystemPicker
           mode="date"
@@ -60,11 +63,12 @@ export const DueDateField = () => {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Field>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   row: { flexDirection: "row", alignItems: "center" },
   button: { flex: 1 }
 });

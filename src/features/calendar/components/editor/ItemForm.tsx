@@ -95,7 +95,7 @@ export const ItemForm = <Item extends Meeting | Reminder | Todo>(props: Props<It
           </>
         }
       >
-        <FailedWriteNotice itemId={initialItem.id} />
+        <FailedWriteNotice itemId={initialItem.id} onDiscard={leave} />
         <FormTextField
           name="title"
           label="Title"
