@@ -1,5 +1,6 @@
 """The production entry point: uvicorn kithline.main:app"""
 
+import gc
 import logging
 
 from kithline.app import create_app
@@ -8,6 +9,9 @@ from kithline.logs import configure_logging
 from kithline.mail.smtp import SmtpMailSender
 from kithline.push.gorush import GorushSender
 from kithline.settings import ProductionSettings, load_settings
+
+# Python's default of 700 collects several times during one large response.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = logging.getLogger(__name__)
 
@@ -30,3 +34,7 @@ if not settings.turn_urls:
     logger.warning("TURN_URLS is not set, so calls connect only between phones on one network")
 mail_sender = SmtpMailSender(url=settings.smtp_url, mail_from=settings.mail_from)
 app = create_app(settings, mail_sender, create_push_sender(settings))
+
+# Modules and routes live as long as the process, so no collection needs to traverse them.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)

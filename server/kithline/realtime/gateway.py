@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from functools import partial
 from typing import Any
 
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from kithline.auth.authentication import authenticate_socket
@@ -76,7 +76,7 @@ class Gateway:
 
     async def _handle_event(
         self, event: ClientEvent[Any], socket_id: str, data: object = None, *_: object
-    ) -> dict[str, Any]:
+    ) -> BaseModel | dict[str, Any]:
         connection = self._context.realtime.connections[socket_id]
         try:
             connection.throttle.consume_token(self._context.clock.now())
@@ -86,7 +86,7 @@ class Gateway:
             if event.handle_error:
                 await event.handle_error(self._context, connection, data, body)
             return {"error": body.model_dump(exclude_none=True)}
-        return result.model_dump(mode="json") if result else {}
+        return result or {}
 
 
 def parse_payload(event: ClientEvent[Any], data: object) -> object:

@@ -8,6 +8,8 @@ import socketio
 from pydantic import BaseModel
 
 from kithline.realtime.connection import Connection
+from kithline.realtime.local_manager import LocalManager
+from kithline.realtime.packets import ModelPacket
 from kithline.realtime.redis_manager import BufferedRedisManager
 
 MAX_EVENT_BYTES = 128 * 1024
@@ -42,7 +44,8 @@ class RealtimeHub:
             cors_allowed_origins="*",
             logger=library_logger,
             engineio_logger=library_logger,
-            client_manager=self._redis_manager,
+            serializer=ModelPacket,
+            client_manager=self._redis_manager or LocalManager(),
         )
         # The sockets of this process only, by socket id.
         self.connections: dict[str, Connection] = {}
@@ -94,4 +97,4 @@ class RealtimeHub:
     ) -> None:
         # python-socketio broadcasts to all clients when "to" is empty.
         if rooms:
-            await self.server.emit(event.name, payload.model_dump(mode="json"), to=rooms, **options)
+            await self.server.emit(event.name, payload, to=rooms, **options)

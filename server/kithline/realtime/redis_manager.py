@@ -1,4 +1,3 @@
-import json
 import logging
 
 import socketio
@@ -6,6 +5,7 @@ from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
 from kithline.background import BackgroundTasks
+from kithline.realtime.local_manager import LocalManager
 
 CHANNEL = "kithline"
 MAX_PENDING_MESSAGES = 10_000
@@ -13,7 +13,7 @@ MAX_PENDING_MESSAGES = 10_000
 logger = logging.getLogger(__name__)
 
 
-class BufferedRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
+class BufferedRedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[misc]
     """Publishes in the background, in order and pipelined.
 
     The base class awaits Redis in every emit, so a stalled Redis would stall every sender.
@@ -33,7 +33,7 @@ class BufferedRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
 
     async def _publish(self, data: object) -> None:
         if len(self._pending_messages) < MAX_PENDING_MESSAGES:
-            self._pending_messages.append(json.dumps(data))
+            self._pending_messages.append(self.json.dumps(data))
         if not self._is_publishing:
             self._is_publishing = True
             self._tasks.start(self._publish_pending_messages())
