@@ -48,6 +48,8 @@ export const useCodeEntry = (request: CodeRequest): CodeEntry => {
   const [resendDelayMs] = useCountDown({ targetDate: resendTimeMs });
 
   const submission = useMutation({
+    // The cache would keep the password for minutes after the screen has closed.
+    gcTime: 0,
     mutationFn: async (attempt: Submission) => {
       const { data } = await redeemCode(client, attempt);
       await dispatch(startSession(data));
