@@ -23,6 +23,11 @@
         margin: auto;
         overflow: clip;
       }
+      /* A phone keeps a covered screen laid out. Without a size, a list would mount every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone's multiline input grows with its text. */
       textarea {
         field-sizing: content;
