@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.conversations.models import Conversation, ConversationKind, Membership
 from kithline.errors import NotFoundError
+from kithline.sql import is_any_of
 
 
 class ConversationNotFoundError(NotFoundError):
@@ -70,3 +71,12 @@ async def lock_conversation(session: AsyncSession, conversation_id: UUID) -> Loc
         raise ConversationNotFoundError(conversation_id)
     memberships = await list_memberships(session, conversation_id)
     return LockedConversation(conversation, {member.user_id: member for member in memberships})
+
+
+async def lock_conversations(session: AsyncSession, conversation_ids: Iterable[UUID]) -> None:
+    await session.exec(
+        select(Conversation.id)
+        .where(is_any_of(Conversation.id, conversation_ids))
+        .order_by(col(Conversation.id))
+        .with_for_update(key_share=True)
+    )

@@ -7,7 +7,8 @@ from sqlmodel import col, delete, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.context import Context
-from kithline.conversations.models import Conversation, Membership
+from kithline.conversations.access import lock_conversations
+from kithline.conversations.models import Membership
 from kithline.messages.changes import DELETED_MESSAGE_VALUES
 from kithline.messages.models import Message, MessageKind, Reaction
 from kithline.messages.revisions import revise_messages
@@ -56,10 +57,7 @@ async def lock_user_conversations(session: AsyncSession, user_id: UUID) -> list[
         select(Message.conversation_id).where(Message.sender_id == user_id),
         select(Message.conversation_id).join(Reaction).where(Reaction.user_id == user_id),
     )
-    statement = (
-        select(Conversation.id)
-        .where(col(Conversation.id).in_(conversation_ids))
-        .order_by(col(Conversation.id))
-        .with_for_update(key_share=True)
-    )
-    return list(await session.exec(statement))
+    connection = await session.connection()
+    locked_ids = list(await connection.scalars(conversation_ids))
+    await lock_conversations(session, locked_ids)
+    return locked_ids

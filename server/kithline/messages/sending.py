@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
@@ -5,8 +6,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.blocks.queries import is_blocked
 from kithline.context import Context
-from kithline.conversations.access import LockedConversation, lock_conversation
+from kithline.conversations.access import LockedConversation, lock_conversation, lock_conversations
 from kithline.conversations.models import Membership
+from kithline.database import run_after_commit
 from kithline.errors import ConflictError
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.events import MESSAGE_NEW, emit_message_after_commit
@@ -16,7 +18,7 @@ from kithline.messages.queries import SELECT_MESSAGES, MessageNotFoundError, loa
 from kithline.messages.rendering import MessageDetails, is_visible
 from kithline.messages.revisions import allocate_position
 from kithline.messages.schemas import MessagePublic
-from kithline.messages.writer import WrittenMessage
+from kithline.messages.writer import WrittenMessage, insert_messages
 from kithline.search.index import build_search_vector
 
 
@@ -74,6 +76,27 @@ async def add_message(
     return rendered
 
 
+async def add_bulk_messages(
+    context: Context, session: AsyncSession, drafts: Sequence[MessageDraft]
+) -> int:
+    """Add plain text drafts for distinct conversations, and return how many were accepted.
+
+    A draft to a read-only conversation, or to a peer that the sender blocks, is left out.
+    """
+    await lock_conversations(session, (draft.conversation_id for draft in drafts))
+    results = await insert_messages(await session.connection(), drafts, context.clock.now())
+    accepted_count = len(drafts)
+    for draft, written in zip(drafts, results, strict=True):
+        if written:
+            run_after_commit(session, partial(_publish_written_message, context, written))
+            continue
+        try:
+            await add_message(context, session, draft)
+        except ConflictError:
+            accepted_count -= 1
+    return accepted_count
+
+
 async def check_write_access(
     session: AsyncSession, locked: LockedConversation, user_id: UUID
 ) -> bool:
@@ -90,7 +113,7 @@ async def check_write_access(
 
 
 async def _publish_written_message(
-    context: Context, written: WrittenMessage, *, skip_socket_id: str | None
+    context: Context, written: WrittenMessage, *, skip_socket_id: str | None = None
 ) -> None:
     message = written.message
     enqueue_push(

@@ -1,10 +1,12 @@
 import logging
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kithline.batching import Batcher
 from kithline.clock import Clock
@@ -29,6 +31,53 @@ class WrittenMessage:
     group_title: str | None
 
 
+def is_plain_text(draft: MessageDraft) -> bool:
+    return draft.kind is MessageKind.TEXT and not draft.reply_to_id and not draft.forwarded
+
+
+async def insert_messages(
+    connection: AsyncConnection, drafts: Sequence[MessageDraft], now: datetime
+) -> list[WrittenMessage | None]:
+    """Store plain text drafts for distinct conversations. None marks a draft that was skipped."""
+    drafts_by_id = {generate_message_id(now): draft for draft in drafts}
+    parameters = {
+        "draft_id": list(drafts_by_id),
+        "draft_conversation_id": [draft.conversation_id for draft in drafts],
+        "draft_sender_id": [draft.sender_id for draft in drafts],
+        "draft_client_id": [draft.client_id for draft in drafts],
+        "draft_body": [draft.body for draft in drafts],
+        "draft_search_vector": [
+            build_search_vector(draft.conversation_id, draft.body) for draft in drafts
+        ],
+        "draft_bulk_batch_id": [draft.bulk_batch_id for draft in drafts],
+        "now": now,
+    }
+    results: dict[UUID, WrittenMessage | None] = dict.fromkeys(drafts_by_id)
+    rows = await connection.execute(INSERT_MESSAGES, parameters)
+    for message_id, sequence, revision, member_ids, unmuted_ids, title, sender_name in rows:
+        draft = drafts_by_id[message_id]
+        message = MessagePublic(
+            id=message_id,
+            conversation_id=draft.conversation_id,
+            sender_id=draft.sender_id,
+            client_id=draft.client_id,
+            sequence=sequence,
+            revision=revision,
+            kind=MessageKind.TEXT,
+            body=draft.body,
+            created_at=now,
+            bulk_batch_id=draft.bulk_batch_id,
+        )
+        results[message_id] = WrittenMessage(
+            message=message,
+            member_ids=member_ids,
+            unmuted_member_ids=unmuted_ids or [],
+            sender_name=sender_name,
+            group_title=title,
+        )
+    return list(results.values())
+
+
 class MessageWriter:
     """Commits the plain text messages that wait in this process with one statement."""
 
@@ -41,52 +90,13 @@ class MessageWriter:
 
     async def try_write(self, draft: MessageDraft) -> WrittenMessage | None:
         """Return None when the draft needs a transaction of its own, which applies every rule."""
-        if draft.kind is not MessageKind.TEXT or draft.reply_to_id or draft.forwarded:
-            return None
-        return await self._batcher.submit(draft)
+        return await self._batcher.submit(draft) if is_plain_text(draft) else None
 
     async def _write_batch(self, drafts: Sequence[MessageDraft]) -> list[WrittenMessage | None]:
-        now = self._clock.now()
-        drafts_by_id = {generate_message_id(now): draft for draft in drafts}
-        parameters = {
-            "draft_id": list(drafts_by_id),
-            "draft_conversation_id": [draft.conversation_id for draft in drafts],
-            "draft_sender_id": [draft.sender_id for draft in drafts],
-            "draft_client_id": [draft.client_id for draft in drafts],
-            "draft_body": [draft.body for draft in drafts],
-            "draft_search_vector": [
-                build_search_vector(draft.conversation_id, draft.body) for draft in drafts
-            ],
-            "draft_bulk_batch_id": [draft.bulk_batch_id for draft in drafts],
-            "now": now,
-        }
-        results: dict[UUID, WrittenMessage | None] = dict.fromkeys(drafts_by_id)
         try:
             async with self._database.connect_autocommit() as connection:
-                rows = await connection.execute(INSERT_MESSAGES, parameters)
+                return await insert_messages(connection, drafts, self._clock.now())
         except DBAPIError as error:
             # One draft, such as that of an account being deleted, must not fail the others.
             logger.warning("Batch of %d messages failed: %s", len(drafts), type(error).__name__)
-            return list(results.values())
-        for message_id, sequence, revision, member_ids, unmuted_ids, title, sender_name in rows:
-            draft = drafts_by_id[message_id]
-            message = MessagePublic(
-                id=message_id,
-                conversation_id=draft.conversation_id,
-                sender_id=draft.sender_id,
-                client_id=draft.client_id,
-                sequence=sequence,
-                revision=revision,
-                kind=MessageKind.TEXT,
-                body=draft.body,
-                created_at=now,
-                bulk_batch_id=draft.bulk_batch_id,
-            )
-            results[message_id] = WrittenMessage(
-                message=message,
-                member_ids=member_ids,
-                unmuted_member_ids=unmuted_ids or [],
-                sender_name=sender_name,
-                group_title=title,
-            )
-        return list(results.values())
+            return [None] * len(drafts)

@@ -454,6 +454,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("bulk_batch_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_message_conversation_id_id", "message", ["conversation_id", "id"], unique=False
+    )
+    op.create_index(
         "ix_message_meeting_id",
         "message",
         ["meeting_id"],
@@ -710,6 +713,7 @@ def downgrade() -> None:
         table_name="message",
         postgresql_where=sa.text("meeting_id IS NOT NULL"),
     )
+    op.drop_index("ix_message_conversation_id_id", table_name="message")
     op.drop_index(
         "ix_message_bulk_batch_id",
         table_name="message",

@@ -6,12 +6,15 @@ from sqlalchemy import text
 
 from kithline.conversations.access import ConversationNotFoundError, lock_conversation
 from kithline.messages.drafts import MessageDraft
-from kithline.messages.sending import add_message, send_message
+from kithline.messages.sending import add_bulk_messages, add_message, send_message
 from tests.support.chats import (
     add_member,
+    block_user,
+    create_direct_chat,
     get_conversation,
     get_message,
     get_message_page,
+    list_bodies,
     record_statements,
     remove_member,
     update_preferences,
@@ -115,3 +118,18 @@ async def test_bulk_batch_id_is_shown_to_the_sender_only(ana, ben, chat, context
     assert (await sender.receive("message:new"))["bulk_batch_id"] == str(batch_id)
     assert received["bulk_batch_id"] is None
     assert await get_message(ben, received) == received
+
+
+async def test_bulk_messages_follow_the_block_rules(ana, ben, cleo, outsider, context, session):
+    chats = [await create_direct_chat(ana, peer) for peer in (ben, cleo, outsider)]
+    await block_user(cleo, ana)
+    await block_user(ana, outsider)
+
+    count = await add_bulk_messages(context, session, [build_draft(ana, chat) for chat in chats])
+    await session.commit()
+
+    assert count == 2
+    assert [await list_bodies(*pair) for pair in zip((ben, cleo), chats[:2], strict=True)] == [
+        ["Hello"],
+        [],
+    ]
