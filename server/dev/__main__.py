@@ -8,6 +8,7 @@ from pathlib import Path
 import uvicorn
 from asyncpg import PostgresError
 from sqlalchemy import make_url
+from sqlalchemy.exc import DBAPIError
 
 from dev.app import DevSettings, create_dev_app
 from dev.database import drop_database, prepare_database
@@ -38,7 +39,7 @@ async def run_server(arguments: Namespace) -> None:
         if arguments.reset:
             await drop_database(settings.database_url)
         await prepare_database(settings.database_url)
-    except (OSError, PostgresError) as error:
+    except (OSError, PostgresError, DBAPIError) as error:
         url = make_url(settings.database_url).render_as_string(hide_password=True)
         raise SystemExit(UNREACHABLE_MESSAGE.format(url=url, error=error)) from None
     app = create_dev_app(

@@ -25,12 +25,16 @@ class Profile(Table, table=True):
 
     @property
     def masked_email(self) -> str:
-        local_part, _, domain = self.email.rpartition("@")
-        return f"{local_part[0]}•••@{domain}"
+        return mask_email(self.email)
 
     def set_phone_number(self, phone_e164: str | None) -> None:
         self.phone_e164 = phone_e164
         self.phone_hash = hash_phone_number(phone_e164) if phone_e164 else None
+
+
+def mask_email(email: str) -> str:
+    local_part, _, domain = email.rpartition("@")
+    return f"{local_part[0]}•••@{domain}"
 
 
 def hash_phone_number(phone_e164: str) -> str:
