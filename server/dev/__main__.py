@@ -6,7 +6,6 @@ from contextlib import suppress
 from pathlib import Path
 
 import uvicorn
-from asyncpg import PostgresError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
@@ -16,7 +15,7 @@ from dev.seed.runner import seed_empty_database
 from kithline.settings import load_settings
 
 UNREACHABLE_MESSAGE = """\
-Cannot use PostgreSQL at {url}: {error}
+Cannot use PostgreSQL at {url}: {reason}
 Start your PostgreSQL server, or set DATABASE_URL to one whose role can create databases:
   DATABASE_URL=postgresql://USER:PASSWORD@127.0.0.1:5432/kithline_dev npm run dev"""
 
@@ -39,9 +38,10 @@ async def run_server(arguments: Namespace) -> None:
         if arguments.reset:
             await drop_database(settings.database_url)
         await prepare_database(settings.database_url)
-    except (OSError, PostgresError, DBAPIError) as error:
+    except (OSError, DBAPIError) as error:
+        reason = error.orig if isinstance(error, DBAPIError) else error
         url = make_url(settings.database_url).render_as_string(hide_password=True)
-        raise SystemExit(UNREACHABLE_MESSAGE.format(url=url, error=error)) from None
+        raise SystemExit(UNREACHABLE_MESSAGE.format(url=url, reason=reason)) from None
     app = create_dev_app(
         settings, is_quiet=arguments.reset, preview_directory=arguments.preview_directory
     )

@@ -74,7 +74,11 @@ class Database:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_timeout": POOL_TIMEOUT_SECONDS,
-            "connect_args": {"timeout": CONNECT_TIMEOUT_SECONDS},
+            "connect_args": {
+                "timeout": CONNECT_TIMEOUT_SECONDS,
+                # Compiling a query with a high cost estimate takes far longer than running it.
+                "server_settings": {"jit": "off"},
+            },
             # Parameters hold message text and hashes, which must not reach the logs.
             "hide_parameters": True,
         }

@@ -1,6 +1,5 @@
 """Tells transient failures of the database and the media store from defects."""
 
-from asyncpg import PostgresError
 from obstore.exceptions import BaseError as MediaStoreError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -8,18 +7,12 @@ from sqlalchemy.orm.exc import StaleDataError
 
 from kithline.errors import ConflictError, DomainError, UnavailableError
 
-# asyncpg raises OSError and PostgresError unwrapped while it connects.
-STORAGE_ERROR_TYPES = (
-    DBAPIError,
-    PoolTimeoutError,
-    StaleDataError,
-    PostgresError,
-    OSError,
-    MediaStoreError,
-)
+# asyncpg raises a plain OSError when it cannot connect.
+STORAGE_ERROR_TYPES = (DBAPIError, PoolTimeoutError, StaleDataError, OSError, MediaStoreError)
 
-# Connection exception, transaction rollback, insufficient resources, operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# Connection exception, invalid authorization, unknown database, transaction rollback,
+# insufficient resources, operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "28", "3D", "40", "53", "57")
 # Foreign key and unique violations: services check first, so these mean a concurrent change.
 CONFLICT_SQLSTATES = ("23503", "23505")
 
