@@ -17,10 +17,12 @@ from sqlalchemy import (
 from sqlalchemy.types import TypeEngine
 from sqlmodel import col
 
+UUID_ARRAY = ARRAY(Uuid(), dimensions=1)
+
 
 def is_any_of(id_column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:  # noqa: ANN401
     """Like IN, but with one array parameter, so every length shares one prepared statement."""
-    return col(id_column) == any_(literal(list(ids), ARRAY(Uuid)))
+    return col(id_column) == any_(literal(list(ids), UUID_ARRAY))
 
 
 def unnest_parameters(name: str, /, **column_types: TypeEngine[Any]) -> TableValuedAlias:

@@ -1,7 +1,8 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+import orjson
+from fastapi import APIRouter, Response, UploadFile
 
 from kithline.auth.dependencies import CurrentUserId
 from kithline.conversations import groups, members, service, views
@@ -21,11 +22,12 @@ from kithline.schemas import Page
 router = APIRouter(prefix="/conversations", tags=["conversations"])
 
 
-@router.get("")
-async def list_conversations(
-    session: SessionDep, caller_id: CurrentUserId
-) -> Page[ConversationPublic]:
-    return Page(items=await views.list_conversations(session, caller_id))
+@router.get("", response_model=Page[ConversationPublic])
+async def list_conversations(session: SessionDep, caller_id: CurrentUserId) -> Response:
+    page = {"items": await views.list_conversations(session, caller_id), "next_cursor": None}
+    # orjson needs the default for asyncpg's subclass of UUID.
+    content = orjson.dumps(page, default=str, option=orjson.OPT_UTC_Z)
+    return Response(content, media_type="application/json")
 
 
 @router.post("")

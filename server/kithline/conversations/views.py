@@ -1,103 +1,29 @@
 """Reads conversations as one member sees them, in a fixed number of queries."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, case, exists, func, select, true
-from sqlalchemy.orm import aliased
-from sqlmodel import col
+from sqlalchemy import Row
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.blocks.queries import has_blocked
 from kithline.conversations.access import ConversationNotFoundError, list_memberships
-from kithline.conversations.models import Conversation, ConversationKind, Membership
-from kithline.conversations.people import load_profiles
-from kithline.conversations.schemas import ConversationDetail, ConversationPublic, MemberPublic
-from kithline.messages.models import Message
-from kithline.messages.queries import IS_VISIBLE_TO_MEMBER, load_details_by_id
-from kithline.messages.rendering import get_referenced_user_ids
-from kithline.messages.schemas import MessagePublic
-from kithline.messages.unread import UNREAD_COUNT
-from kithline.profiles.schemas import ProfilePublic
+from kithline.conversations.people import load_profile_fields, load_profiles
+from kithline.conversations.schemas import ConversationDetail, MemberPublic
+from kithline.conversations.view_statement import SELECT_CONVERSATION, SELECT_CONVERSATIONS
+from kithline.messages.queries import load_details_by_id
+from kithline.messages.rendering import Fields, MessageDetails, get_referenced_user_ids
+
+ConversationRow = Row[*tuple[Any, ...]]
 
 
-def _build_select_conversations() -> Select[*tuple[Any, ...]]:
-    other = aliased(Membership)
-    is_direct = col(Conversation.kind) == ConversationKind.DIRECT
-    others = (
-        select(
-            (func.count() + 1).label("member_count"),
-            func.array_agg(other.user_id).filter(is_direct)[1].label("peer_id"),
-            func.coalesce(func.min(other.last_delivered_sequence), 0).label("delivered_sequence"),
-            func.coalesce(func.min(other.last_read_sequence), 0).label("read_sequence"),
-        )
-        .where(
-            col(other.conversation_id) == Membership.conversation_id,
-            col(other.user_id) != Membership.user_id,
-        )
-        .correlate(Membership, Conversation)
-        .lateral()
-    )
-    last_message = (
-        select(col(Message.id), col(Message.created_at))
-        .where(IS_VISIBLE_TO_MEMBER)
-        .order_by(col(Message.sequence).desc())
-        .limit(1)
-        .correlate(Membership)
-        .lateral()
-    )
-    has_written = exists().where(
-        col(Message.sender_id) == Membership.user_id,
-        col(Message.conversation_id) == Membership.conversation_id,
-    )
-    is_stranger = case(
-        (others.c.peer_id.is_(None) | last_message.c.id.is_(None), False), else_=~has_written
-    )
-    last_message_at = func.coalesce(last_message.c.created_at, Conversation.created_at)
-    return (
-        select(
-            col(Conversation.id),
-            col(Conversation.kind),
-            col(Conversation.title),
-            col(Conversation.avatar_path),
-            col(Conversation.created_by),
-            col(Conversation.created_at),
-            col(Conversation.last_sequence),
-            col(Conversation.revision),
-            col(Conversation.read_only),
-            col(Membership.user_id),
-            col(Membership.role),
-            col(Membership.joined_sequence),
-            col(Membership.last_read_sequence),
-            col(Membership.muted),
-            col(Membership.pinned_at),
-            col(Membership.archived),
-            others,
-            last_message.c.id.label("last_message_id"),
-            last_message_at.label("last_message_at"),
-            UNREAD_COUNT.label("unread_count"),
-            has_blocked(Membership.user_id, others.c.peer_id).label("blocked"),
-            is_stranger.label("stranger"),
-        )
-        .join_from(Membership, Conversation)
-        .join(others, true())
-        .outerjoin(last_message, true())
-        .where(col(Membership.user_id) == bindparam("user_id"))
-        .order_by(last_message_at.desc(), col(Conversation.id))
-    )
-
-
-SELECT_CONVERSATIONS = _build_select_conversations()
-SELECT_CONVERSATION = SELECT_CONVERSATIONS.where(
-    col(Membership.conversation_id) == bindparam("conversation_id")
-)
-
-
-async def list_conversations(session: AsyncSession, user_id: UUID) -> list[ConversationPublic]:
+async def list_conversations(session: AsyncSession, user_id: UUID) -> list[Fields]:
+    """Return the fields of each ConversationPublic: building 1,500 models would triple the time."""
     connection = await session.connection()
     rows = await connection.execute(SELECT_CONVERSATIONS, {"user_id": user_id})
-    return await _render_conversations(session, [row for row in rows if not _is_unsolicited(row)])
+    return await _render_conversations(
+        session, [row for row in rows.all() if not _is_unsolicited(row)]
+    )
 
 
 async def get_conversation(
@@ -116,43 +42,36 @@ async def get_conversation(
         for member in memberships
         if member.user_id in profiles
     ]
-    return ConversationDetail(**dict(conversation), members=members)
+    return ConversationDetail(**conversation, members=members)
 
 
-def _is_unsolicited(row: Row[*tuple[Any, ...]]) -> bool:
+def _is_unsolicited(row: ConversationRow) -> bool:
     """A blocked user opened the conversation, and nothing in it is visible."""
     return bool(row.blocked and row.last_message_id is None and row.created_by != row.user_id)
 
 
 async def _render_conversations(
-    session: AsyncSession, rows: Sequence[Row[*tuple[Any, ...]]]
-) -> list[ConversationPublic]:
+    session: AsyncSession, rows: Sequence[ConversationRow]
+) -> list[Fields]:
     details = await load_details_by_id(session, (row.last_message_id for row in rows))
-    last_messages = {
-        row.id: details[row.last_message_id].render(row)
-        for row in rows
-        if row.last_message_id in details
-    }
-    user_ids = {row.id: _get_shown_user_ids(row, last_messages) for row in rows}
-    profiles = await load_profiles(session, set().union(*user_ids.values()))
-    return [
-        ConversationPublic(
-            **row._mapping,
-            last_message=last_messages.get(row.id),
-            profiles=_pick_profiles(profiles, user_ids[row.id]),
-        )
-        for row in rows
-    ]
+    conversations = [_render_conversation(row, details.get(row.last_message_id)) for row in rows]
+    user_id_sets = [_get_shown_user_ids(conversation) for conversation in conversations]
+    profiles = await load_profile_fields(session, set().union(*user_id_sets))
+    for conversation, user_ids in zip(conversations, user_id_sets, strict=True):
+        conversation["profiles"] = [
+            profiles[user_id] for user_id in user_ids if user_id in profiles
+        ]
+    return conversations
 
 
-def _get_shown_user_ids(
-    row: Row[*tuple[Any, ...]], last_messages: Mapping[UUID, MessagePublic]
-) -> set[UUID]:
-    user_ids = get_referenced_user_ids([last_messages[row.id]] if row.id in last_messages else [])
-    return user_ids | {row.peer_id} if row.peer_id else user_ids
+def _render_conversation(row: ConversationRow, last_message: MessageDetails | None) -> Fields:
+    fields = row._asdict()
+    del fields["user_id"], fields["last_message_id"]
+    fields["last_message"] = last_message.render_fields(row) if last_message else None
+    return fields
 
 
-def _pick_profiles(
-    profiles: Mapping[UUID, ProfilePublic], user_ids: set[UUID]
-) -> list[ProfilePublic]:
-    return [profiles[user_id] for user_id in sorted(user_ids) if user_id in profiles]
+def _get_shown_user_ids(conversation: Fields) -> set[UUID]:
+    last_message, peer_id = conversation["last_message"], conversation["peer_id"]
+    user_ids = get_referenced_user_ids([last_message] if last_message else [])
+    return user_ids | {peer_id} if peer_id else user_ids

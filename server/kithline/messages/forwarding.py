@@ -11,7 +11,7 @@ from kithline.messages.drafts import MessageDraft
 from kithline.messages.models import Message, MessageKind
 from kithline.messages.photos import PHOTO_DIRECTORY, send_drafts
 from kithline.messages.queries import get_visible_message
-from kithline.messages.rendering import get_body, get_photo
+from kithline.messages.rendering import get_body
 from kithline.messages.schemas import MessageForward, MessagePublic
 
 
@@ -46,8 +46,7 @@ async def forward_message(
 
 async def _copy_photo(context: Context, source: Message) -> StoredImage | None:
     """Each message owns its file, so deleting the source leaves the forwarded photo intact."""
-    photo = get_photo(source)
-    if photo is None:
+    if not (source.photo_path and source.photo_width and source.photo_height):
         return None
-    path = await context.media.copy_image(photo.path, directory=PHOTO_DIRECTORY)
-    return StoredImage(path=path, width=photo.width, height=photo.height)
+    path = await context.media.copy_image(source.photo_path, directory=PHOTO_DIRECTORY)
+    return StoredImage(path=path, width=source.photo_width, height=source.photo_height)

@@ -87,10 +87,12 @@ async def list_messages(
     window = await HistoryReader(session, visible).read_window(query)
     if query.changed_after is not None and window.next_cursor is not None:
         revision = window.next_cursor
-    items = [details.render(viewer) for details in await load_details(session, window.messages)]
+    items = [
+        details.render_fields(viewer) for details in await load_details(session, window.messages)
+    ]
     profiles = await load_profiles(session, get_referenced_user_ids(items))
     return MessagePage(
-        items=items,
+        items=[MessagePublic.model_validate(item) for item in items],
         next_cursor=window.next_cursor,
         profiles=list(profiles.values()),
         revision=revision,

@@ -1,7 +1,10 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row, any_, bindparam
+from sqlalchemy import select as core_select
 from sqlalchemy.orm import class_mapper, defer
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,8 +13,8 @@ from sqlmodel.sql.expression import SelectOfScalar
 from kithline.conversations.models import Membership
 from kithline.errors import NotFoundError
 from kithline.messages.models import Message, Reaction
-from kithline.messages.rendering import MessageDetails
-from kithline.sql import is_any_of
+from kithline.messages.rendering import MessageDetails, StoredMessage
+from kithline.sql import UUID_ARRAY, is_any_of
 
 # Join condition between Message and the viewer's Membership.
 IS_VISIBLE_TO_MEMBER = and_(
@@ -23,6 +26,9 @@ IS_VISIBLE_TO_MEMBER = and_(
 SELECT_MESSAGES = select(Message).options(
     defer(class_mapper(Message).attrs.search_vector.class_attribute, raiseload=True)
 )
+SELECT_ROWS_BY_ID = core_select(
+    *(column for column in class_mapper(Message).columns if column.name != "search_vector")
+).where(col(Message.id) == any_(bindparam("ids", type_=UUID_ARRAY)))
 
 
 class MessageNotFoundError(NotFoundError):
@@ -48,11 +54,14 @@ async def get_visible_message(session: AsyncSession, *, message_id: UUID, user_i
     return message
 
 
-async def load_details(session: AsyncSession, messages: Sequence[Message]) -> list[MessageDetails]:
+async def load_details(
+    session: AsyncSession, messages: Sequence[StoredMessage]
+) -> list[MessageDetails]:
     """Attach the originals and the reactions, in two queries."""
-    original_ids = {message.reply_to_id for message in messages if message.reply_to_id}
-    originals = await session.exec(SELECT_MESSAGES.where(is_any_of(Message.id, original_ids)))
-    originals_by_id: dict[UUID | None, Message] = {original.id: original for original in originals}
+    originals = await _load_rows(
+        session, {message.reply_to_id for message in messages if message.reply_to_id}
+    )
+    originals_by_id = {original.id: original for original in originals}
     reactions = await session.exec(
         select(Reaction)
         .where(is_any_of(Reaction.message_id, (message.id for message in messages)))
@@ -72,5 +81,12 @@ async def load_details(session: AsyncSession, messages: Sequence[Message]) -> li
 async def load_details_by_id(
     session: AsyncSession, message_ids: Iterable[UUID]
 ) -> dict[UUID, MessageDetails]:
-    messages = await session.exec(SELECT_MESSAGES.where(is_any_of(Message.id, message_ids)))
-    return {details.message.id: details for details in await load_details(session, messages.all())}
+    messages = await _load_rows(session, message_ids)
+    return {details.message.id: details for details in await load_details(session, messages)}
+
+
+async def _load_rows(
+    session: AsyncSession, message_ids: Iterable[UUID]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    connection = await session.connection()
+    return (await connection.execute(SELECT_ROWS_BY_ID, {"ids": list(message_ids)})).all()

@@ -1,53 +1,41 @@
+from collections.abc import Mapping
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.conversations.access import ConversationNotFoundError
-from kithline.conversations.models import Membership
+from kithline.conversations.models import Conversation, Membership
 from kithline.conversations.people import load_profiles
 from kithline.messages.queries import load_details_by_id
-from kithline.messages.rendering import get_referenced_user_ids
+from kithline.messages.rendering import Fields, Viewer, get_referenced_user_ids
+from kithline.messages.schemas import MessagePublic
 from kithline.search.highlights import build_snippet
 from kithline.search.index import build_search_query
 from kithline.search.schemas import SearchPage, SearchQuery, SearchResult
-from kithline.search.statement import SELECT_MATCHING_IDS
+from kithline.search.statements import SELECT_RECENT_MATCHES, SELECT_SAMPLE
 from kithline.search.tokens import extract_query_prefixes
 
+# Must exceed the largest page.
+SAMPLE_SIZE = 2000
 MAX_UUID = UUID(int=2**128 - 1)
 
 
 async def search_messages(
     session: AsyncSession, *, user_id: UUID, query: SearchQuery
 ) -> SearchPage:
-    memberships = await _list_searched_memberships(session, user_id, query.conversation_id)
-    prefixes = extract_query_prefixes(query.q)
-    if not prefixes:
-        return SearchPage(items=[], next_cursor=None, profiles=[])
-    parameters = {
-        "scope_conversation_id": list(memberships),
-        "scope_joined_sequence": [member.joined_sequence for member in memberships.values()],
-        "scope_query": [build_search_query(scope, prefixes) for scope in memberships],
-        "user_id": user_id,
-        "cursor": query.cursor or MAX_UUID,
-        "limit": query.limit + 1,
-    }
-    connection = await session.connection()
-    matching_ids = list(await connection.scalars(SELECT_MATCHING_IDS, parameters))
+    viewers = await _list_searched_memberships(session, user_id, query.conversation_id)
+    matching_ids = await _find_matching_ids(session, user_id, viewers, query)
     page_ids = matching_ids[: query.limit]
     details_by_id = await load_details_by_id(session, page_ids)
     messages = [
-        details.render(memberships[details.message.conversation_id])
+        details.render_fields(viewers[details.message.conversation_id])
         for message_id in page_ids
         if (details := details_by_id.get(message_id))
     ]
-    items = []
-    for message in messages:
-        snippet, highlights = build_snippet(message.body, query.q)
-        items.append(SearchResult(message=message, snippet=snippet, highlights=highlights))
     profiles = await load_profiles(session, get_referenced_user_ids(messages))
     return SearchPage(
-        items=items,
+        items=[_build_result(message, query.q) for message in messages],
         next_cursor=page_ids[-1] if len(matching_ids) > query.limit else None,
         profiles=list(profiles.values()),
     )
@@ -55,11 +43,53 @@ async def search_messages(
 
 async def _list_searched_memberships(
     session: AsyncSession, user_id: UUID, conversation_id: UUID | None
-) -> dict[UUID, Membership]:
-    statement = select(Membership).where(Membership.user_id == user_id)
+) -> dict[UUID, Viewer]:
+    """Most recently active first, so that a sample of matches tends to hold recent ones."""
+    statement = (
+        select(Membership.conversation_id, Membership.user_id, Membership.joined_sequence)
+        .join(Conversation)
+        .where(Membership.user_id == user_id)
+        .order_by(col(Conversation.last_message_at).desc())
+    )
     if conversation_id:
         statement = statement.where(Membership.conversation_id == conversation_id)
-    memberships = {member.conversation_id: member for member in await session.exec(statement)}
-    if conversation_id and not memberships:
+    connection = await session.connection()
+    rows = (await connection.execute(statement)).all()
+    if conversation_id and not rows:
         raise ConversationNotFoundError(conversation_id)
-    return memberships
+    return {row.conversation_id: row for row in rows}
+
+
+async def _find_matching_ids(
+    session: AsyncSession, user_id: UUID, viewers: Mapping[UUID, Viewer], query: SearchQuery
+) -> list[UUID]:
+    """Return the newest matches: a page, and one more if there is a next page."""
+    prefixes = extract_query_prefixes(query.q)
+    if not prefixes:
+        return []
+    parameters = {
+        "scope_conversation_id": list(viewers),
+        "scope_joined_sequence": [viewer.joined_sequence for viewer in viewers.values()],
+        "scope_query": [
+            build_search_query(conversation_id, prefixes) for conversation_id in viewers
+        ],
+        "user_id": user_id,
+        "cursor": query.cursor or MAX_UUID,
+        "limit": query.limit + 1,
+        "sample_size": SAMPLE_SIZE,
+    }
+    connection = await session.connection()
+    rows = (await connection.execute(SELECT_SAMPLE, parameters)).all()
+    if not rows or rows[0].sample_size < SAMPLE_SIZE:
+        return [row.id for row in rows]
+    # A common word has too many matches to read. The sample already fills a page, so no message
+    # older than that page can belong to the true one.
+    parameters["oldest_id"] = rows[-1].id
+    return list(await connection.scalars(SELECT_RECENT_MATCHES, parameters))
+
+
+def _build_result(message: Fields, query_text: str) -> SearchResult:
+    snippet, highlights = build_snippet(message["body"], query_text)
+    return SearchResult(
+        message=MessagePublic.model_validate(message), snippet=snippet, highlights=highlights
+    )

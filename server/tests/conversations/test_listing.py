@@ -1,9 +1,12 @@
+from unittest.mock import ANY
+
 from tests.support.chats import (
     create_group_chat,
     delete_message,
     get_conversation,
     list_conversations,
     post_message,
+    post_photo,
     record_statements,
     set_reaction,
     update_preferences,
@@ -42,6 +45,17 @@ async def test_group_row_carries_only_the_profile_that_its_preview_needs(ana, be
     [conversation] = await list_conversations(ana)
 
     assert [profile["display_name"] for profile in conversation["profiles"]] == ["Ben"]
+
+
+async def test_list_equals_the_validated_details(ana, ben, chat, group, clock):
+    clock.advance(microseconds=1000)
+    original = await post_message(ana, chat)
+    await set_reaction(ana, await post_photo(ben, chat, reply_to_id=original["id"]), "👍")
+
+    items = await list_conversations(ana)
+
+    details = [await get_conversation(ana, conversation) for conversation in (chat, group)]
+    assert [item | {"members": ANY} for item in items] == details
 
 
 async def test_query_count_does_not_grow_with_the_list(ana, ben, cleo, chat, context):

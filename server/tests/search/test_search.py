@@ -1,7 +1,9 @@
 import pytest
 
+from kithline.search import service
 from tests.support.chats import (
     add_member,
+    block_user,
     delete_message,
     edit_message,
     get_error,
@@ -60,6 +62,22 @@ async def test_results_page_from_newest_to_oldest(ana, chat, group, clock):
 
     assert [item["snippet"] for item in first_page["items"]] == ["Plan 2", "Plan 1"]
     assert await search_bodies(ana, "plan", cursor=first_page["next_cursor"]) == ["Plan 0"]
+
+
+async def test_common_word_gives_the_newest_visible_matches(
+    ana, ben, chat, group, clock, monkeypatch
+):
+    monkeypatch.setattr(service, "SAMPLE_SIZE", 4)
+    await block_user(ana, ben)
+    for index in range(12):
+        clock.advance(seconds=1)
+        await post_message(
+            ben, group if index < 10 else chat, "Other" if index % 3 else f"Plan {index}"
+        )
+        await post_message(ben, chat, "Plan withheld")
+
+    assert await search_bodies(ana, "plan", limit=2) == ["Plan 9", "Plan 6"]
+    assert await search_bodies(ben, "plan", limit=2) == ["Plan withheld"] * 2
 
 
 async def test_search_can_be_limited_to_one_chat(ana, chat, group):
