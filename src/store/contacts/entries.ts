@@ -3,8 +3,6 @@ import { foldText } from "shared/utils/fold-text";
 import { extractDigits } from "shared/utils/phone-number";
 import type { AddressBookEntry } from "./types";
 
-export { foldText };
-
 const UNNAMED_CONTACT = "No name";
 const OTHER_SECTION = "#";
 const LAST_SORT_PREFIX = "\uffff";

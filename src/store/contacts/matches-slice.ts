@@ -33,6 +33,15 @@ const initialState: MatchesState = {
   namesByUserId: {}
 };
 
+/** Returns `match` itself when the number's holder is unchanged. */
+const updateMatch = (match: NumberMatch | undefined, current: ContactAccount | null) => {
+  if (shallowEqual(match?.current ?? null, current)) return match;
+  if (current && (!match || current.userId === match.trusted.userId)) {
+    return { trusted: current, current };
+  }
+  return match && { ...match, current };
+};
+
 export const matchesSlice = createSlice({
   name: "contactMatches",
   initialState,
@@ -47,18 +56,16 @@ export const matchesSlice = createSlice({
       );
     },
     numbersChecked: (state, { payload }: PayloadAction<CheckResult>) => {
-      state.quota = payload.quota;
+      // Plain copies: a thousand writes through drafts would hold up several frames.
+      const checkedAtByNumber = { ...original(state.checkedAtByNumber) };
+      const matches = original(state.matches) ?? {};
       for (const number of payload.numbers) {
-        state.checkedAtByNumber[number] = payload.quota.updatedAt;
-        const current = payload.accountsByNumber[number] ?? null;
-        const match = state.matches[number];
-        if (!match) {
-          if (current) state.matches[number] = { trusted: current, current };
-        } else if (!shallowEqual(match.current, current)) {
-          match.current = current;
-          if (current?.userId === match.trusted.userId) match.trusted = current;
-        }
+        checkedAtByNumber[number] = payload.quota.updatedAt;
+        const match = updateMatch(matches[number], payload.accountsByNumber[number] ?? null);
+        if (match && match !== matches[number]) state.matches[number] = match;
       }
+      state.checkedAtByNumber = checkedAtByNumber;
+      state.quota = payload.quota;
     },
     matchQuotaExhausted: (state, { payload: now }: PayloadAction<number>) => {
       state.quota = { remainingCount: 0, updatedAt: now };

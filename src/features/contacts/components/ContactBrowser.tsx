@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { spacing } from "core/theme";
 import { SearchField } from "shared/components/SearchField";
 import { SectionHeader } from "shared/components/SectionHeader";
@@ -83,7 +83,7 @@ export const ContactBrowser = ({
         getItemType={getItemType}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         refreshing={isRefreshing}
         onRefresh={() => dispatch(contactsRefreshRequested())}
         ListHeaderComponent={
