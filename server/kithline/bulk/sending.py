@@ -9,9 +9,9 @@ from kithline.bulk.models import BulkBatch, BulkRecipient
 from kithline.bulk.schemas import BulkBatchCreate
 from kithline.context import Context
 from kithline.conversations.direct import get_or_create_direct_conversations
-from kithline.errors import ConflictError, InvalidInputError
+from kithline.errors import InvalidInputError
 from kithline.messages.drafts import MessageDraft
-from kithline.messages.sending import add_message
+from kithline.messages.sending import add_bulk_messages
 from kithline.profiles.models import Profile
 from kithline.rate_limits.limiter import WindowLimit
 
@@ -41,11 +41,17 @@ async def send_batch(
 
     await context.rate_limiter.consume_window(session, BATCH_LIMIT, sender_id)
     recipients = await _add_recipients(context, session, batch, recipient_ids)
-    # Each message locks its conversation, and a common order prevents deadlocks.
-    conversation_ids = sorted(recipient.conversation_id for recipient in recipients)
-    batch.sent_count = sum(
-        [await _add_batch_message(context, session, batch, item) for item in conversation_ids]
-    )
+    drafts = [
+        MessageDraft(
+            conversation_id=recipient.conversation_id,
+            sender_id=sender_id,
+            client_id=uuid4(),
+            body=batch.body,
+            bulk_batch_id=batch.id,
+        )
+        for recipient in recipients
+    ]
+    batch.sent_count = await add_bulk_messages(context, session, drafts)
     await session.commit()
     return batch
 
@@ -80,21 +86,3 @@ async def _add_recipients(
     ]
     session.add_all(recipients)
     return recipients
-
-
-async def _add_batch_message(
-    context: Context, session: AsyncSession, batch: BulkBatch, conversation_id: UUID
-) -> bool:
-    """Return False when the sender has blocked the recipient."""
-    draft = MessageDraft(
-        conversation_id=conversation_id,
-        sender_id=batch.sender_id,
-        client_id=uuid4(),
-        body=batch.body,
-        bulk_batch_id=batch.id,
-    )
-    try:
-        await add_message(context, session, draft)
-    except ConflictError:
-        return False
-    return True

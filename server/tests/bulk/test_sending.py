@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from kithline.bulk import sending
 from kithline.errors import UnavailableError
+from kithline.messages.sending import add_bulk_messages
 from tests.bulk.batches import build_batch, list_received_bodies, post_batch
 from tests.support.chats import (
     block_user,
@@ -77,17 +77,12 @@ async def test_concurrent_retries_send_nothing_twice(ana, daniel):
     assert await list_received_bodies(daniel) == ["Meeting moved"]
 
 
-async def test_failure_in_the_middle_of_a_batch_sends_nothing(ana, daniel, james, monkeypatch):
-    add_message = sending.add_message
-
-    async def fail_after_first_message(context, session, draft):
-        monkeypatch.setattr(sending, "add_message", raise_unavailable)
-        return await add_message(context, session, draft)
-
-    async def raise_unavailable(*_arguments):
+async def test_failure_before_the_commit_sends_nothing(ana, daniel, james, monkeypatch):
+    async def add_messages_and_fail(*arguments):
+        await add_bulk_messages(*arguments)
         raise UnavailableError("the database is unavailable")
 
-    monkeypatch.setattr(sending, "add_message", fail_after_first_message)
+    monkeypatch.setattr("kithline.bulk.sending.add_bulk_messages", add_messages_and_fail)
 
     response = await ana.http.post("/bulk", json=build_batch(daniel, james))
 
