@@ -1,12 +1,27 @@
+import { selectAppStatus } from "../connection/selectors";
+import { socketConnected } from "../connection/slice";
 import { entryQueued } from "../outbox/slice";
-import type { RegisterListeners } from "../types";
+import type { RegisterListeners, RootState } from "../types";
 import { notifyTyping, typingExpired, typingReported } from "./slice";
 
 export const TYPING_THROTTLE_MS = 3_000;
 export const TYPING_EXPIRY_MS = 6_000;
 
+const selectIsInUse = (state: RootState) => selectAppStatus(state) !== "background";
+
 export const registerPresenceListeners: RegisterListeners = (startListening) => {
   const throttledIds = new Set<string>();
+
+  // The socket stays open in the background for calls. A new connection counts as online.
+  startListening({
+    predicate: (action, state, previous) =>
+      socketConnected.match(action)
+        ? !selectIsInUse(state)
+        : selectIsInUse(state) !== selectIsInUse(previous),
+    effect: (_action, { getState, extra }) => {
+      extra.realtime.emit("presence:update", { is_active: selectIsInUse(getState()) });
+    }
+  });
 
   startListening({
     actionCreator: notifyTyping,

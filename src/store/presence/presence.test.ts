@@ -66,3 +66,14 @@ it("shows nobody as online without a connection", async () => {
   services.network.setOnline(false);
   expect(selectIsUserOnline(store.getState(), "ben")).toBe(false);
 });
+
+it("reports the app as inactive in the background, after a reconnect too", async () => {
+  const { services } = await startChat();
+  services.appState.setStatus("background");
+  [false, true].forEach(services.network.setOnline);
+  services.appState.setStatus("active");
+
+  expect(services.socketServer.received).toEqual(
+    [false, false, true].map((is_active) => ({ name: "presence:update", payload: { is_active } }))
+  );
+});

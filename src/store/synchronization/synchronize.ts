@@ -48,6 +48,10 @@ const fetchConversationList =
   async (dispatch, getState, { client }) => {
     // A conversation that is joined or left during the request keeps that newer state.
     const before = selectConversationEntities(getState());
+    const cachedIds = new Set([
+      ...Object.keys(before),
+      ...Object.keys(getState().messages.threads)
+    ]);
     dispatch(listRequested());
     const { data } = await listConversations({ client }).catch((error: unknown) => {
       if (getErrorCode(error) !== "session_ended") dispatch(listRequestFailed());
@@ -59,7 +63,7 @@ const fetchConversationList =
     dispatch(conversationListReceived(snapshots));
 
     const listedIds = new Set(data.items.map(({ id }) => id));
-    for (const id of Object.keys(before)) {
+    for (const id of cachedIds) {
       if (!listedIds.has(id)) dispatch(conversationRemoved({ conversation_id: id }));
     }
   };
