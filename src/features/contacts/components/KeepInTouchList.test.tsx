@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { DateTime } from "luxon";
-import { createCall } from "testing/calls";
+import { buildFinishedCall } from "testing/calls";
 import { createDeviceContact } from "testing/contacts";
 import { createContactsStore, createHolder } from "testing/contacts-store";
 import { renderWithProviders } from "testing/render";
@@ -31,7 +31,7 @@ it("is reset by an answered call", async () => {
   const { services, setLastTalkedAt } = await renderOverdueContact();
   setLastTalkedAt(DateTime.now());
 
-  const call = createCall({ state: "ended" });
+  const call = buildFinishedCall("ended");
   await act(async () => services.socketServer.emit("call:state", call));
 
   expect(screen.queryByText(REMINDER)).toBeNull();
