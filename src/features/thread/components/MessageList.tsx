@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useMemo, useRef } from "react";
+import { startTransition, useCallback, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "store/hooks";
 import { loadNewer, loadOlder } from "store/messages/paging";
@@ -16,6 +16,8 @@ import { MessageRow } from "./message/MessageRow";
 import { PagingIndicator } from "./PagingIndicator";
 import { DaySeparator, UnreadSeparator } from "./Separator";
 import { SystemLine } from "./SystemLine";
+
+const DRAW_DISTANCE = 250;
 
 const getItemKey = (item: ThreadItem) => item.key;
 const getItemType = (item: ThreadItem) => item.type;
@@ -42,6 +44,13 @@ export const MessageList = (props: Props) => {
   const highlightedSequence = useHighlightedSequence(target, searchQuery !== "");
   const isAtNewest = isAtBottom && !hasNewer;
   useMarkRead(conversationId, isAtNewest);
+
+  // The first frame renders only the rows in view.
+  const [drawDistance, setDrawDistance] = useState(0);
+  const handleLoad = () => {
+    updateIsAtBottom();
+    startTransition(() => setDrawDistance(DRAW_DISTANCE));
+  };
 
   const anchoring = useMemo(
     () => ({
@@ -90,7 +99,8 @@ export const MessageList = (props: Props) => {
         getItemType={getItemType}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={anchoring}
-        onLoad={updateIsAtBottom}
+        drawDistance={drawDistance}
+        onLoad={handleLoad}
         onScroll={updateIsAtBottom}
         onStartReached={hasOlder ? older.loadPage : undefined}
         onStartReachedThreshold={0.5}

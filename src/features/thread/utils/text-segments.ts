@@ -15,9 +15,11 @@ export type LinkRange = TextRange & { href: string };
 const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
 // A bidirectional control makes the displayed address differ from the one that opens.
 const BIDI_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/;
+// Most messages cannot hold a link, and skip the cost of building and running the tokenizer.
+const LINK_CANDIDATE_PATTERN = /[^\s.][.:][^\s.]/;
 
 export const findLinks = (text: string): LinkRange[] =>
-  BIDI_CONTROL_PATTERN.test(text)
+  !LINK_CANDIDATE_PATTERN.test(text) || BIDI_CONTROL_PATTERN.test(text)
     ? []
     : find(text, { defaultProtocol: "https" })
         .filter(({ href }) => ALLOWED_SCHEME_PATTERN.test(href))
