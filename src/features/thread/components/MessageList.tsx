@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { startTransition, useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "store/hooks";
 import { loadNewer, loadOlder } from "store/messages/paging";
@@ -9,6 +9,7 @@ import { BOTTOM_THRESHOLD, useListPosition } from "../hooks/use-list-position";
 import { useMarkRead } from "../hooks/use-mark-read";
 import { usePageLoader } from "../hooks/use-page-loader";
 import type { ScrollTarget } from "../hooks/use-scroll-target";
+import { useStagedDrawDistance } from "../hooks/use-staged-draw-distance";
 import { getItemSequence, type ThreadItem } from "../utils/thread-items";
 import { selectIsWritable } from "../utils/thread-selectors";
 import { JumpToNewestButton } from "./JumpToNewestButton";
@@ -16,8 +17,6 @@ import { MessageRow } from "./message/MessageRow";
 import { PagingIndicator } from "./PagingIndicator";
 import { DaySeparator, UnreadSeparator } from "./Separator";
 import { SystemLine } from "./SystemLine";
-
-const DRAW_DISTANCE = 250;
 
 const getItemKey = (item: ThreadItem) => item.key;
 const getItemType = (item: ThreadItem) => item.type;
@@ -45,11 +44,10 @@ export const MessageList = (props: Props) => {
   const isAtNewest = isAtBottom && !hasNewer;
   useMarkRead(conversationId, isAtNewest);
 
-  // The first frame renders only the rows in view.
-  const [drawDistance, setDrawDistance] = useState(0);
+  const staging = useStagedDrawDistance();
   const handleLoad = () => {
+    staging.onLoad();
     updateIsAtBottom();
-    startTransition(() => setDrawDistance(DRAW_DISTANCE));
   };
 
   const anchoring = useMemo(
@@ -99,7 +97,7 @@ export const MessageList = (props: Props) => {
         getItemType={getItemType}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={anchoring}
-        drawDistance={drawDistance}
+        {...staging}
         onLoad={handleLoad}
         onScroll={updateIsAtBottom}
         onStartReached={hasOlder ? older.loadPage : undefined}

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
-import { View } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "shared/components/Icon";
 
 // "Read" is also drawn heavier, so that color is not its only difference from "Delivered".
@@ -16,12 +16,12 @@ const TICKS = {
 
 export type TickStatus = keyof typeof TICKS;
 
-type Props = { status: TickStatus; size?: number };
+type Props = { status: TickStatus; size?: number; style?: StyleProp<ViewStyle> };
 
-export const MessageTick = ({ status, size = 16 }: Props) => {
+export const MessageTick = ({ status, size = 16, style }: Props) => {
   const { label, ...icon } = TICKS[status];
   return (
-    <View accessible role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label} style={style}>
       <Icon {...icon} size={size} />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { RootRoutes } from "core/navigation/routes";
@@ -34,6 +34,7 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
       : { sequence: unreadMarker ? unreadMarker.afterSequence + 1 : undefined }
   );
   const isSearching = searchQuery !== null;
+  const openSearch = useCallback(() => setSearchQuery(""), []);
 
   /** Reveals the footer. Returns false when an edit occupies it, whose text would be lost. */
   const claimFooter = () => {
@@ -67,7 +68,7 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
         <ThreadHeader
           conversationId={conversationId}
           isWritable={isWritable}
-          onSearch={() => setSearchQuery("")}
+          onSearch={openSearch}
         />
       )}
       <JoinCallBar conversationId={conversationId} />

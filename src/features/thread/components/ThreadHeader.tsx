@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "core/theme";
 import { CallButtons } from "features/calls/components/CallButtons";
@@ -18,7 +19,11 @@ const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE
 
 type Props = { conversationId: string; isWritable: boolean; onSearch: () => void };
 
-export const ThreadHeader = ({ conversationId, isWritable, onSearch }: Props) => {
+export const ThreadHeader = memo(function ThreadHeader({
+  conversationId,
+  isWritable,
+  onSearch
+}: Props) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const avatar = useAppSelector((state) => selectConversationAvatar(state, conversationId));
@@ -52,7 +57,7 @@ export const ThreadHeader = ({ conversationId, isWritable, onSearch }: Props) =>
       </Touchable>
     </DetailHeader>
   );
-};
+});
 
 const styles = StyleSheet.create({
   identity: {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
 import { selectConversation } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
@@ -13,11 +13,7 @@ export const OwnMessageTick = ({ message }: { message: ThreadMessage }) => {
     const conversation = selectConversation(state, message.conversation_id);
     return conversation ? getMessageStatus(conversation, message) : "sent";
   });
-  return (
-    <View style={styles.tick}>
-      <MessageTick status={status} />
-    </View>
-  );
+  return <MessageTick status={status} style={styles.tick} />;
 };
 
 const styles = StyleSheet.create({ tick: { paddingBottom: spacing.xs } });
