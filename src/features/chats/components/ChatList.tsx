@@ -10,6 +10,10 @@ type Props = { conversationIds: string[]; header?: ReactElement; emptyState: Rea
 // With FlashList's default, a chat that moves to the top would land above the viewport.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+// One screenful. The default mounts two rows per layout pass.
+const INITIAL_BATCH = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 250;
+
 const renderRow = ({ item }: { item: string }) => <SwipeableChatRow conversationId={item} />;
 
 export const ChatList = ({ conversationIds, header, emptyState }: Props) => {
@@ -31,6 +35,8 @@ export const ChatList = ({ conversationIds, header, emptyState }: Props) => {
       data={conversationIds}
       keyExtractor={String}
       renderItem={renderRow}
+      overrideProps={INITIAL_BATCH}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
