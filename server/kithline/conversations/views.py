@@ -15,6 +15,7 @@ from kithline.messages.queries import load_details_by_id
 from kithline.messages.rendering import Fields, MessageDetails, get_referenced_user_ids
 
 ConversationRow = Row[*tuple[Any, ...]]
+COLUMN_NAMES = [str(column.key) for column in SELECT_CONVERSATIONS.selected_columns]
 
 
 async def list_conversations(session: AsyncSession, user_id: UUID) -> list[Fields]:
@@ -65,7 +66,7 @@ async def _render_conversations(
 
 
 def _render_conversation(row: ConversationRow, last_message: MessageDetails | None) -> Fields:
-    fields = row._asdict()
+    fields = dict(zip(COLUMN_NAMES, row, strict=True))
     del fields["user_id"], fields["last_message_id"]
     fields["last_message"] = last_message.render_fields(row) if last_message else None
     return fields

@@ -1,9 +1,9 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from typing import Any
+from types import SimpleNamespace
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam
+from sqlalchemy import any_, bindparam
 from sqlalchemy import select as core_select
 from sqlalchemy.orm import class_mapper, defer
 from sqlmodel import and_, col, or_, select
@@ -85,8 +85,8 @@ async def load_details_by_id(
     return {details.message.id: details for details in await load_details(session, messages)}
 
 
-async def _load_rows(
-    session: AsyncSession, message_ids: Iterable[UUID]
-) -> Sequence[Row[*tuple[Any, ...]]]:
+async def _load_rows(session: AsyncSession, message_ids: Iterable[UUID]) -> list[SimpleNamespace]:
     connection = await session.connection()
-    return (await connection.execute(SELECT_ROWS_BY_ID, {"ids": list(message_ids)})).all()
+    result = await connection.execute(SELECT_ROWS_BY_ID, {"ids": list(message_ids)})
+    names = list(result.keys())
+    return [SimpleNamespace(**dict(zip(names, row, strict=True))) for row in result.all()]

@@ -2,18 +2,17 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from types import SimpleNamespace
 from typing import Any, Protocol
 from uuid import UUID
-
-from sqlalchemy import Row
 
 from kithline.messages.models import Message, Reaction
 from kithline.messages.schemas import MessagePublic, SystemEvent
 
 MAX_QUOTE_LENGTH = 200
 
-# Long lists are read as rows, which cost a fraction of ORM instances.
-StoredMessage = Message | Row[*tuple[Any, ...]]
+# Long lists are read into plain objects with Message's attributes, at a fraction of the ORM's cost.
+StoredMessage = Message | SimpleNamespace
 Fields = dict[str, Any]
 
 

@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -11,21 +10,15 @@ from kithline.messages.queries import load_details_by_id
 from kithline.messages.rendering import Fields, Viewer, get_referenced_user_ids
 from kithline.messages.schemas import MessagePublic
 from kithline.search.highlights import build_snippet
-from kithline.search.index import build_search_query
+from kithline.search.matching import find_matching_ids
 from kithline.search.schemas import SearchPage, SearchQuery, SearchResult
-from kithline.search.statements import SELECT_RECENT_MATCHES, SELECT_SAMPLE
-from kithline.search.tokens import extract_query_prefixes
-
-# Must exceed the largest page.
-SAMPLE_SIZE = 2000
-MAX_UUID = UUID(int=2**128 - 1)
 
 
 async def search_messages(
     session: AsyncSession, *, user_id: UUID, query: SearchQuery
 ) -> SearchPage:
     viewers = await _list_searched_memberships(session, user_id, query.conversation_id)
-    matching_ids = await _find_matching_ids(session, user_id, viewers, query)
+    matching_ids = await find_matching_ids(session, user_id=user_id, viewers=viewers, query=query)
     page_ids = matching_ids[: query.limit]
     details_by_id = await load_details_by_id(session, page_ids)
     messages = [
@@ -58,34 +51,6 @@ async def _list_searched_memberships(
     if conversation_id and not rows:
         raise ConversationNotFoundError(conversation_id)
     return {row.conversation_id: row for row in rows}
-
-
-async def _find_matching_ids(
-    session: AsyncSession, user_id: UUID, viewers: Mapping[UUID, Viewer], query: SearchQuery
-) -> list[UUID]:
-    """Return the newest matches: a page, and one more if there is a next page."""
-    prefixes = extract_query_prefixes(query.q)
-    if not prefixes:
-        return []
-    parameters = {
-        "scope_conversation_id": list(viewers),
-        "scope_joined_sequence": [viewer.joined_sequence for viewer in viewers.values()],
-        "scope_query": [
-            build_search_query(conversation_id, prefixes) for conversation_id in viewers
-        ],
-        "user_id": user_id,
-        "cursor": query.cursor or MAX_UUID,
-        "limit": query.limit + 1,
-        "sample_size": SAMPLE_SIZE,
-    }
-    connection = await session.connection()
-    rows = (await connection.execute(SELECT_SAMPLE, parameters)).all()
-    if not rows or rows[0].sample_size < SAMPLE_SIZE:
-        return [row.id for row in rows]
-    # A common word has too many matches to read. The sample already fills a page, so no message
-    # older than that page can belong to the true one.
-    parameters["oldest_id"] = rows[-1].id
-    return list(await connection.scalars(SELECT_RECENT_MATCHES, parameters))
 
 
 def _build_result(message: Fields, query_text: str) -> SearchResult:

@@ -51,18 +51,18 @@ def _is_permitted(candidates: FromClause) -> ColumnElement[bool]:
     )
 
 
-def _build_select_sample() -> Select[UUID, int]:
+def _build_select_sample() -> Select[UUID, UUID, int]:
     """The newest of the first sample_size matches in the search index, with the sample's size."""
     matches = SELECT_CANDIDATES.where(col(Message.search_vector).bool_op("@@")(QUERY)).lateral()
     sample = (
-        select(matches.c.id)
+        select(matches.c.id, matches.c.conversation_id)
         .join_from(SCOPES, matches, true())
         .where(_is_permitted(matches), matches.c.id < bindparam("cursor"))
         .limit(bindparam("sample_size"))
         .subquery()
     )
     return (
-        select(sample.c.id, func.count().over().label("sample_size"))
+        select(sample.c.id, sample.c.conversation_id, func.count().over().label("sample_size"))
         .order_by(sample.c.id.desc())
         .limit(bindparam("limit"))
     )

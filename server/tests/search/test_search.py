@@ -1,6 +1,6 @@
 import pytest
 
-from kithline.search import service
+from kithline.search import matching
 from tests.support.chats import (
     add_member,
     block_user,
@@ -67,7 +67,7 @@ async def test_results_page_from_newest_to_oldest(ana, chat, group, clock):
 async def test_common_word_gives_the_newest_visible_matches(
     ana, ben, chat, group, clock, monkeypatch
 ):
-    monkeypatch.setattr(service, "SAMPLE_SIZE", 4)
+    monkeypatch.setattr(matching, "SAMPLE_SIZE", 4)
     await block_user(ana, ben)
     for index in range(12):
         clock.advance(seconds=1)
