@@ -9,6 +9,7 @@ import {
   pressButton,
   test
 } from "../support";
+import { enableAppLock } from "../account/support";
 import { getCallScreen, postCall } from "./support";
 
 const createChattingPair = async () => {
@@ -74,4 +75,21 @@ test("a member of a muted group joins its call from the thread", async ({ openPh
   await pressButton(page, "Join");
 
   await expect(getCallScreen(page).getByRole("img", { name: "Ben" })).toBeVisible();
+});
+
+test("a locked app answers a call and stays locked", async ({ openPhone }) => {
+  const { ana, ben, conversationId } = await createChattingPair();
+  const page = await openPhone(ana);
+  await enableAppLock(page, "1234");
+  await page.reload();
+  await expect(page.getByRole("button", { name: "1", exact: true })).toBeVisible();
+  await postCall(ben, conversationId);
+
+  await pressButton(page, "Accept");
+  await pressButton(page, "Minimize call");
+
+  await expect(
+    page.getByRole("button", { name: "Return to call: Call in progress" })
+  ).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Chats" })).toBeHidden();
 });

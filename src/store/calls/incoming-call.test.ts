@@ -9,7 +9,7 @@ import {
   listEmitted,
   receiveRing
 } from "testing/calls";
-import { hangUp } from "./thunks";
+import { answerCall, hangUp } from "./thunks";
 
 jest.useFakeTimers();
 
@@ -41,6 +41,21 @@ it("sends the decline to the server", async () => {
   await flushPromises();
 
   expect(listEmitted(context, "call:decline")).toEqual([{ call_id: CALL_ID }]);
+});
+
+it("accepts again when the socket drops before the acknowledgement", async () => {
+  const context = await createCallContext();
+  const { network, socketServer } = context.services;
+  receiveRing(context);
+  socketServer.on("call:accept", () => undefined);
+  context.store.dispatch(answerCall("audio"));
+  socketServer.on("call:accept", () => buildJoinedCall(ACTIVE));
+
+  network.setOnline(false);
+  network.setOnline(true);
+  await flushPromises();
+
+  expect(context.getSession()?.phase).toBe("joined");
 });
 
 it("does not ring again for a call that it has declined", async () => {

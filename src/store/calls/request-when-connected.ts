@@ -1,16 +1,30 @@
+import { getErrorCode } from "shared/api";
 import { selectIsConnected } from "../connection/selectors";
 import type { ListenerApi } from "../types";
 
-export const CONNECTION_WAIT_MS = 10_000;
+const CONNECTION_WAIT_MS = 10_000;
+const STALE_SOCKET_CODES = ["disconnected", "timeout"];
 
-/** A call answered or declined from a cold start is ahead of the socket. */
+/**
+ * Sends an answer or a decline, which a push can bring about before the socket has connected, or
+ * while the socket of a suspended app only looks open. Both events are safe to repeat.
+ */
 export const requestWhenConnected = async <Response>(
   { condition, getState, extra }: ListenerApi,
   name: "call:accept" | "call:decline",
   callId: string
 ): Promise<Response> => {
-  if (!selectIsConnected(getState())) {
-    await condition((_action, state) => selectIsConnected(state), CONNECTION_WAIT_MS);
+  const send = async () => {
+    if (!selectIsConnected(getState())) {
+      await condition((_action, state) => selectIsConnected(state), CONNECTION_WAIT_MS);
+    }
+    return extra.realtime.request<Response>(name, { call_id: callId });
+  };
+
+  try {
+    return await send();
+  } catch (error) {
+    if (!STALE_SOCKET_CODES.includes(getErrorCode(error))) throw error;
+    return send();
   }
-  return extra.realtime.request<Response>(name, { call_id: callId });
 };

@@ -36,6 +36,8 @@ const handleCallEvent = async (
   const { callId } = event;
   switch (event.type) {
     case "push":
+      // A suspended app's socket only looks open. A request that times out reconnects it.
+      api.extra.realtime.request("connection:ping", {}).catch(() => undefined);
       return void (await verifyCall(api, callId));
     case "answer":
       if (!(await verifyCall(api, callId))) return;
