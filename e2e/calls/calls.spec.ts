@@ -7,6 +7,7 @@ import {
   openTab,
   postMessage,
   pressButton,
+  setAppState,
   test
 } from "../support";
 import { enableAppLock } from "../account/support";
@@ -80,9 +81,11 @@ test("a member of a muted group joins its call from the thread", async ({ openPh
 test("a locked app answers a call and stays locked", async ({ openPhone }) => {
   const { ana, ben, conversationId } = await createChattingPair();
   const page = await openPhone(ana);
+  await pressButton(page, "Settings");
   await enableAppLock(page, "1234");
-  await page.reload();
-  await expect(page.getByRole("button", { name: "1", exact: true })).toBeVisible();
+  await setAppState(page, "background");
+  await setAppState(page, "active");
+  await expect(page.getByRole("heading", { name: "Kithline is locked" })).toBeVisible();
   await postCall(ben, conversationId);
 
   await pressButton(page, "Accept");
@@ -91,5 +94,5 @@ test("a locked app answers a call and stays locked", async ({ openPhone }) => {
   await expect(
     page.getByRole("button", { name: "Return to call: Call in progress" })
   ).toBeVisible();
-  await expect(page.getByRole("tab", { name: "Chats" })).toBeHidden();
+  await expect(page.getByRole("heading", { name: "Kithline is locked" })).toBeVisible();
 });

@@ -2,41 +2,13 @@ import pytest
 
 from kithline.calls.sweep import sweep_calls
 from tests.calls.support import accept_call, start_call
-from tests.support.chats import (
-    create_direct_chat,
-    create_group_chat,
-)
+from tests.support.chat_fixtures import *  # noqa: F403
 
 
 @pytest.fixture
-async def ana(create_account):
-    return await create_account("Ana")
-
-
-@pytest.fixture
-async def ben(create_account):
-    return await create_account("Ben")
-
-
-@pytest.fixture
-async def cam(create_account):
-    return await create_account("Cam")
-
-
-@pytest.fixture
-async def direct_chat(ana, ben):
-    return await create_direct_chat(ana, ben)
-
-
-@pytest.fixture
-async def group_chat(ana, ben, cam):
-    return await create_group_chat(ana, ben, cam)
-
-
-@pytest.fixture
-async def ringing_call(ana, direct_chat):
+async def ringing_call(ana, chat):
     """Ana is calling Ben."""
-    return await start_call(ana, direct_chat)
+    return await start_call(ana, chat)
 
 
 @pytest.fixture
@@ -46,9 +18,9 @@ async def active_call(ben, ringing_call):
 
 
 @pytest.fixture
-async def group_call(ana, ben, group_chat):
-    """Ana and Ben are in the group's call, and Cam is being rung."""
-    return await accept_call(ben, await start_call(ana, group_chat, "video"))
+async def group_call(ana, ben, group):
+    """Ana and Ben are in the group's call, and Cleo is being rung."""
+    return await accept_call(ben, await start_call(ana, group, "video"))
 
 
 @pytest.fixture

@@ -18,10 +18,10 @@ from tests.support.chats import (
 )
 
 
-async def test_start_call_rings_the_callee(ana, ben, direct_chat):
+async def test_start_call_rings_the_callee(ana, ben, chat):
     socket = await ben.connect()
 
-    call = await start_call(ana, direct_chat, "video")
+    call = await start_call(ana, chat, "video")
 
     ring = await socket.receive("call:ring")
     assert (ring["id"], ring["state"], ring["media"]) == (call["id"], "ringing", "video")
@@ -48,24 +48,24 @@ async def test_decline_tells_the_caller_that_the_call_is_declined(ana, ben, ring
     assert (await socket.receive("call:state"))["state"] == "declined"
 
 
-async def test_decline_adds_no_missed_call_line(ben, direct_chat, ringing_call):
+async def test_decline_adds_no_missed_call_line(ben, chat, ringing_call):
     await decline_call(ben, ringing_call)
 
-    assert await list_missed_call_lines(ben, direct_chat) == []
+    assert await list_missed_call_lines(ben, chat) == []
 
 
-async def test_cancel_is_a_missed_call_for_the_callee(ana, ben, direct_chat, ringing_call):
+async def test_cancel_is_a_missed_call_for_the_callee(ana, ben, chat, ringing_call):
     await leave_call(ana, ringing_call)
 
     assert await get_state(ben, ringing_call) == "missed"
-    assert len(await list_missed_call_lines(ben, direct_chat)) == 1
+    assert len(await list_missed_call_lines(ben, chat)) == 1
 
 
-async def test_repeated_cancel_adds_one_missed_call_line(ana, direct_chat, ringing_call):
+async def test_repeated_cancel_adds_one_missed_call_line(ana, chat, ringing_call):
     await leave_call(ana, ringing_call)
     await leave_call(ana, ringing_call)
 
-    assert len(await list_missed_call_lines(ana, direct_chat)) == 1
+    assert len(await list_missed_call_lines(ana, chat)) == 1
 
 
 async def test_hang_up_ends_a_direct_call_for_both(ana, ben, active_call, clock):
@@ -83,8 +83,8 @@ async def test_accept_after_cancel_is_refused(ana, ben, ringing_call):
     assert (await accept_call(ben, ringing_call))["error"]["code"] == "call_ended"
 
 
-async def test_calling_each_other_at_the_same_moment_makes_one_call(ana, ben, direct_chat):
-    first, second = await asyncio.gather(start_call(ana, direct_chat), start_call(ben, direct_chat))
+async def test_calling_each_other_at_the_same_moment_makes_one_call(ana, ben, chat):
+    first, second = await asyncio.gather(start_call(ana, chat), start_call(ben, chat))
 
     assert first["id"] == second["id"]
     assert await get_state(ana, first) == "active"
@@ -123,31 +123,31 @@ async def test_rejoin_from_the_same_phone_gets_a_new_peer_id(ana, ben, active_ca
     assert await list_joined_ids(ana, active_call) == [str(ana.id), str(ben.id)]
 
 
-async def test_call_to_a_busy_callee_is_missed_at_once(ben, cam, active_call):
+async def test_call_to_a_busy_callee_is_missed_at_once(ben, cleo, active_call):
     socket = await ben.connect()
 
-    call = await start_call(cam, await create_direct_chat(cam, ben))
+    call = await start_call(cleo, await create_direct_chat(cleo, ben))
 
     assert (call["state"], call["is_callee_busy"]) == ("missed", True)
     assert await socket.drain("call:ring") == []
     assert [entry["outcome"] for entry in await list_history(ben)] == ["missed"]
 
 
-async def test_start_call_while_another_phone_is_in_a_call_is_refused(ana, cam, active_call):
-    response = await post_call(await ana.add_device(), await create_direct_chat(ana, cam))
+async def test_start_call_while_another_phone_is_in_a_call_is_refused(ana, cleo, active_call):
+    response = await post_call(await ana.add_device(), await create_direct_chat(ana, cleo))
 
     assert response.json()["code"] == "in_call_elsewhere"
 
 
-async def test_start_call_leaves_the_previous_call_of_the_same_phone(ana, cam, active_call):
-    call = await start_call(ana, await create_direct_chat(ana, cam))
+async def test_start_call_leaves_the_previous_call_of_the_same_phone(ana, cleo, active_call):
+    call = await start_call(ana, await create_direct_chat(ana, cleo))
 
     assert call["state"] == "ringing"
     assert await get_state(ana, active_call) == "ended"
 
 
-async def test_start_call_over_the_limit_is_refused(ana, direct_chat):
+async def test_start_call_over_the_limit_is_refused(ana, chat):
     for _ in range(JOIN_LIMIT.max_count):
-        await start_call(ana, direct_chat)
+        await start_call(ana, chat)
 
-    assert (await post_call(ana, direct_chat)).status_code == 429
+    assert (await post_call(ana, chat)).status_code == 429

@@ -22,32 +22,32 @@ async def test_declined_call_is_not_marked_missed(ben, ringing_call):
     assert await list_outcomes(ben) == [("declined", None)]
 
 
-async def test_group_call_that_others_answered_is_missed_for_the_absent(ana, ben, cam, group_call):
+async def test_group_call_that_others_answered_is_missed_for_the_absent(ana, ben, cleo, group_call):
     await leave_call(ana, group_call)
     await leave_call(ben, group_call)
 
-    assert await list_outcomes(cam) == [("missed", None)]
+    assert await list_outcomes(cleo) == [("missed", None)]
 
 
-async def test_missed_filter_leaves_out_answered_calls(ana, ben, direct_chat):
-    await leave_call(ana, await start_call(ana, direct_chat))
-    await leave_call(ana, await accept_call(ben, await start_call(ana, direct_chat)))
+async def test_missed_filter_leaves_out_answered_calls(ana, ben, chat):
+    await leave_call(ana, await start_call(ana, chat))
+    await leave_call(ana, await accept_call(ben, await start_call(ana, chat)))
 
     assert await list_outcomes(ben, missed=True) == [("missed", None)]
 
 
-async def test_history_lists_the_newest_call_first(ana, direct_chat, ringing_call, clock):
+async def test_history_lists_the_newest_call_first(ana, chat, ringing_call, clock):
     await leave_call(ana, ringing_call)
     clock.advance(minutes=1)
-    newest = await start_call(ana, direct_chat)
+    newest = await start_call(ana, chat)
     await leave_call(ana, newest)
 
     assert [entry["id"] for entry in await list_history(ana)] == [newest["id"], ringing_call["id"]]
 
 
-async def test_pages_of_calls_with_one_timestamp_are_distinct(ana, direct_chat):
+async def test_pages_of_calls_with_one_timestamp_are_distinct(ana, chat):
     for _ in range(3):
-        await leave_call(ana, await start_call(ana, direct_chat))
+        await leave_call(ana, await start_call(ana, chat))
 
     first = (await ana.http.get("/calls", params={"limit": 2})).json()
     second = await list_history(ana, limit=2, cursor=first["next_cursor"])

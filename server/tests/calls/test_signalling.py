@@ -37,8 +37,8 @@ async def test_signal_skips_the_other_phones_of_the_recipient(ana, ben, group_ca
     assert await other_socket.drain("call:signal") == []
 
 
-async def test_signal_from_a_member_who_has_not_joined_is_refused(ben, cam, group_call):
-    response = await send_signal(cam, group_call, get_peer_id(group_call, ben))
+async def test_signal_from_a_member_who_has_not_joined_is_refused(ben, cleo, group_call):
+    response = await send_signal(cleo, group_call, get_peer_id(group_call, ben))
 
     assert response["error"]["code"] == "not_in_call"
 
@@ -51,8 +51,8 @@ async def test_signal_to_a_participant_who_left_is_refused(ana, ben, group_call)
     assert response["error"]["code"] == "not_in_call"
 
 
-async def test_signal_from_a_removed_member_is_refused_at_once(ana, ben, group_chat, group_call):
-    await remove_member(ana, group_chat, ben)
+async def test_signal_from_a_removed_member_is_refused_at_once(ana, ben, group, group_call):
+    await remove_member(ana, group, ben)
 
     response = await send_signal(ben, group_call, get_peer_id(group_call, ana))
 
@@ -71,8 +71,8 @@ async def test_malformed_signal_is_refused(ana, ben, group_call, signal):
 
 
 @pytest.mark.settings(turn_urls="stun:turn.test, turn:turn.test", turn_secret="shared-secret")
-async def test_join_issues_a_short_lived_coturn_credential(ana, direct_chat, clock):
-    [server] = (await start_call(ana, direct_chat))["ice_servers"]
+async def test_join_issues_a_short_lived_coturn_credential(ana, chat, clock):
+    [server] = (await start_call(ana, chat))["ice_servers"]
 
     username = f"{int(clock.now().timestamp()) + 4 * 3600}:{ana.id}"
     digest = hmac.digest(b"shared-secret", username.encode(), "sha1")

@@ -22,13 +22,11 @@ async def test_call_rings_for_45_seconds(ana, ringing_call, advance_and_sweep, s
     assert await get_state(ana, ringing_call) == expected
 
 
-async def test_timeout_adds_a_line_to_both_chats(
-    ana, ben, direct_chat, ringing_call, advance_and_sweep
-):
+async def test_timeout_adds_a_line_to_both_chats(ana, ben, chat, ringing_call, advance_and_sweep):
     await advance_and_sweep(seconds=45)
 
     for account in (ana, ben):
-        [line] = await list_missed_call_lines(account, direct_chat)
+        [line] = await list_missed_call_lines(account, chat)
         assert (line["actor_id"], line["call_media"]) == (str(ana.id), "audio")
 
 
@@ -41,7 +39,7 @@ async def test_timeout_stops_the_callee_ringing(ben, ringing_call, advance_and_s
 
 
 async def test_call_that_rang_across_a_restart_is_missed_with_one_line(
-    ana, direct_chat, ringing_call, context, settings, mail_sender, push_sender, clock
+    ana, chat, ringing_call, context, settings, mail_sender, push_sender, clock
 ):
     new_app = create_app(settings, mail_sender, push_sender, clock=clock)
     clock.advance(seconds=45)
@@ -50,7 +48,7 @@ async def test_call_that_rang_across_a_restart_is_missed_with_one_line(
         await asyncio.gather(sweep_calls(new_app.state.context), sweep_calls(context))
 
     assert await get_state(ana, ringing_call) == "missed"
-    assert len(await list_missed_call_lines(ana, direct_chat)) == 1
+    assert len(await list_missed_call_lines(ana, chat)) == 1
 
 
 async def test_accept_after_the_deadline_is_refused_before_the_sweep(ben, ringing_call, clock):
@@ -59,25 +57,23 @@ async def test_accept_after_the_deadline_is_refused_before_the_sweep(ben, ringin
     assert (await accept_call(ben, ringing_call))["error"]["code"] == "call_ended"
 
 
-async def test_start_call_after_the_deadline_creates_a_new_call(
-    ben, direct_chat, ringing_call, clock
-):
+async def test_start_call_after_the_deadline_creates_a_new_call(ben, chat, ringing_call, clock):
     clock.advance(seconds=45)
 
-    call = await start_call(ben, direct_chat)
+    call = await start_call(ben, chat)
 
     assert call["state"] == "ringing"
     assert await get_state(ben, ringing_call) == "missed"
 
 
 async def test_timeout_of_an_active_group_call_only_stops_the_ringing(
-    ana, group_chat, group_call, advance_and_sweep
+    ana, group, group_call, advance_and_sweep
 ):
     await advance_and_sweep(seconds=45)
 
     call = await get_call(ana, group_call)
     assert (call["state"], call["ringing_user_ids"]) == ("active", [])
-    assert await list_missed_call_lines(ana, group_chat) == []
+    assert await list_missed_call_lines(ana, group) == []
 
 
 async def test_participant_who_answers_no_pings_is_removed(ana, group_call, advance_and_sweep):

@@ -18,6 +18,8 @@ jest.mock("react-native-webrtc", () => {
     mediaStreamRemoveTrack: jest.fn(),
     mediaStreamTrackRelease: jest.fn()
   };
+  // The library logs every new connection, through a reference that it takes at import.
+  jest.spyOn(console, "log").mockImplementation(() => undefined);
   const library = jest.requireActual("react-native-webrtc");
   library.permissions.request = async () => true;
   return library;
@@ -30,8 +32,6 @@ beforeEach(() => jest.clearAllMocks());
 
 it("passes the ICE servers on without changing them", () => {
   const server = Object.freeze({ urls: ["turn:turn.test"], username: "u", credential: "c" });
-  // The library logs every new connection.
-  jest.spyOn(console, "log").mockImplementationOnce(() => undefined);
 
   nativeWebRtc.createPeerConnection([server]);
 
