@@ -163,6 +163,6 @@ test("history loading and failing", async ({ openPhone }) => {
   await openTab(page, "Calls");
   await captureScreen(page, "calls-loading");
   failRequests();
-  await expect(page.getByText("Couldn't load calls")).toBeVisible();
+  await expect(page.getByText("Couldn’t load calls")).toBeVisible();
   await captureScreen(page, "calls-error");
 });

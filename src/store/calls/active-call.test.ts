@@ -75,7 +75,7 @@ describe("devices", () => {
     await placeCall(context, { media: "video" });
 
     expect(context.http.getRequests("POST /calls")[0]?.body).toMatchObject({ media: "audio" });
-    expect(context.toasts).toEqual(["Camera access is off, so you're on audio only."]);
+    expect(context.toasts).toEqual(["Camera access is off, so you’re on audio only."]);
   });
 
   it("joins muted when the microphone is refused", async () => {
@@ -85,7 +85,7 @@ describe("devices", () => {
     await enterActiveCall(context);
 
     expect(context.getSession()).toMatchObject({ phase: "joined", isMuted: true });
-    expect(context.toasts).toEqual(["Microphone access is off, so you're muted."]);
+    expect(context.toasts).toEqual(["Microphone access is off, so you’re muted."]);
   });
 
   it("turns the camera control off when the camera fails to open", async () => {
@@ -107,7 +107,7 @@ describe("devices", () => {
     await enterActiveCall(context, { media: "video", participants });
 
     expect(context.services.callTransport.isCameraOn).toBe(false);
-    expect(context.toasts).toEqual(["Video is limited to 8 people, so you're on audio only."]);
+    expect(context.toasts).toEqual(["Video is limited to 8 people, so you’re on audio only."]);
   });
 });
 

@@ -11,10 +11,10 @@ import type { CallSession } from "./types";
 
 const JOIN_ERROR_MESSAGES = {
   call_ended: "This call has ended.",
-  in_call_elsewhere: "You're in a call on another phone.",
+  in_call_elsewhere: "You’re in a call on another phone.",
   recipient_blocked: "Unblock this person to call them.",
   conversation_read_only: "This account was deleted.",
-  rate_limited: "You've made a lot of calls. Try again in a few minutes."
+  rate_limited: "You’ve made a lot of calls. Try again in a few minutes."
 };
 
 const listNeededDevices = ({ isCameraOn }: CallSession): MediaDevice[] =>

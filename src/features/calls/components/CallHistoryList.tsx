@@ -22,7 +22,7 @@ export const CallHistoryList = ({ isMissedOnly, onPressNew }: Props) => {
   if (history.isPending) return <SkeletonRows />;
   if (!history.data) {
     return (
-      <ErrorState title="Couldn't load calls" onRetry={retry} isRetrying={history.isFetching} />
+      <ErrorState title="Couldn’t load calls" onRetry={retry} isRetrying={history.isFetching} />
     );
   }
   if (history.data.length === 0) {
@@ -30,7 +30,7 @@ export const CallHistoryList = ({ isMissedOnly, onPressNew }: Props) => {
       <EmptyState
         icon={PhoneMissed}
         title="No missed calls"
-        message="Calls you didn't answer will be here, ready to call back."
+        message="Calls you didn’t answer will be here, ready to call back."
       />
     ) : (
       <EmptyState
