@@ -54,7 +54,13 @@ class Message(Table, table=True):
         UniqueConstraint("conversation_id", "sequence", name="uq_message_sequence"),
         UniqueConstraint("conversation_id", "revision", name="uq_message_revision"),
         UniqueConstraint("sender_id", "conversation_id", "client_id", name="uq_message_client_id"),
-        Index("ix_message_conversation_id_id", "conversation_id", "id"),
+        # Partial, so that the planner cannot prefer it for the client_id lookup of every send.
+        Index(
+            "ix_message_searchable",
+            "conversation_id",
+            "id",
+            postgresql_where=text("search_vector IS NOT NULL"),
+        ),
         # A search scans the index once per conversation and would reread a pending list each time.
         Index(
             "ix_message_search_vector",

@@ -74,6 +74,7 @@ def _build_select_recent_matches() -> Select[UUID]:
         SELECT_CANDIDATES.add_columns(col(Message.search_vector))
         .where(
             col(Message.conversation_id) == SCOPES.c.conversation_id,
+            col(Message.search_vector).is_not(None),
             col(Message.id) >= bindparam("oldest_id"),
             col(Message.id) < bindparam("cursor"),
         )

@@ -454,9 +454,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("bulk_batch_id IS NOT NULL"),
     )
     op.create_index(
-        "ix_message_conversation_id_id", "message", ["conversation_id", "id"], unique=False
-    )
-    op.create_index(
         "ix_message_meeting_id",
         "message",
         ["meeting_id"],
@@ -484,6 +481,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_message_searchable",
+        "message",
+        ["conversation_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("search_vector IS NOT NULL"),
     )
     op.create_table(
         "call_participant",
@@ -693,6 +697,11 @@ def downgrade() -> None:
     op.drop_index("ix_call_participant_call_id_user_id", table_name="call_participant")
     op.drop_table("call_participant")
     op.drop_index(
+        "ix_message_searchable",
+        table_name="message",
+        postgresql_where=sa.text("search_vector IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_message_search_vector",
         table_name="message",
         postgresql_using="gin",
@@ -713,7 +722,6 @@ def downgrade() -> None:
         table_name="message",
         postgresql_where=sa.text("meeting_id IS NOT NULL"),
     )
-    op.drop_index("ix_message_conversation_id_id", table_name="message")
     op.drop_index(
         "ix_message_bulk_batch_id",
         table_name="message",
