@@ -9,7 +9,7 @@ const COMMON_MESSAGES: ErrorMessages = {
   network_error: UNREACHABLE,
   timeout: UNREACHABLE,
   disconnected: UNREACHABLE,
-  session_ended: "You've been signed out. Sign in again to continue.",
+  session_ended: "You’ve been signed out. Sign in again to continue.",
   rate_limited: "Too many attempts. Wait a moment and try again.",
   not_found: "This is no longer available."
 };

@@ -5,6 +5,7 @@ import type { KeyValueStorage } from "core/services/platform";
 
 /** Increase this when the data of a persisted query changes shape. */
 const QUERY_CACHE_VERSION = "1";
+const WRITE_THROTTLE_MS = 500;
 
 /** Restores the queries whose key starts with one of `rootKeys`, and then saves their changes. */
 export const persistQueries = (
@@ -16,7 +17,7 @@ export const persistQueries = (
   for (const rootKey of rootKeys) queryClient.setQueryDefaults([rootKey], { gcTime: Infinity });
   const [stop, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key }),
+    persister: createAsyncStoragePersister({ storage, key, throttleTime: WRITE_THROTTLE_MS }),
     buster: QUERY_CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {

@@ -6,9 +6,9 @@ import { stateRestored } from "./actions";
 import type { PersistedSlice } from "./persisted-slice";
 import { createRefusingWriter, createSliceWriter, getStorageKey, readSlice } from "./slice-storage";
 
-const WRITE_ERROR_MESSAGE = "Couldn't save to this phone. Free up some storage and try again.";
+const WRITE_ERROR_MESSAGE = "Couldn’t save to this phone. Free up some storage and try again.";
 const READ_ERROR_MESSAGE =
-  "Couldn't open your saved data, so changes on this phone won't be kept. Restart or update the app.";
+  "Couldn’t open your saved data, so changes on this phone won’t be kept. Restart or update the app.";
 
 export type SliceName = keyof RootState;
 

@@ -89,12 +89,28 @@ export const createSliceWriter = (
   const selectStoredState = (state: object) => slice.getStoredState?.(state as never) ?? state;
   const config: PersistConfig<StoredRecord> = {
     ...createConfig(storage, key),
-    throttle: slice.throttleMs,
     transforms: [createTransform(selectStoredState, null, { whitelist: ["state"] })],
     writeFailHandler: onWriteError
   };
   const persistoid = createPersistoid(config);
-  return { update: (state) => persistoid.update({ _persist, state }), flush: persistoid.flush };
+  let pendingState: object | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // redux-persist's own throttle waits once per field, and its timer outlives a flush.
+  const flush = (): Promise<void> => {
+    clearTimeout(timer);
+    if (pendingState) persistoid.update({ _persist, state: pendingState });
+    timer = pendingState = undefined;
+    return persistoid.flush();
+  };
+
+  return {
+    update: (state) => {
+      pendingState = state;
+      timer ??= setTimeout(flush, slice.throttleMs ?? 0);
+    },
+    flush
+  };
 };
 
 /** Leaves the stored record alone, and reports the first change that is therefore not saved. */

@@ -12,7 +12,7 @@ const ERASURE_MESSAGES: Record<string, string> = {
   device_revoked: "This phone was signed out from another device.",
   account_deleted: "This account was deleted."
 };
-const EXPIRY_MESSAGE = "You've been signed out. Sign in again to continue.";
+const EXPIRY_MESSAGE = "You’ve been signed out. Sign in again to continue.";
 
 const openSession =
   (credentials: Credentials, profile?: OwnProfile): AppThunk =>
