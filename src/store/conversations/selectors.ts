@@ -82,9 +82,10 @@ export const selectConversationAvatar = createSelector(
         ? selectProfile(state, conversation.peer_id)
         : conversation;
       return owner?.avatar_path ?? null;
-    }
+    },
+    (state: RootState, id: string) => selectConversation(state, id)?.read_only ?? false
   ],
-  (id, name, photoPath) => ({ id, name, photoPath })
+  (id, name, photoPath, isAnonymous) => ({ id, name, photoPath, isAnonymous })
 );
 
 /** Undefined until the conversation has been opened or fetched. */
