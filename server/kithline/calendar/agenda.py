@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.calendar.meeting_access import list_attended_meetings
 from kithline.calendar.models import Meeting, Reminder, Todo
+from kithline.calendar.rows import read_rows
 from kithline.calendar.schemas import MeetingPublic, ReminderPublic, TodoPublic
 from kithline.errors import InvalidInputError
 from kithline.follow_ups.models import FollowUp
@@ -39,19 +40,23 @@ async def list_items_in_range(
         viewer_id=user_id,
         limit=None,
     )
-    reminders = await session.exec(
+    reminders = await read_rows(
+        session,
+        ReminderPublic,
         select(Reminder).where(
             Reminder.owner_id == user_id, Reminder.remind_at >= start, Reminder.remind_at < end
-        )
+        ),
     )
-    todos = await session.exec(
+    todos = await read_rows(
+        session,
+        TodoPublic,
         select(Todo).where(
             Todo.owner_id == user_id,
             or_(
                 col(Todo.due_date).between(start.date(), (end - timedelta.resolution).date()),
                 and_(col(Todo.done_at) >= start, col(Todo.done_at) < end),
             ),
-        )
+        ),
     )
     follow_ups = await list_follow_ups(
         session,
@@ -59,12 +64,7 @@ async def list_items_in_range(
         col(FollowUp.due_at) >= start,
         col(FollowUp.due_at) < end,
     )
-    return [
-        *meetings,
-        *map(ReminderPublic.model_validate, reminders),
-        *map(TodoPublic.model_validate, todos),
-        *follow_ups,
-    ]
+    return [*meetings, *reminders, *todos, *follow_ups]
 
 
 async def list_pending_items(
@@ -74,25 +74,24 @@ async def list_pending_items(
     meetings = await list_attended_meetings(
         session, col(Meeting.ends_at) > now, viewer_id=user_id, limit=MAX_UPCOMING_COUNT
     )
-    reminders = await session.exec(
+    reminders = await read_rows(
+        session,
+        ReminderPublic,
         select(Reminder)
         .where(Reminder.owner_id == user_id, Reminder.remind_at > now)
         .order_by(col(Reminder.remind_at))
-        .limit(MAX_UPCOMING_COUNT)
+        .limit(MAX_UPCOMING_COUNT),
     )
-    todos = await session.exec(
+    todos = await read_rows(
+        session,
+        TodoPublic,
         select(Todo).where(
             Todo.owner_id == user_id,
             col(Todo.done_at).is_(None),
             or_(col(Todo.due_date).is_(None), col(Todo.due_date) <= now.date()),
-        )
+        ),
     )
     follow_ups = await list_follow_ups(
         session, col(FollowUp.owner_id) == user_id, col(FollowUp.due_at) > now
     )
-    return [
-        *meetings,
-        *map(ReminderPublic.model_validate, reminders),
-        *map(TodoPublic.model_validate, todos),
-        *follow_ups,
-    ]
+    return [*meetings, *reminders, *todos, *follow_ups]

@@ -1,19 +1,18 @@
 """Who may see a meeting, and what of it."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Select, case
 from sqlmodel import and_, col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from kithline.calendar.models import Invitation, Meeting, MeetingResponse, ResponseStatus
+from kithline.calendar.rows import read_rows
 from kithline.calendar.schemas import MeetingPublic
 from kithline.conversations.models import Membership
 from kithline.errors import NotFoundError
-
-MeetingRow = tuple[Meeting, UUID | None, MeetingResponse | None]
 
 # Like the messages around the card, an invitation is hidden from those who joined after it.
 IS_INVITED = and_(
@@ -22,43 +21,48 @@ IS_INVITED = and_(
 )
 
 
-def select_meeting_rows(viewer_id: UUID, condition: ColumnElement[bool]) -> Select[*MeetingRow]:
+def select_meetings(viewer_id: UUID, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Select the fields of MeetingPublic, as `viewer_id` may see them."""
+    is_owner = col(Meeting.owner_id) == viewer_id
+    own_response = and_(
+        MeetingResponse.meeting_id == Meeting.id, MeetingResponse.user_id == viewer_id
+    )
     return (
-        select(Meeting, Invitation.meeting_id, MeetingResponse)
+        Select(
+            col(Meeting.id),
+            col(Meeting.owner_id),
+            col(Meeting.title),
+            col(Meeting.starts_at),
+            col(Meeting.ends_at),
+            col(Meeting.location),
+            col(Meeting.conversation_id),
+            col(Invitation.meeting_id).is_not(None).label("shared"),
+            case((is_owner, Meeting.notes)).label("notes"),
+            case((is_owner, Meeting.remind_minutes), else_=MeetingResponse.remind_minutes).label(
+                "remind_minutes"
+            ),
+            case((is_owner, ResponseStatus.GOING.value), else_=MeetingResponse.status).label(
+                "response"
+            ),
+        )
         .select_from(Meeting)
         .outerjoin(Invitation, col(Invitation.meeting_id) == Meeting.id)
-        .outerjoin(
-            MeetingResponse,
-            and_(MeetingResponse.meeting_id == Meeting.id, MeetingResponse.user_id == viewer_id),
-        )
-        .where(condition)
+        .outerjoin(MeetingResponse, own_response)
+        .where(*conditions)
     )
-
-
-def present_meeting(row: MeetingRow, viewer_id: UUID) -> MeetingPublic:
-    meeting, invited_meeting_id, response = row
-    fields = meeting.model_dump() | {"shared": invited_meeting_id is not None}
-    if meeting.owner_id == viewer_id:
-        fields["response"] = ResponseStatus.GOING
-    else:
-        fields["notes"] = None
-        fields["response"] = response and response.status
-        fields["remind_minutes"] = response and response.remind_minutes
-    return MeetingPublic.model_validate(fields)
 
 
 async def get_visible_meeting(
     session: AsyncSession, *, meeting_id: UUID, viewer_id: UUID
 ) -> MeetingPublic:
-    is_visible = or_(
-        Meeting.owner_id == viewer_id,
-        exists().where(IS_INVITED, col(Membership.user_id) == viewer_id),
+    is_invited = exists().where(IS_INVITED, col(Membership.user_id) == viewer_id)
+    statement = select_meetings(
+        viewer_id, col(Meeting.id) == meeting_id, or_(Meeting.owner_id == viewer_id, is_invited)
     )
-    statement = select_meeting_rows(viewer_id, is_visible).where(Meeting.id == meeting_id)
-    row = (await session.exec(statement)).first()
-    if row is None:
+    meetings = await read_rows(session, MeetingPublic, statement)
+    if not meetings:
         raise NotFoundError(f"Meeting {meeting_id} does not exist")
-    return present_meeting(row, viewer_id)
+    return meetings[0]
 
 
 async def list_attended_meetings(
@@ -72,12 +76,11 @@ async def list_attended_meetings(
         col(MeetingResponse.status) == ResponseStatus.GOING,
     ):
         statement = (
-            select_meeting_rows(viewer_id, is_attended)
-            .where(*conditions)
+            select_meetings(viewer_id, is_attended, *conditions)
             .order_by(col(Meeting.starts_at), col(Meeting.id))
             .limit(limit)
         )
-        meetings += [present_meeting(row, viewer_id) for row in await session.exec(statement)]
+        meetings += await read_rows(session, MeetingPublic, statement)
     return sorted(meetings, key=lambda meeting: (meeting.starts_at, meeting.id))[:limit]
 
 

@@ -2,21 +2,17 @@ import type { PersistedSlice, RegisterListeners } from "../types";
 import { registerAlertListeners } from "./alert-listeners";
 import { LIST_QUERY_KEY } from "./queries";
 import { registerRefreshListeners } from "./refresh-listeners";
+import { selectedDayReducer } from "./selected-day-slice";
 import { calendarReducer } from "./slice";
 import { registerWriteListeners } from "./write-listeners";
 
 export type { CalendarWrite } from "./calendar-write";
 export { sendCalendarWrite } from "./send-write";
 
-export const calendarReducers = { calendar: calendarReducer };
+export const calendarReducers = { calendar: calendarReducer, selectedDay: selectedDayReducer };
 
 export const calendarPersistence: PersistedSlice[] = [
-  {
-    name: "calendar",
-    scope: "cache",
-    version: 1,
-    getStoredState: ({ selectedDay, ...stored }) => stored
-  }
+  { name: "calendar", scope: "cache", version: 1 }
 ];
 
 export const registerCalendarListeners: RegisterListeners = (startListening) => {

@@ -4,7 +4,7 @@ import type { CalendarEntry } from "../outbox/types";
 import type { RootState } from "../types";
 import type { CalendarWrite } from "./calendar-write";
 
-export const selectSelectedDay = (state: RootState): string | null => state.calendar.selectedDay;
+export const selectSelectedDay = (state: RootState): string | null => state.selectedDay.day;
 
 export const selectUndoableDeletions = (state: RootState): CalendarWrite[] =>
   state.calendar.undoableDeletions;

@@ -3,8 +3,6 @@ import type { CalendarWrite } from "./calendar-write";
 import type { Reminder } from "./items";
 
 type CalendarState = {
-  /** Null follows today, also past midnight. */
-  selectedDay: string | null;
   /** Deletions that enter the outbox once the time to undo them has passed. */
   undoableDeletions: CalendarWrite[];
   /** The reminders whose alerts this phone has handed to the operating system. */
@@ -12,7 +10,6 @@ type CalendarState = {
 };
 
 const initialState: CalendarState = {
-  selectedDay: null,
   undoableDeletions: [],
   scheduledReminders: []
 };
@@ -21,9 +18,6 @@ const slice = createSlice({
   name: "calendar",
   initialState,
   reducers: {
-    daySelected: (state, { payload }: PayloadAction<string | null>) => {
-      state.selectedDay = payload;
-    },
     deletionStarted: (state, { payload }: PayloadAction<CalendarWrite>) => {
       state.undoableDeletions.push(payload);
     },
@@ -38,4 +32,4 @@ const slice = createSlice({
 });
 
 export const calendarReducer = slice.reducer;
-export const { daySelected, deletionStarted, deletionEnded, remindersScheduled } = slice.actions;
+export const { deletionStarted, deletionEnded, remindersScheduled } = slice.actions;

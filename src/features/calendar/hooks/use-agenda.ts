@@ -5,7 +5,7 @@ import { useToday } from "shared/hooks/use-current-time";
 import { filterByKind } from "store/calendar/items";
 import { createMonthQuery } from "store/calendar/queries";
 import { selectSelectedDay } from "store/calendar/selectors";
-import { daySelected } from "store/calendar/slice";
+import { daySelected } from "store/calendar/selected-day-slice";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { buildAgenda, groupItemsByDay, type ItemsByDay } from "../utils/agenda";
 import { createAgendaRows, type AgendaRow } from "../utils/agenda-rows";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Meeting, Reminder, Todo } from "store/calendar/items";
-import { daySelected } from "store/calendar/slice";
+import { daySelected } from "store/calendar/selected-day-slice";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectAccountId } from "store/session/selectors";
 import type { EditorProps } from "../components/editor/ItemForm";
