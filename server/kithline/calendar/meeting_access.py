@@ -1,10 +1,10 @@
 """Who may see a meeting, and what of it."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case
+from sqlalchemy import ColumnElement, Uuid, bindparam, case
+from sqlalchemy import select as select_columns
 from sqlmodel import and_, col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,45 +21,43 @@ IS_INVITED = and_(
 )
 
 
-def select_meetings(viewer_id: UUID, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    """Select the fields of MeetingPublic, as `viewer_id` may see them."""
-    is_owner = col(Meeting.owner_id) == viewer_id
-    own_response = and_(
-        MeetingResponse.meeting_id == Meeting.id, MeetingResponse.user_id == viewer_id
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+IS_OWNER = col(Meeting.owner_id) == VIEWER_ID
+
+# The fields of MeetingPublic, as the viewer may see them.
+SELECT_MEETINGS = (
+    select_columns(
+        col(Meeting.id),
+        col(Meeting.owner_id),
+        col(Meeting.title),
+        col(Meeting.starts_at),
+        col(Meeting.ends_at),
+        col(Meeting.location),
+        col(Meeting.conversation_id),
+        col(Invitation.meeting_id).is_not(None).label("shared"),
+        case((IS_OWNER, Meeting.notes)).label("notes"),
+        case((IS_OWNER, Meeting.remind_minutes), else_=MeetingResponse.remind_minutes).label(
+            "remind_minutes"
+        ),
+        case((IS_OWNER, ResponseStatus.GOING.value), else_=MeetingResponse.status).label(
+            "response"
+        ),
     )
-    return (
-        Select(
-            col(Meeting.id),
-            col(Meeting.owner_id),
-            col(Meeting.title),
-            col(Meeting.starts_at),
-            col(Meeting.ends_at),
-            col(Meeting.location),
-            col(Meeting.conversation_id),
-            col(Invitation.meeting_id).is_not(None).label("shared"),
-            case((is_owner, Meeting.notes)).label("notes"),
-            case((is_owner, Meeting.remind_minutes), else_=MeetingResponse.remind_minutes).label(
-                "remind_minutes"
-            ),
-            case((is_owner, ResponseStatus.GOING.value), else_=MeetingResponse.status).label(
-                "response"
-            ),
-        )
-        .select_from(Meeting)
-        .outerjoin(Invitation, col(Invitation.meeting_id) == Meeting.id)
-        .outerjoin(MeetingResponse, own_response)
-        .where(*conditions)
+    .select_from(Meeting)
+    .outerjoin(Invitation, col(Invitation.meeting_id) == Meeting.id)
+    .outerjoin(
+        MeetingResponse,
+        and_(MeetingResponse.meeting_id == Meeting.id, MeetingResponse.user_id == VIEWER_ID),
     )
+)
 
 
 async def get_visible_meeting(
     session: AsyncSession, *, meeting_id: UUID, viewer_id: UUID
 ) -> MeetingPublic:
     is_invited = exists().where(IS_INVITED, col(Membership.user_id) == viewer_id)
-    statement = select_meetings(
-        viewer_id, col(Meeting.id) == meeting_id, or_(Meeting.owner_id == viewer_id, is_invited)
-    )
-    meetings = await read_rows(session, MeetingPublic, statement)
+    statement = SELECT_MEETINGS.where(col(Meeting.id) == meeting_id, or_(IS_OWNER, is_invited))
+    meetings = await read_rows(session, MeetingPublic, statement, viewer_id=viewer_id)
     if not meetings:
         raise NotFoundError(f"Meeting {meeting_id} does not exist")
     return meetings[0]
@@ -71,16 +69,13 @@ async def list_attended_meetings(
     """Return the earliest meetings that the viewer owns or goes to."""
     meetings: list[MeetingPublic] = []
     # Two statements use an index each, where one with OR would read every user's meetings.
-    for is_attended in (
-        col(Meeting.owner_id) == viewer_id,
-        col(MeetingResponse.status) == ResponseStatus.GOING,
-    ):
+    for is_attended in (IS_OWNER, col(MeetingResponse.status) == ResponseStatus.GOING):
         statement = (
-            select_meetings(viewer_id, is_attended, *conditions)
+            SELECT_MEETINGS.where(is_attended, *conditions)
             .order_by(col(Meeting.starts_at), col(Meeting.id))
             .limit(limit)
         )
-        meetings += await read_rows(session, MeetingPublic, statement)
+        meetings += await read_rows(session, MeetingPublic, statement, viewer_id=viewer_id)
     return sorted(meetings, key=lambda meeting: (meeting.starts_at, meeting.id))[:limit]
 
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Video from "lucide-react-native/icons/video";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles, radius, spacing } from "core/theme";
 import { Button } from "shared/components/Button";
 import { Card } from "shared/components/Card";
@@ -17,12 +17,14 @@ import { findNextMeeting } from "../utils/meetings";
 
 const HORIZON = { hours: 24 };
 const CALL_HORIZON = { hours: 1 };
+const MIN_WIDTH_FOR_TILE = 360;
 
 export const UpNextCard = () => {
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useDateFormat();
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
   const items = usePendingItems().filter(
     (item) => item.kind === "meeting" && Date.parse(item.starts_at) <= now.plus(HORIZON).toMillis()
   );
@@ -37,9 +39,11 @@ export const UpNextCard = () => {
         onPress={() => navigation.navigate("CalendarItem", { kind: "meeting", id: meeting.id })}
         style={styles.summary}
       >
-        <View style={styles.tile}>
-          <Icon icon={CalendarClock} color="accent" />
-        </View>
+        {width / fontScale >= MIN_WIDTH_FOR_TILE && (
+          <View style={styles.tile}>
+            <Icon icon={CalendarClock} color="accent" />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="caption" weight="medium" color="accent" numberOfLines={1}>
             Up next · {formatStart(meeting, now, format)}

@@ -1,12 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useEffect, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useApiClient } from "shared/api";
 import { useToday } from "shared/hooks/use-current-time";
 import { filterByKind } from "store/calendar/items";
 import { createMonthQuery } from "store/calendar/queries";
 import { selectSelectedDay } from "store/calendar/selectors";
-import { daySelected } from "store/calendar/selected-day-slice";
-import { useAppDispatch, useAppSelector } from "store/hooks";
+import { useAppSelector } from "store/hooks";
 import { buildAgenda, groupItemsByDay, type ItemsByDay } from "../utils/agenda";
 import { createAgendaRows, type AgendaRow } from "../utils/agenda-rows";
 import { addMonths, formatDay, getMonthOf, type Day } from "../utils/days";
@@ -15,13 +14,11 @@ import { useMonthItems, type MonthItems } from "./use-calendar-items";
 type DayAgenda = Omit<MonthItems, "items"> & {
   today: Day;
   day: Day;
-  selectDay: (day: Day) => void;
   itemsByDay: ItemsByDay;
   rows: AgendaRow[];
 };
 
 export const useAgenda = (): DayAgenda => {
-  const dispatch = useAppDispatch();
   const client = useApiClient();
   const queryClient = useQueryClient();
   const today = formatDay(useToday());
@@ -35,15 +32,11 @@ export const useAgenda = (): DayAgenda => {
     }
   }, [client, queryClient, month]);
 
-  const selectDay = useCallback(
-    (selected: Day) => void dispatch(daySelected(selected === today ? null : selected)),
-    [dispatch, today]
-  );
   const itemsByDay = useMemo(() => groupItemsByDay(items, month), [items, month]);
   const rows = useMemo(() => {
     const todos = filterByKind(items, "todo");
     return createAgendaRows(buildAgenda(itemsByDay.get(day) ?? [], todos, { day, today }));
   }, [items, itemsByDay, day, today]);
 
-  return { today, day, selectDay, itemsByDay, rows, status, refetch };
+  return { today, day, itemsByDay, rows, status, refetch };
 };

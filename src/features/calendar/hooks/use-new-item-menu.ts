@@ -2,14 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import SquareCheck from "lucide-react-native/icons/square-check";
+import { DateTime } from "luxon";
 import { useDrawer } from "core/drawer";
-import type { Day } from "../utils/days";
+import { selectSelectedDay } from "store/calendar/selectors";
+import { useAppStore } from "store/hooks";
+import { formatDay } from "../utils/days";
 
-export const useNewItemMenu = (day: Day): (() => void) => {
+export const useNewItemMenu = (): (() => void) => {
   const navigation = useNavigation();
   const { showMenu } = useDrawer();
+  const store = useAppStore();
 
-  return () =>
+  return () => {
+    const day = selectSelectedDay(store.getState()) ?? formatDay(DateTime.now());
     showMenu({
       title: "New",
       actions: [
@@ -33,4 +38,5 @@ export const useNewItemMenu = (day: Day): (() => void) => {
         }
       ]
     });
+  };
 };

@@ -5,6 +5,8 @@ import { COMPACT_FONT_SCALE, createThemedStyles, MIN_TOUCH_SIZE, radius } from "
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { parseDate } from "shared/utils/date-format";
+import { selectSelectedDay } from "store/calendar/selectors";
+import { useAppSelector } from "store/hooks";
 
 type Props = {
   date?: DateData;
@@ -17,15 +19,21 @@ type Props = {
 
 export const DayCell = ({ date, state, marking = {}, onPress }: Props) => {
   const styles = useStyles();
+  const { today: isToday, dots = [] } = marking;
+  // Each cell subscribes for itself, so that a change of day renders two cells and not the grid.
+  const isSelected = useAppSelector((root) => {
+    const selectedDay = selectSelectedDay(root);
+    return selectedDay ? selectedDay === date?.dateString : isToday;
+  });
   if (!date) return null;
-  const { selected = false, today, dots = [] } = marking;
   const label = [
-    today && "Today",
+    isToday && "Today",
     parseDate(date.dateString).toFormat("cccc, MMMM d"),
     ...dots.map(({ key }) => key),
-    selected && "selected"
+    isSelected && "selected"
   ];
-  const restingColor = state === "disabled" ? "placeholder" : "text";
+  const monthColor = state === "disabled" ? "placeholder" : "text";
+  const restingColor = isToday ? "accent" : monthColor;
 
   return (
     <Touchable
@@ -33,10 +41,10 @@ export const DayCell = ({ date, state, marking = {}, onPress }: Props) => {
       onPress={() => onPress?.(date)}
       style={styles.cell}
     >
-      <View style={[styles.tile, today && styles.today, selected && styles.selected]}>
+      <View style={[styles.tile, isToday && styles.today, isSelected && styles.selected]}>
         <Text
-          weight={selected || today ? "semibold" : "medium"}
-          color={selected ? "onPrimary" : today ? "accent" : restingColor}
+          weight={isSelected || isToday ? "semibold" : "medium"}
+          color={isSelected ? "onPrimary" : restingColor}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.number}
         >

@@ -4,12 +4,13 @@ import { spacing } from "core/theme";
 import { EmptyState } from "shared/components/EmptyState";
 import { Notice } from "shared/components/Notice";
 import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
+import { useNewItemMenu } from "../../hooks/use-new-item-menu";
 
 const TITLE = "Nothing planned";
 
 /** On a short screen, the space below the month grid fits only one line. */
-export const EmptyDay = ({ onAdd }: { onAdd: () => void }) => {
-  const action = { label: "Add a plan", onPress: onAdd };
+export const EmptyDay = () => {
+  const action = { label: "Add a plan", onPress: useNewItemMenu() };
   if (useIsCompactHeight()) {
     return <Notice icon={CalendarCheck} message={TITLE} action={action} style={styles.notice} />;
   }

@@ -1,11 +1,13 @@
-import { useCallback, useMemo } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { View } from "react-native";
-import { Calendar, type DateData } from "react-native-calendars";
+import { Calendar } from "react-native-calendars";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createThemedStyles, useTheme, type ColorName } from "core/theme";
 import { useDateFormat } from "shared/hooks/use-date-format";
+import { daySelected } from "store/calendar/selected-day-slice";
+import { useAppDispatch } from "store/hooks";
 import { getDotKinds, type DotKind, type ItemsByDay } from "../../utils/agenda";
-import { addMonths, getMonthOf, type Day } from "../../utils/days";
+import { addMonths, getMonthOf, type Day, type Month } from "../../utils/days";
 import { DayCell } from "./DayCell";
 import { MonthHeader } from "./MonthHeader";
 
@@ -20,36 +22,38 @@ const DOTS: Record<DotKind, { name: string; color: ColorName }> = {
 
 const NoHeader = () => null;
 
-type Props = { today: Day; day: Day; itemsByDay: ItemsByDay; onSelect: (day: Day) => void };
+type Props = { today: Day; month: Month; itemsByDay: ItemsByDay };
 
-export const MonthGrid = ({ today, day, itemsByDay, onSelect }: Props) => {
+export const MonthGrid = memo(function MonthGrid({ today, month, itemsByDay }: Props) {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { firstWeekday } = useDateFormat();
-  const month = getMonthOf(day);
 
-  // The library redraws a day only when its marking or one of these values changes.
+  // The library redraws all of its days when `theme` or `onDayPress` changes.
   const theme = useMemo(
     () => ({ calendarBackground: colors.transparent, weekVerticalMargin: 0 }),
     [colors]
   );
-  const selectDate = useCallback(({ dateString }: DateData) => onSelect(dateString), [onSelect]);
-  const selectToday = useCallback(() => onSelect(today), [onSelect, today]);
-  const moveMonth = useCallback(
-    (monthCount: number) => {
-      const target = addMonths(month, monthCount);
-      onSelect(target === getMonthOf(today) ? today : `${target}-01`);
-    },
-    [month, today, onSelect]
+  const selectDate = useCallback(
+    ({ dateString }: { dateString: Day }) =>
+      void dispatch(daySelected(dateString === today ? null : dateString)),
+    [dispatch, today]
   );
 
+  const selectToday = () => selectDate({ dateString: today });
+  const moveMonth = (monthCount: number) => {
+    const target = addMonths(month, monthCount);
+    selectDate({ dateString: target === getMonthOf(today) ? today : `${target}-01` });
+  };
+
   const markedDates = Object.fromEntries(
-    [...itemsByDay.keys(), today, day].map((markedDay) => {
-      const dots = getDotKinds(itemsByDay.get(markedDay) ?? []).map((kind) => ({
+    [...itemsByDay.keys(), today].map((day) => {
+      const dots = getDotKinds(itemsByDay.get(day) ?? []).map((kind) => ({
         key: DOTS[kind].name,
         color: colors[DOTS[kind].color]
       }));
-      return [markedDay, { dots, today: markedDay === today, selected: markedDay === day }];
+      return [day, { dots, today: day === today }];
     })
   );
 
@@ -81,7 +85,7 @@ export const MonthGrid = ({ today, day, itemsByDay, onSelect }: Props) => {
       </GestureDetector>
     </View>
   );
-};
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { paddingBottom: 2, borderBottomWidth: 1, borderBottomColor: colors.divider }

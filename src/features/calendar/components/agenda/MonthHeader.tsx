@@ -1,6 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { COMPACT_FONT_SCALE, spacing } from "core/theme";
 import { Chip } from "shared/components/Chip";
@@ -12,7 +11,7 @@ import type { Month } from "../../utils/days";
 
 type Props = { month: Month; onPressToday: () => void; onMove: (monthCount: number) => void };
 
-export const MonthHeader = memo(function MonthHeader({ month, onPressToday, onMove }: Props) {
+export const MonthHeader = ({ month, onPressToday, onMove }: Props) => {
   const weekStart = useDateFormat().getStartOfWeek(month);
   return (
     <>
@@ -56,7 +55,7 @@ export const MonthHeader = memo(function MonthHeader({ month, onPressToday, onMo
       </View>
     </>
   );
-});
+};
 
 const styles = StyleSheet.create({
   controls: {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import { memo, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, spacing, type ColorName } from "core/theme";
 import { Icon, type IconComponent } from "shared/components/Icon";
@@ -8,9 +8,20 @@ import type { CalendarItem } from "store/calendar/items";
 import { useItemPress } from "../../hooks/use-item-press";
 import { SyncCaption } from "../SyncCaption";
 
+type RowIconProps = { glyph: IconComponent; color: ColorName };
+
+// A recycled row usually keeps its icon, which is the slowest part of it to render.
+const RowIcon = memo(function RowIcon({ glyph, color }: RowIconProps) {
+  return (
+    <View style={styles.icon}>
+      <Icon icon={glyph} size={18} color={color} />
+    </View>
+  );
+});
+
 type Props = PropsWithChildren<{
   item: CalendarItem;
-  icon?: { glyph: IconComponent; color: ColorName };
+  icon?: RowIconProps;
   isMuted?: boolean;
 }>;
 
@@ -19,11 +30,7 @@ export const RowBody = ({ item, icon, isMuted, children }: Props) => {
   const isDone = item.kind === "todo" && item.done;
   return (
     <Touchable {...useItemPress(item)} style={styles.body}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon.glyph} size={18} color={icon.color} />
-        </View>
-      )}
+      {icon && <RowIcon {...icon} />}
       <View style={styles.texts}>
         <Text
           weight="medium"
