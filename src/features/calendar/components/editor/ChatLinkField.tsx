@@ -16,7 +16,8 @@ export const ChatLinkField = () => {
   const { values, initialValues, setValues, setFieldValue } = useFormikContext<Meeting>();
   const { openDrawer } = useDrawer();
   const chat = useLinkedChat(values.conversation_id);
-  const isAlreadyShared = initialValues.shared;
+  const isLinked = values.conversation_id !== null;
+  const isAlreadyShared = initialValues.shared && chat !== null;
 
   // Choosing another chat must not carry the invitation over to people it was not meant for.
   const linkChat = (conversation_id: string | null) =>
@@ -33,7 +34,7 @@ export const ChatLinkField = () => {
         <FieldButton
           label="Linked chat"
           icon={MessageSquare}
-          value={chat?.title ?? "None"}
+          value={chat?.title ?? (isLinked ? "A chat you left" : "None")}
           isPlaceholder={!chat}
           disabled={isAlreadyShared}
           onPress={() =>
@@ -41,7 +42,7 @@ export const ChatLinkField = () => {
           }
           style={styles.button}
         />
-        {chat && !isAlreadyShared && (
+        {isLinked && !isAlreadyShared && (
           <IconButton
             icon={X}
             iconSize={20}

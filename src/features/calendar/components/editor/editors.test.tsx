@@ -85,6 +85,16 @@ describe("MeetingEditor", () => {
     expect(screen.getByRole("switch")).not.toBeChecked();
   });
 
+  test("a chat that the user has left can be unlinked", async () => {
+    const editor = (
+      <MeetingEditor initialItem={{ ...meeting, conversation_id: "left", shared: true }} isNew />
+    );
+    const { getWrites } = await renderWithCalendar(editor);
+    await pressButton("Unlink chat");
+    await pressSave();
+    expect(getWrites()).toMatchObject([{ item: { conversation_id: null, shared: false } }]);
+  });
+
   test("leaving an edited form asks first", async () => {
     await renderWithCalendar(<MeetingEditor initialItem={meeting} />);
     await fillField("Notes", "Bring the numbers");
