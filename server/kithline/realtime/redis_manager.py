@@ -1,4 +1,5 @@
 import logging
+from collections.abc import AsyncIterator
 
 import socketio
 from redis.asyncio import Redis
@@ -14,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 
 class BufferedRedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[misc]
-    """Publishes in the background, in order and pipelined.
+    """Publishes in the background, in order and in batches.
 
     The base class awaits Redis in every emit, so a stalled Redis would stall every sender.
     An event that cannot be published is dropped, and clients catch up by revision.
@@ -47,12 +48,17 @@ class BufferedRedisManager(socketio.AsyncRedisManager, LocalManager):  # type: i
             self._is_publishing = False
 
     async def _publish_batch(self, messages: list[str]) -> None:
-        pipeline = self._publisher.pipeline(transaction=False)
-        for message in messages:
-            pipeline.publish(CHANNEL, message)
         try:
-            await pipeline.execute()
+            # One line per message: compact JSON contains no line break.
+            await self._publisher.publish(CHANNEL, "\n".join([self.host_id, *messages]))
         except RedisError as error:
             logger.warning(
                 "Dropped %d events: Redis raised %s", len(messages), type(error).__name__
             )
+
+    async def _listen(self) -> AsyncIterator[bytes]:
+        async for batch in super()._listen():
+            host_id, *messages = batch.split(b"\n")
+            if host_id.decode() != self.host_id:
+                for message in messages:
+                    yield message

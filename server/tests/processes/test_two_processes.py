@@ -31,7 +31,7 @@ async def receive_call_state(socket, state):
 
 async def test_messages_reach_the_other_process_in_order(sockets, chat):
     ana_socket, priya_socket = sockets
-    bodies = [str(number) for number in range(50)]
+    bodies = [f"line {number}\nnext line" for number in range(50)]
 
     for body in bodies:
         await ana_socket.emit("message:send", build_message(chat, body))
