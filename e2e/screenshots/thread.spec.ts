@@ -3,6 +3,7 @@ import {
   createAccount,
   createDirectChat,
   createGroupChat,
+  DEMO_ACCOUNT,
   expect,
   openChat,
   postMessage,
@@ -19,6 +20,7 @@ import {
   openThread,
   postNotes,
   pressDrawerButton,
+  scrollMessages,
   sendText
 } from "../thread/thread-page";
 
@@ -183,4 +185,37 @@ test("loading, error and removed", async ({ openPhone }) => {
   await ana.api.delete(`/conversations/${chatId}/members/${daniel.id}`);
   await expect(page.getByText("You’re no longer in this chat")).toBeVisible();
   await captureScreen(page, "thread-removed");
+});
+
+test("missed call", async ({ openPhone }) => {
+  const page = await openThread(openPhone(DEMO_ACCOUNT), "Sofia Marino");
+  await expect(page.getByRole("button", { name: "Call back" })).toBeVisible();
+  await captureScreen(page, "thread-missed-call", { small: true });
+});
+
+test("empty chat", async ({ openPhone }) => {
+  const { ana, ben } = await createAcquaintances();
+  const page = await openPhone(ana, {
+    prepare: (page) =>
+      page.route(MESSAGES_URL, async (route) => {
+        const json = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...json, items: [] } });
+      })
+  });
+  await openChat(page, ben.name);
+  await expect(page.getByText("No messages yet")).toBeVisible();
+  await captureScreen(page, "thread-empty", { small: true });
+});
+
+test("an older page that fails to load", async ({ openPhone }) => {
+  const { ana, daniel, priya } = await createLaunchTeam();
+  await postNotes(ana, await createGroupChat(ana, "Notes", [daniel, priya]), 60);
+  const page = await openThread(openPhone(ana), "Notes");
+  await page.route(MESSAGES_URL, (route) => route.abort());
+
+  await expect(async () => {
+    await scrollMessages(page, -1_000);
+    await expect(page.getByText("Couldn’t load more")).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await captureScreen(page, "thread-paging-error");
 });

@@ -1,4 +1,11 @@
-import { expect, postMessage, pressButton, test } from "../support";
+import {
+  createAccount,
+  createDirectChat,
+  expect,
+  postMessage,
+  pressButton,
+  test
+} from "../support";
 import {
   createAcquaintances,
   getMessage,
@@ -43,16 +50,14 @@ test("a thread opens at the first unread message, and pages forward to the newes
 test("a message that arrives while the user pages back waits behind the button", async ({
   openPhone
 }) => {
-  const { ana, ben, chatId } = await createAcquaintances();
-  const page = await openThread(openPhone(ana), ben.name);
-  await pressButton(page, "Back");
+  const [ana, ben] = await Promise.all([createAccount("Ana Reyes"), createAccount("Ben Okafor")]);
+  const chatId = await createDirectChat(ana, ben);
   await postNotes(ana, chatId, 120);
-  await page.reload();
-  await openThread(Promise.resolve(page), ben.name);
+  const page = await openThread(openPhone(ana), ben.name);
 
   await expect(async () => {
     await scrollMessages(page, -1_000);
-    await expect(getMessage(page, "Are you free on Friday?")).toBeInViewport({ timeout: 300 });
+    await expect(getMessage(page, "Note 1.")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
   await postMessage(ben, chatId, "That is a lot of notes");
   await pressButton(page, "Jump to newest, 1 unread");

@@ -6,6 +6,7 @@ import {
   postMessage,
   pressButton,
   pressLong,
+  swipeLeft,
   test
 } from "../support";
 import {
@@ -25,11 +26,7 @@ test("a swipe starts a reply, which the other phone shows with its quote", async
   const anaPage = await openThread(openPhone(ana), ben.name);
   const benPage = await openThread(openPhone(ben), ana.name);
 
-  await getMessage(anaPage, "After six, yes").hover({ position: { x: 340, y: 20 } });
-  await anaPage.mouse.down();
-  const box = await getMessage(anaPage, "After six, yes").boundingBox();
-  await anaPage.mouse.move(200, (box?.y ?? 0) + 20, { steps: 5 });
-  await anaPage.mouse.up();
+  await swipeLeft(getMessage(anaPage, "After six, yes"));
   await expect(anaPage.getByText(/Replying to .Ben Okafor/)).toBeVisible();
   await sendText(anaPage, "Seven, then");
 
