@@ -53,7 +53,7 @@ test("chat list before its first load", async ({ openPhone }) => {
 
   await page.route(CONVERSATIONS_URL, (route) => route.abort());
   await page.reload();
-  await expect(page.getByText("Can’t load your chats")).toBeVisible();
+  await expect(page.getByText("Couldn’t load your chats")).toBeVisible();
   await captureScreen(page, "chats-error");
 
   await page.route(CONVERSATIONS_URL, (route) => route.continue());
@@ -68,7 +68,7 @@ test("chat list before its first load", async ({ openPhone }) => {
   await captureScreen(page, "new-chat-not-found");
   await page.context().setOffline(true);
   await page.getByRole("searchbox").fill("someone@example.com");
-  await expect(page.getByText("Can’t search right now")).toBeVisible();
+  await expect(page.getByText("Couldn’t search")).toBeVisible();
   await captureScreen(page, "new-chat-offline");
 });
 

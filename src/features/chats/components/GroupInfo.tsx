@@ -19,7 +19,7 @@ import { MemberRow } from "./MemberRow";
 const MembersPlaceholder = ({ conversationId }: { conversationId: string }) => {
   const { mutate, isPending } = useSynchronization(conversationId);
   if (useAppSelector(selectIsConnected)) return <SkeletonRows rowCount={3} />;
-  return <ErrorState title="Can’t load the members" onRetry={mutate} isRetrying={isPending} />;
+  return <ErrorState title="Couldn’t load the members" onRetry={mutate} isRetrying={isPending} />;
 };
 
 export const GroupInfo = ({ conversation }: { conversation: CachedConversation }) => {

@@ -5,6 +5,8 @@ import { getErrorMessage } from "shared/api";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
 import { SkeletonRows } from "shared/components/SkeletonRows";
+import { useAppSelector } from "store/hooks";
+import { selectOwnProfile } from "store/session/selectors";
 import type { PeopleSearch } from "../hooks/use-people-search";
 
 const LOOKUP_ERROR_MESSAGES = {
@@ -13,14 +15,24 @@ const LOOKUP_ERROR_MESSAGES = {
 
 export const NoPeopleFound = ({ query, search }: { query: string; search: PeopleSearch }) => {
   const invite = useInvite();
+  const profile = useAppSelector(selectOwnProfile);
 
   if (search.isLookingUp) return <SkeletonRows rowCount={1} />;
   if (search.lookupError) {
     return (
       <ErrorState
-        title="Can’t search right now"
+        title="Couldn’t search"
         message={getErrorMessage(search.lookupError, LOOKUP_ERROR_MESSAGES)}
         onRetry={search.retryLookup}
+      />
+    );
+  }
+  if (search.address && [profile?.email, profile?.phone_e164].includes(search.address)) {
+    return (
+      <EmptyState
+        icon={UserRoundSearch}
+        title="That’s you"
+        message="Type the email address or phone number of someone else."
       />
     );
   }
@@ -29,7 +41,7 @@ export const NoPeopleFound = ({ query, search }: { query: string; search: People
       <EmptyState
         icon={UserRoundSearch}
         title="Not on Kithline yet"
-        message={`No one else here uses ${query}.`}
+        message={`No one here uses ${query}.`}
         action={{ label: "Invite", icon: Share, variant: "secondary", onPress: invite }}
       />
     );

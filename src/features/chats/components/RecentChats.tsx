@@ -28,7 +28,7 @@ export const RecentChats = memo(function RecentChats() {
   if (status === "error") {
     return (
       <ErrorState
-        title="Can’t load your chats"
+        title="Couldn’t load your chats"
         onRetry={synchronization.mutate}
         isRetrying={synchronization.isPending}
       />

@@ -6,26 +6,27 @@ import { Avatar } from "shared/components/Avatar";
 import { IconButton } from "shared/components/IconButton";
 import { TopBar } from "shared/components/TopBar";
 import { Touchable } from "shared/components/Touchable";
+import { selectIsConnected } from "store/connection/selectors";
 import { useAppSelector } from "store/hooks";
 import { selectOwnProfile } from "store/session/selectors";
 import { useNewMenu } from "../hooks/use-new-menu";
 
 type Props = {
   title: string;
-  subtitle?: string;
   /** Replaces the common New drawer. */
   onPressNew?: () => void;
 };
 
-export const TabTopBar = ({ title, subtitle, onPressNew }: Props) => {
+export const TabTopBar = ({ title, onPressNew }: Props) => {
   const navigation = useNavigation();
   const profile = useAppSelector(selectOwnProfile);
+  const isConnected = useAppSelector(selectIsConnected);
   const showNewMenu = useNewMenu();
 
   return (
     <TopBar
       title={title}
-      subtitle={subtitle}
+      subtitle={isConnected ? undefined : "Connecting…"}
       leading={
         <IconButton
           icon={Plus}

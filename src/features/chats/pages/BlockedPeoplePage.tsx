@@ -32,7 +32,7 @@ const BlockedPeople = () => {
   if (isLoading) return <SkeletonRows rowCount={3} />;
   if (!people)
     return (
-      <ErrorState title="Can’t load blocked people" onRetry={refetch} isRetrying={isFetching} />
+      <ErrorState title="Couldn’t load blocked people" onRetry={refetch} isRetrying={isFetching} />
     );
   if (people.length === 0) {
     return (

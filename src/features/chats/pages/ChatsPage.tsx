@@ -1,20 +1,17 @@
 import { useState } from "react";
 import { Screen } from "shared/components/Screen";
 import { SearchField } from "shared/components/SearchField";
-import { useAppSelector } from "store/hooks";
-import { selectConnectionLabel } from "../utils/connection-label";
 import { ChatSearchResults } from "../components/ChatSearchResults";
 import { RecentChats } from "../components/RecentChats";
 import { TabTopBar } from "../components/TabTopBar";
 
 export const ChatsPage = () => {
   const [searchText, setSearchText] = useState("");
-  const connectionLabel = useAppSelector(selectConnectionLabel);
   const query = searchText.trim();
 
   return (
     <Screen hasBottomInset={false}>
-      <TabTopBar title="Chats" subtitle={connectionLabel} />
+      <TabTopBar title="Chats" />
       <SearchField
         placeholder="Search chats and messages"
         value={searchText}
