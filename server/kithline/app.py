@@ -101,4 +101,5 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     await asyncio.gather(*tasks, return_exceptions=True)
     await context.realtime.close()
     await asyncio.gather(context.push.close(), context.mail.close())
+    await context.message_writer.release_connection()
     await context.database.close()

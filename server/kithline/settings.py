@@ -23,7 +23,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    database_pool_size: PositiveInt = 10
+    # The message writer keeps one connection for itself.
+    database_pool_size: int = Field(default=10, ge=2)
 
 
 class Settings(DatabaseSettings):

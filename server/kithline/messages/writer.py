@@ -5,7 +5,7 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kithline.batching import Batcher
@@ -84,6 +84,8 @@ class MessageWriter:
     def __init__(self, *, database: Database, clock: Clock) -> None:
         self._database = database
         self._clock = clock
+        # Kept between batches: a pool checkout would add about a tenth to a message's latency.
+        self._connection: AsyncConnection | None = None
         self._batcher = Batcher(
             self._write_batch, get_key=attrgetter("conversation_id"), max_batch_size=MAX_BATCH_SIZE
         )
@@ -92,11 +94,17 @@ class MessageWriter:
         """Return None when the draft needs a transaction of its own, which applies every rule."""
         return await self._batcher.submit(draft) if is_plain_text(draft) else None
 
+    async def release_connection(self) -> None:
+        connection, self._connection = self._connection, None
+        if connection:
+            await connection.close()
+
     async def _write_batch(self, drafts: Sequence[MessageDraft]) -> list[WrittenMessage | None]:
         try:
-            async with self._database.connect_autocommit() as connection:
-                return await insert_messages(connection, drafts, self._clock.now())
-        except DBAPIError as error:
+            self._connection = self._connection or await self._database.connect_autocommit()
+            return await insert_messages(self._connection, drafts, self._clock.now())
+        except (SQLAlchemyError, OSError) as error:
             # One draft, such as that of an account being deleted, must not fail the others.
             logger.warning("Batch of %d messages failed: %s", len(drafts), type(error).__name__)
+            await self.release_connection()
             return [None] * len(drafts)

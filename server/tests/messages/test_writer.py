@@ -108,6 +108,20 @@ async def test_no_message_follows_the_removal_of_its_sender(ana, ben, group, con
         await add_member(ana, group, ben)
 
 
+async def test_send_succeeds_after_the_writer_loses_its_connection(ana, chat, context, session):
+    await send_message(context, build_draft(ana, chat))
+    await session.exec(
+        text(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND query LIKE 'WITH accepted%'"
+        )
+    )
+
+    await send_message(context, build_draft(ana, chat))
+
+    assert (await context.message_writer.try_write(build_draft(ana, chat))).message.sequence == 3
+
+
 async def test_bulk_batch_id_is_shown_to_the_sender_only(ana, ben, chat, context):
     sender, recipient = await ana.connect(), await ben.connect()
     batch_id = uuid4()
