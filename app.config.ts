@@ -15,6 +15,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
+      // iOS asks when WebRTC tries a peer's address on the same network.
+      NSLocalNetworkUsageDescription:
+        "Kithline connects your calls directly when you and the other person are on the same Wi-Fi.",
       NSPhotoLibraryUsageDescription:
         "Kithline opens your photos so you can send one or set it as a profile or group picture.",
       NSPhotoLibraryAddUsageDescription: "Kithline saves the photos you choose to keep."

@@ -1,10 +1,12 @@
 const { withInfoPlist } = require("expo/config-plugins");
 
-/** "voip" lets PushKit launch the app, and "audio" keeps a call running in the background. */
+/**
+ * "voip" lets PushKit launch the app, and "audio" keeps a call running in the background. This
+ * replaces the list, because expo-task-manager adds "fetch", and App Review rejects unused modes.
+ */
 const withCallBackgroundModes = (config) =>
   withInfoPlist(config, (mod) => {
-    const modes = mod.modResults.UIBackgroundModes ?? [];
-    mod.modResults.UIBackgroundModes = [...new Set([...modes, "audio", "voip"])];
+    mod.modResults.UIBackgroundModes = ["audio", "voip"];
     return mod;
   });
 

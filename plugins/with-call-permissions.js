@@ -15,10 +15,13 @@ const DIALER_PERMISSIONS = [
   "android.permission.READ_PHONE_STATE"
 ];
 
+// The WebRTC plugin adds this. The app draws no overlay, and debug builds declare it themselves.
+const OVERLAY_PERMISSION = "android.permission.SYSTEM_ALERT_WINDOW";
+
 const withCallPermissions = (config) =>
   AndroidConfig.Permissions.withBlockedPermissions(
     AndroidConfig.Permissions.withPermissions(config, REQUIRED_PERMISSIONS),
-    DIALER_PERMISSIONS
+    [...DIALER_PERMISSIONS, OVERLAY_PERMISSION]
   );
 
 module.exports = { withCallPermissions };
