@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
-import { AppState } from "react-native";
+import { AppRegistry, AppState } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent } from "core/services/calls/system-calls";
 import callKeep from "testing/fake-callkeep";
@@ -23,6 +23,8 @@ jest.mock("expo-notifications", () => ({
   setNotificationChannelAsync: jest.fn()
 }));
 jest.useFakeTimers();
+
+const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
 
 const CALL = { callId: "id", title: "Ben", media: "audio" } as const;
 
@@ -72,6 +74,46 @@ it("keeps the background task running until the call has ended", async () => {
   await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
 
   expect(onFinish).toHaveBeenCalled();
+});
+
+describe("the headless task that keeps timers running", () => {
+  const runActiveCallTask = (): jest.Mock => {
+    const onFinish = jest.fn();
+    const provideTask = registerHeadlessTask.mock.lastCall![1];
+    void provideTask()({ callUUID: "id" }).then(onFinish);
+    return onFinish;
+  };
+
+  it("keeps running during the call", async () => {
+    createSubscribedCalls().calls.start(CALL);
+
+    const onFinish = runActiveCallTask();
+    await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+
+    expect(onFinish).not.toHaveBeenCalled();
+  });
+
+  it("finishes after the call has ended", async () => {
+    const { calls } = createSubscribedCalls();
+    calls.start(CALL);
+    const onFinish = runActiveCallTask();
+
+    calls.end("id", "ended");
+    await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+
+    expect(onFinish).toHaveBeenCalled();
+  });
+
+  it("finishes at once when the call ended before the task started", async () => {
+    const { calls } = createSubscribedCalls();
+    calls.start(CALL);
+    calls.end("id", "ended");
+
+    const onFinish = runActiveCallTask();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onFinish).toHaveBeenCalled();
+  });
 });
 
 it("rings and posts a notification for an incoming call", async () => {

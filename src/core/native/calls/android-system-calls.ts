@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
-import { AppState } from "react-native";
+import { AppRegistry, AppState } from "react-native";
 import RNCallKeep from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent, SystemCalls } from "core/services/calls/system-calls";
@@ -8,6 +8,8 @@ import { createRinger, getActionEvent, getPushedCallId } from "./android-ringer"
 import { CALL_HANDLE, createEventQueue, forwardCallActions, reportCallEnded } from "./callkeep";
 
 const BACKGROUND_TASK_NAME = "incoming-call";
+/** The patched callkeep starts this headless task in `setCurrentCallActive`. */
+const ACTIVE_CALL_TASK_NAME = "RNCallKeepActiveCall";
 /** Time for the store to tell the server about a decline, before the runtime may be destroyed. */
 export const TASK_LINGER_MS = 15_000;
 
@@ -41,8 +43,17 @@ export const createAndroidSystemCalls = (): SystemCalls => {
   const { emit, subscribe } = createEventQueue();
   const ringer = createRinger();
   const incomingCallIds = new Set<string>();
+  let startedCallId: string | null = null;
   let connectedCallId: string | null = null;
   let runningTasks: { callId: string; finish: () => void }[] = [];
+
+  const waitForCallEnd = (callId: string) =>
+    new Promise<void>((finish) => runningTasks.push({ callId, finish }));
+
+  // In the background, timers run only during a task. Token renewal and reconnection need them.
+  AppRegistry.registerHeadlessTask(ACTIVE_CALL_TASK_NAME, () => async ({ callUUID }) => {
+    if (callUUID === startedCallId) await waitForCallEnd(callUUID);
+  });
 
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(
     BACKGROUND_TASK_NAME,
@@ -50,10 +61,9 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       const event = getTaskEvent(data);
       if (!event || !("callId" in event)) return;
       // A headless runtime is destroyed when its last task finishes, so this lasts until `end`.
-      await new Promise<void>((finish) => {
-        runningTasks.push({ callId: event.callId, finish });
-        emit(event);
-      });
+      const callEnd = waitForCallEnd(event.callId);
+      emit(event);
+      await callEnd;
     }
   );
   void Notifications.registerTaskAsync(BACKGROUND_TASK_NAME);
@@ -80,6 +90,7 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       ringer.start(call);
     },
     start: ({ callId, title, media }) => {
+      startedCallId = callId;
       ringer.stop(callId);
       if (!incomingCallIds.has(callId)) {
         return RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
@@ -96,6 +107,7 @@ export const createAndroidSystemCalls = (): SystemCalls => {
     end: (callId, reason) => {
       ringer.stop(callId);
       incomingCallIds.delete(callId);
+      if (callId === startedCallId) startedCallId = null;
       if (callId === connectedCallId) connectedCallId = null;
       reportCallEnded(callId, reason);
       for (const task of runningTasks) {
