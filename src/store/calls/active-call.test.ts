@@ -1,3 +1,4 @@
+import { tapHandled } from "store/notifications/slice";
 import { signOut } from "store/session/thunks";
 import {
   buildFinishedCall,
@@ -192,4 +193,12 @@ it("releases the devices at sign-out", async () => {
   await store.dispatch(signOut());
 
   expect(services.callTransport).toMatchObject({ room: null, isMuted: true, isCameraOn: false });
+});
+
+it("minimizes when a tapped notification opens a screen", async () => {
+  const context = await createActiveContext();
+
+  context.store.dispatch(tapHandled());
+
+  expect(context.getSession()?.isMinimized).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { tapHandled } from "store/notifications/slice";
 import {
   ACTIVE,
   buildCall,
@@ -185,4 +186,13 @@ it("registers the VoIP token with the server", async () => {
 
   const bodies = http.getRequests("PUT /devices/current").map(({ body }) => body);
   expect(bodies).toContainEqual({ platform: "ios", voip_token: "voip" });
+});
+
+it("stays on screen when a tapped notification opens a screen", async () => {
+  const context = await createCallContext();
+  receiveRing(context);
+
+  context.store.dispatch(tapHandled());
+
+  expect(context.getSession()?.isMinimized).toBe(false);
 });

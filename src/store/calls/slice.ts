@@ -1,6 +1,7 @@
 import { createSlice, nanoid, type PayloadAction } from "@reduxjs/toolkit";
 import { IDLE_TRANSPORT_STATE, type TransportState } from "core/services/calls/call-transport";
 import type { CallPublic } from "shared/api/generated";
+import { tapHandled } from "../notifications/slice";
 import type { Call, CallMedia, CallSession, SessionEndReason } from "./types";
 
 type CallsState = {
@@ -81,7 +82,12 @@ const slice = createSlice({
     transportChanged: (state, { payload }: PayloadAction<TransportState>) => {
       state.transport = payload;
     }
-  }
+  },
+  // The screen that a notification opens would be hidden behind the call.
+  extraReducers: (builder) =>
+    builder.addCase(tapHandled, ({ session }) => {
+      if (session?.phase === "joined") session.isMinimized = true;
+    })
 });
 
 export const callsReducer = slice.reducer;
