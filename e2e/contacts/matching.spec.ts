@@ -102,3 +102,15 @@ test("a contact can be linked to an account by email", async ({ openPhone }) => 
 
   await expect(getPersonRow(page, "Noor Haddad")).toContainText("Linked by you");
 });
+
+test("a chat partner who deletes their account loses the badge", async ({ openPhone }) => {
+  const [ana, carmen] = [await createAccount("Ana"), await createUser("Carmen Rivera")];
+  await postMessage(carmen, await createDirectChat(carmen, ana), "Call me");
+  const page = await openPhone(ana, withContacts([{ name: "Mom", phone: carmen.phone }]));
+  await expect(getChatRow(page, "Mom")).toBeVisible();
+  await openTab(page, "Contacts");
+
+  await carmen.api.delete("/account");
+
+  await expect(getPersonRow(page, "Mom")).not.toContainText("On the app");
+});

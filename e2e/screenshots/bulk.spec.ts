@@ -74,4 +74,11 @@ test("bulk message", async ({ openPhone }) => {
   await page.getByRole("button", { name: "Sent to 1/2" }).click();
   await expect(page.getByText("Not sent")).toBeVisible();
   await captureScreen(page, "bulk-summary-partial");
+
+  await pressButton(page, "Done");
+  await pressButton(page, "New bulk message");
+  await pressButton(page, "Select all");
+  await pressButton(page, "Next");
+  await expect(page.getByText("Blocked", { exact: true })).toBeVisible();
+  await captureScreen(page, "bulk-composer-blocked");
 });

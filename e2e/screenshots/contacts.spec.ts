@@ -84,6 +84,10 @@ test("contact list and groups", async ({ openPhone }) => {
   await captureScreen(page, "contact-group-members");
   await pressButton(page, "Save members");
   await captureScreen(page, "contact-group", { small: true });
+  await pressButton(page, "Group options");
+  await pressButton(page, "Delete group");
+  await captureScreen(page, "contact-group-delete");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Back");
   await captureScreen(page, "contact-groups");
   await pressButton(page, "Back");
@@ -144,6 +148,11 @@ test("contact detail", async ({ openPhone }) => {
   await page.getByRole("radio", { name: "Every month" }).click();
   await expect(page.getByText("Due now")).toBeVisible();
   await captureScreen(page, "contact", { small: true });
+  await pressButton(page, "Back");
+  await openTab(page, "Calendar");
+  await page.getByRole("button", { name: "Call Sofia Marino" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "contact-keep-in-touch-due", { small: true });
+  await pressRow(page, "You haven’t talked to Sofia");
   await changeAddressBook(page, { contacts: [] });
   await expect(page.getByText("Contact not found")).toBeVisible();
   await captureScreen(page, "contact-removed");

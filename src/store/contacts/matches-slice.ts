@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
+import { accountsDeleted } from "./actions";
 import type { MatchQuota } from "./match-schedule";
 import type { ContactAccount, NumberMatch } from "./types";
 
@@ -77,7 +78,13 @@ export const matchesSlice = createSlice({
     addressBookNamesChanged: (state, { payload }: PayloadAction<Record<string, string>>) => {
       state.namesByUserId = payload;
     }
-  }
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accountsDeleted, (state, { payload: userIds }) => {
+      for (const match of Object.values(state.matches)) {
+        if (match.current && userIds.includes(match.current.userId)) match.current = null;
+      }
+    })
 });
 
 export const {

@@ -1,4 +1,5 @@
 import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { accountsDeleted } from "./actions";
 import { mergeOrganizers, mergeRecords, replaceRecordIds } from "./merge-organizer";
 import type {
   ContactGroup,
@@ -68,7 +69,14 @@ export const organizerSlice = createSlice({
     organizerImported: (state, { payload }: PayloadAction<Organizer>) => {
       Object.assign(state, mergeOrganizers(current(state), payload));
     }
-  }
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accountsDeleted, (state, { payload: userIds }) => {
+      for (const record of state.records) {
+        const userId = record.linkedAccount?.userId;
+        if (userId && userIds.includes(userId)) record.linkedAccount = null;
+      }
+    })
 });
 
 export const {

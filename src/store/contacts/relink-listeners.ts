@@ -1,5 +1,7 @@
 import { shallowEqual } from "react-redux";
+import { selectProfile } from "../profiles/selectors";
 import type { ListenerApi, RegisterListeners } from "../types";
+import { accountsDeleted } from "./actions";
 import { isAppContact } from "./build-contacts";
 import { addressBookNamesChanged } from "./matches-slice";
 import { selectAddressBookNames } from "./names";
@@ -53,6 +55,14 @@ const updateNames = ({ dispatch, getState }: ListenerApi) => {
   }
 };
 
+/** A chat learns of an account's deletion long before the next recheck of its number does. */
+const removeDeletedAccounts = ({ dispatch, getState }: ListenerApi) => {
+  const userIds = selectMatchedContacts(getState())
+    .map(({ userId }) => userId)
+    .filter((userId) => selectProfile(getState(), userId) === null);
+  if (userIds.length > 0) dispatch(accountsDeleted(userIds));
+};
+
 export const registerRelinkListeners: RegisterListeners = (startListening) => {
   let handledContacts: Contact[] | undefined;
 
@@ -64,6 +74,12 @@ export const registerRelinkListeners: RegisterListeners = (startListening) => {
       updateIdentities(listener);
       mergeUserRecords(listener);
       updateNames(listener);
+      removeDeletedAccounts(listener);
     }
+  });
+
+  startListening({
+    predicate: (_action, state, previous) => state.profiles !== previous.profiles,
+    effect: (_action, listener) => removeDeletedAccounts(listener)
   });
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { PersonRow } from "shared/components/PersonRow";
 import { SectionHeader } from "shared/components/SectionHeader";
+import { Tag } from "shared/components/Tag";
 import { formatCount } from "shared/utils/text";
 import { getAvatarProps } from "../utils/avatar";
 import { MAX_BULK_RECIPIENTS, type BulkAudience } from "../utils/bulk-audience";
@@ -15,7 +16,7 @@ type Props = { audience: BulkAudience; onRemove: (userId: string) => void };
 
 export const BulkRecipientList = ({ audience, onRemove }: Props) => {
   const navigation = useNavigation();
-  const { recipients, unconfirmed, invitees } = audience;
+  const { recipients, blocked, unconfirmed, invitees } = audience;
   return (
     <>
       {recipients.length > 0 && (
@@ -32,7 +33,14 @@ export const BulkRecipientList = ({ audience, onRemove }: Props) => {
           }
         />
       ))}
-      {unconfirmed.length > 0 && <SectionHeader title="Left out until you check" />}
+      {blocked.length + unconfirmed.length > 0 && <SectionHeader title="Left out" />}
+      {blocked.map((contact) => (
+        <PersonRow
+          key={contact.key}
+          {...getAvatarProps(contact)}
+          trailing={<Tag label="Blocked" tone="neutral" />}
+        />
+      ))}
       {unconfirmed.map((contact) => (
         <ContactRow
           key={contact.key}

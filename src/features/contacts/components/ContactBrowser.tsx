@@ -27,6 +27,9 @@ type Props = {
   onLongPressContact?: (contactKey: string) => void;
 };
 
+const DRAW_DISTANCE = 250;
+const RECYCLE_POOL_SIZE = 2;
+
 const getItemKey = (item: ContactListItem) => (typeof item === "string" ? item : item.key);
 const getItemType = (item: ContactListItem) => typeof item;
 
@@ -44,15 +47,21 @@ export const ContactBrowser = ({
   const listRef = useRef<FlashListRef<ContactListItem>>(null);
 
   const isLoading = status === "loading";
-  const items = useMemo(
-    () => (isLoading ? [] : insertSectionTitles(list.contacts)),
-    [isLoading, list.contacts]
-  );
+  const isSearching = list.query !== "";
+  const items = useMemo(() => {
+    if (isLoading) return [];
+    return isSearching ? list.contacts : insertSectionTitles(list.contacts);
+  }, [isLoading, isSearching, list.contacts]);
   const groupNames = useMemo(() => getGroupNamesByRecordId(groups), [groups]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.query, list.filter]);
+
+  const prepareSearch = () => {
+    list.prepareIndex();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
 
   const renderItem = ({ item }: { item: ContactListItem }) =>
     typeof item === "string" ? (
@@ -73,6 +82,7 @@ export const ContactBrowser = ({
         placeholder="Search by name or phone"
         value={list.query}
         onChangeText={list.setQuery}
+        onFocus={prepareSearch}
       />
       <FilterChips filter={list.filter} onChange={list.setFilter} />
       <FlashList
@@ -82,6 +92,9 @@ export const ContactBrowser = ({
         keyExtractor={getItemKey}
         getItemType={getItemType}
         maintainVisibleContentPosition={{ disabled: true }}
+        // Each keystroke renders every mounted row again, so few stay mounted beyond the screen.
+        drawDistance={isSearching ? 0 : DRAW_DISTANCE}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         refreshing={isRefreshing}

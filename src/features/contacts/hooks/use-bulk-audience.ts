@@ -3,6 +3,7 @@ import { shallowEqual } from "react-redux";
 import type { RootRoutes } from "core/navigation/routes";
 import { createAccount, createUserContact, getUserContactKey } from "store/contacts/build-contacts";
 import { selectContactsByKey } from "store/contacts/selectors";
+import { selectAllConversations } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { selectProfile } from "store/profiles/selectors";
 import { createBulkAudience, type BulkAudience } from "../utils/bulk-audience";
@@ -18,6 +19,11 @@ export const useBulkAudience = ({
     (state) => (userIds ?? []).flatMap((userId) => selectProfile(state, userId) ?? []),
     shallowEqual
   );
+  const blockedUserIds = useAppSelector(
+    (state) =>
+      selectAllConversations(state).flatMap(({ blocked, peer_id }) => (blocked && peer_id) || []),
+    shallowEqual
+  );
   const [removedIds, setRemovedIds] = useState<string[]>([]);
 
   const audience = useMemo(() => {
@@ -27,9 +33,10 @@ export const useBulkAudience = ({
       ...profiles.map((profile) => createUserContact(createAccount(profile)))
     ];
     return createBulkAudience(
-      contacts.filter(({ account }) => !account || !removedIds.includes(account.userId))
+      contacts.filter(({ account }) => !account || !removedIds.includes(account.userId)),
+      blockedUserIds
     );
-  }, [contactKeys, userIds, contactsByKey, profiles, removedIds]);
+  }, [contactKeys, userIds, contactsByKey, profiles, removedIds, blockedUserIds]);
 
   return { ...audience, removeRecipient: (userId) => setRemovedIds([...removedIds, userId]) };
 };

@@ -8,6 +8,7 @@ import { createContactSearch } from "../utils/search";
 export type ContactListState = {
   query: string;
   setQuery: (query: string) => void;
+  prepareIndex: () => void;
   filter: string;
   setFilter: (filter: string) => void;
   /** The group that `filter` names, if any. */
@@ -26,11 +27,14 @@ export const useContactList = (): ContactListState => {
   // The chosen group may have been deleted on another screen.
   const filter = group || isBuiltInFilter(chosenFilter) ? chosenFilter : ALL_FILTER;
 
-  const searchContacts = useMemo(() => createContactSearch(allContacts), [allContacts]);
+  const { findContacts, prepareIndex } = useMemo(
+    () => createContactSearch(allContacts),
+    [allContacts]
+  );
   const contacts = useMemo(
-    () => filterContacts(searchContacts(query), filter, groups),
-    [searchContacts, query, filter, groups]
+    () => filterContacts(findContacts(query), filter, groups),
+    [findContacts, query, filter, groups]
   );
 
-  return { query, setQuery, filter, setFilter, group, contacts };
+  return { query, setQuery, prepareIndex, filter, setFilter, group, contacts };
 };

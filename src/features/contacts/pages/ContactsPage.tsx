@@ -37,6 +37,9 @@ const SelectionActions = ({ contactKeys, onDone }: SelectionActionsProps) => {
   );
 };
 
+// A constant element is not rendered again on each keystroke of the search.
+const topBar = <TabTopBar title="Contacts" />;
+
 export const ContactsPage = () => {
   const navigation = useNavigation();
   const list = useContactList();
@@ -57,7 +60,7 @@ export const ContactsPage = () => {
           onCancel={stopSelecting}
         />
       ) : (
-        <TabTopBar title="Contacts" />
+        topBar
       )}
       <ContactBrowser
         list={list}

@@ -45,3 +45,11 @@ it("sends nothing to a number's new holder before the user accepts it", () => {
     unconfirmed: [{ name: "Dan" }]
   });
 });
+
+it("leaves out a person whom the user has blocked", () => {
+  const contacts = createContacts([createDeviceContact("Dan", NUMBER)], { matches });
+  expect(createBulkAudience(contacts, [daniel.userId])).toMatchObject({
+    recipients: [],
+    blocked: [{ name: "Dan" }]
+  });
+});

@@ -1,7 +1,7 @@
 import { createContacts, createDeviceContact } from "testing/contacts";
 import { createContactSearch } from "./search";
 
-const searchContacts = createContactSearch(
+const { findContacts } = createContactSearch(
   createContacts([
     createDeviceContact("Éric Lambert", "+44 20 7946 0958"),
     createDeviceContact("Łukasz O’Neil", "(202) 555-0123"),
@@ -11,7 +11,7 @@ const searchContacts = createContactSearch(
   ])
 );
 
-const findNames = (query: string) => searchContacts(query).map(({ name }) => name);
+const findNames = (query: string) => findContacts(query).map(({ name }) => name);
 
 it.each([
   ["eric", "Éric Lambert"],

@@ -15,20 +15,34 @@ const createPattern = (query: string): string => {
   const wordPattern = words.map((word) => `'${word}`).join(" ");
   const digits = LETTER.test(query) ? "" : extractDigits(query).replace(LEADING_ZEROS, "");
   if (!digits) return wordPattern;
-  return words.length > 1 ? `'${digits}` : `'${digits} | ${wordPattern}`;
+  return words.length > 1 || words[0] === digits ? `'${digits}` : `'${digits} | ${wordPattern}`;
 };
 
-/** Returns a function that lists the contacts matching a query, in their original order. */
-export const createContactSearch = (contacts: Contact[]): ((query: string) => Contact[]) => {
+export type ContactSearch = {
+  /** Optional. Takes the cost of indexing away from the first keystroke. */
+  prepareIndex: () => void;
+  /** Keeps the contacts' order. */
+  findContacts: (query: string) => Contact[];
+};
+
+export const createContactSearch = (contacts: Contact[]): ContactSearch => {
   let fuse: Fuse<string> | undefined;
-  return (query) => {
-    const pattern = createPattern(query);
-    if (!pattern) return contacts;
-    // searchText is already folded, which spares Fuse doing so per contact and keystroke.
-    fuse ??= new Fuse(
+  // searchText is already folded, which spares Fuse doing so per contact and keystroke.
+  const getFuse = () =>
+    (fuse ??= new Fuse(
       contacts.map((contact) => contact.searchText),
       { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false }
-    );
-    return fuse.search(pattern).flatMap(({ refIndex }) => contacts[refIndex] ?? []);
+    ));
+
+  return {
+    prepareIndex: getFuse,
+    findContacts: (query) => {
+      const pattern = createPattern(query);
+      if (!pattern) return contacts;
+      return getFuse()
+        .search(pattern)
+        .map(({ refIndex }) => contacts[refIndex])
+        .filter((contact) => contact !== undefined);
+    }
   };
 };
