@@ -215,7 +215,7 @@ test("an older page that fails to load", async ({ openPhone }) => {
 
   await expect(async () => {
     await scrollMessages(page, -1_000);
-    await expect(page.getByText("Couldn’t load more")).toBeInViewport({ timeout: 300 });
+    await expect(page.getByText("Couldn’t load more")).toBeInViewport({ ratio: 1, timeout: 300 });
   }).toPass({ intervals: [0] });
   await captureScreen(page, "thread-paging-error");
 });
