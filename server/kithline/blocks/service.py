@@ -32,8 +32,9 @@ async def block_user(
 ) -> None:
     if blocker_id == blocked_id:
         raise InvalidInputError("user_id is the caller's own", field="user_id")
-    await require_users(session, [blocked_id], field="user_id")
+    # Account deletion locks conversations before the profile, so the same order avoids a deadlock.
     await _lock_direct_conversation(context, session, blocker_id, blocked_id)
+    await require_users(session, [blocked_id], field="user_id")
     await session.exec(
         insert(Block)
         .values(blocker_id=blocker_id, blocked_id=blocked_id, created_at=context.clock.now())

@@ -30,7 +30,6 @@ def append_system_line(
         kind=MessageKind.SYSTEM,
         system_event=event.model_dump(mode="json"),
         withheld=withheld,
-        receipts_excluded=withheld,
     )
     session.add(message)
     details = MessageDetails(message)
