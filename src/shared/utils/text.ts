@@ -13,20 +13,28 @@ export const formatCount = (count: number, singular: string, plural = `${singula
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}/u;
 const LETTER = /\p{L}/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const CASED_LETTER = /\p{Lu}|\p{Ll}/u;
 
-const findInitial = (word: string): string | undefined =>
-  [...splitGraphemes(word)].find(
+const getSignificantGraphemes = (word: string): string[] =>
+  [...splitGraphemes(word)].filter(
     (grapheme) => LETTER_OR_DIGIT.test(grapheme) || EMOJI.test(grapheme)
   );
 
 /**
- * Returns the initials of the first and last word. A leading emoji stands alone, unbroken, and
- * a name without letters, such as a phone number, has none.
+ * Returns the initials of the first and last word, or the first two letters of a single word in
+ * a script that has capitals. A leading emoji stands alone, unbroken, and a name without letters,
+ * such as a phone number, has none.
  */
 export const getInitials = (name: string): string => {
-  const [first = "", ...others] = name.split(/\s+/).flatMap((word) => findInitial(word) ?? []);
+  const [[first = "", second = ""] = [], ...otherWords] = name
+    .split(/\s+/)
+    .map(getSignificantGraphemes)
+    .filter((graphemes) => graphemes.length > 0);
   if (EMOJI.test(first)) return first;
   if (!LETTER.test(name)) return "";
-  const last = others.filter((initial) => !EMOJI.test(initial)).at(-1) ?? "";
-  return (first + last).toUpperCase();
+  const lastInitial = otherWords
+    .map(([initial = ""]) => initial)
+    .filter((initial) => !EMOJI.test(initial))
+    .at(-1);
+  return (first + (lastInitial ?? (CASED_LETTER.test(second) ? second : ""))).toUpperCase();
 };

@@ -1,3 +1,4 @@
+import { setStringAsync } from "expo-clipboard";
 import { digestStringAsync } from "expo-crypto";
 import { File } from "expo-file-system";
 import { impactAsync } from "expo-haptics";
@@ -5,7 +6,7 @@ import * as LocalAuthentication from "expo-local-authentication";
 import { getCalendars } from "expo-localization";
 import * as ScreenCapture from "expo-screen-capture";
 import { shareAsync } from "expo-sharing";
-import { Appearance, Platform } from "react-native";
+import { Appearance, Linking, Platform, Share } from "react-native";
 import { createNativeDeviceServices } from ".";
 import { trackSystemDialog } from "./system-dialogs";
 
@@ -13,6 +14,7 @@ jest.mock("expo-application", () => ({
   nativeApplicationVersion: "1.2.0",
   nativeBuildVersion: "7"
 }));
+jest.mock("expo-clipboard");
 jest.mock("expo-crypto");
 jest.mock("expo-device", () => ({ modelName: "Pixel 9" }));
 jest.mock("expo-haptics");
@@ -70,6 +72,29 @@ it("protects the app switcher's image with the platform's own mechanism", async 
     android: ScreenCapture.preventScreenCaptureAsync
   });
   expect(expected).toHaveBeenCalled();
+});
+
+it("copies text to the clipboard", async () => {
+  await services.clipboard.copyText("See you at 6");
+  expect(setStringAsync).toHaveBeenCalledWith("See you at 6");
+});
+
+it("opens a URL with the system's handler", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await services.links.openUrl("https://example.com/menu");
+  expect(openUrl).toHaveBeenCalledWith("https://example.com/menu");
+});
+
+it("opens the app's page in the system settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await services.links.openSystemSettings();
+  expect(openSettings).toHaveBeenCalled();
+});
+
+it("passes text to the share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
+  await services.sharing.shareText("Join me on Kithline");
+  expect(share).toHaveBeenCalledWith({ message: "Join me on Kithline" });
 });
 
 it("shares an image from a file that it downloaded with the given headers", async () => {

@@ -4,7 +4,7 @@ export const EmailField = ({ onSubmitEditing }: { onSubmitEditing: () => void })
   <FormTextField
     name="email"
     label="Email"
-    placeholder="Your email"
+    placeholder="you@example.com"
     inputMode="email"
     autoComplete="email"
     textContentType="username"
