@@ -170,3 +170,28 @@ test("app lock", async ({ openPhone }) => {
   for (let attempt = 1; attempt < 5; attempt += 1) await enterPin(page, "1111");
   await captureScreen(page, "lock-blocked");
 });
+
+// The preview has no inactive state. A lock turned on outside the foreground shows the same cover.
+test("app switcher cover", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount("Maya Chen"));
+  await pressButton(page, "Settings");
+  await page.getByRole("switch", { name: "App lock" }).click();
+  await enterPin(page, "2580");
+  await pressButton(page, "Continue");
+  await setAppState(page, "background");
+  await enterPin(page, "2580");
+  await expect(page.getByRole("heading")).toHaveCount(0);
+  await captureScreen(page, "lock-app-switcher");
+});
+
+test("recovery from a render error", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount("Maya Chen"));
+  await page.route("**/devices", (route) => route.fulfill({ json: { items: [null] } }));
+  await pressButton(page, "Settings");
+  await pressButton(page, "Devices");
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await captureScreen(page, "render-error", { small: true });
+
+  await pressButton(page, "Try again");
+  await expect(page.getByRole("tab", { name: "Chats" })).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { Text } from "shared/components/Text";
+import { showToast } from "shared/utils/toast";
 import { pressButton } from "testing/interactions";
 import { renderWithProviders } from "testing/render";
 import { useDrawer, type Drawer } from "./drawer-context";
@@ -48,6 +49,13 @@ it("lets a menu action open the next drawer", async () => {
   );
   await pressButton("Exit");
   expect(screen.getByText("Leave group?")).toBeOnTheScreen();
+});
+
+it("dismisses the current toast when it opens", async () => {
+  const drawer = await renderDrawer();
+  act(() => showToast("App lock is on"));
+  askQuestion(drawer);
+  expect(screen.queryByText("App lock is on")).toBeNull();
 });
 
 it("hides the page from screen readers only while it is open", async () => {

@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState, type PropsWithChildren } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { dismissToast } from "shared/utils/toast";
 import { ActionMenu } from "./ActionMenu";
 import { Confirmation } from "./Confirmation";
 import { DrawerContext, type Drawer, type DrawerOptions } from "./drawer-context";
@@ -21,6 +22,8 @@ export const DrawerProvider = ({ children }: PropsWithChildren) => {
 
     const openDrawer = (options: DrawerOptions) => {
       Keyboard.dismiss();
+      // A toast is drawn above the drawer and would cover its first rows.
+      dismissToast();
       replaceOnClose(options.onClose);
       setSheet((previous) => ({ ...options, id: (previous?.id ?? 0) + 1, isOpen: true }));
     };

@@ -83,7 +83,7 @@ export const Button = ({
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   shape: { borderRadius: radius.control, borderWidth: 1, justifyContent: "center" },
-  regular: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  regular: { minHeight: 48, padding: spacing.md },
   small: { minHeight: 36, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   content: {
     flexDirection: "row",

@@ -19,6 +19,9 @@ export const FormScreen = ({ header, footer, contentStyle, children }: Props) =>
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = viewportHeight > 0 && contentHeight - viewportHeight >= 1;
 
   return (
     <Screen>
@@ -28,13 +31,15 @@ export const FormScreen = ({ header, footer, contentStyle, children }: Props) =>
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, contentStyle]}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            style={styles.footer}
+            style={[styles.footer, isOverflowing && styles.divider]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
@@ -51,6 +56,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,
     gap: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background
-  }
+  },
+  divider: { borderTopColor: colors.divider }
 }));

@@ -41,10 +41,12 @@ export const Notice = ({ message, tone = "neutral", icon, action, style }: Props
       style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       <Icon icon={icon ?? defaultIcon} size={18} color={content} />
-      <Text role={isError ? "alert" : undefined} variant="label" style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton size="small" {...action} />}
+      <View style={styles.body}>
+        <Text role={isError ? "alert" : undefined} variant="label" style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextButton size="small" {...action} style={styles.action} />}
+      </View>
     </View>
   );
 };
@@ -58,5 +60,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control
   },
-  message: { flex: 1, paddingVertical: spacing.lg }
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.lg,
+    paddingVertical: spacing.lg
+  },
+  // The action moves to its own line when it would leave the message less than this flexBasis.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 158 },
+  action: { marginVertical: -spacing.md }
 });

@@ -44,7 +44,8 @@ const styles = StyleSheet.create({
     // The 40-point controls are centered in 44-point targets, and their edges meet the gutter.
     paddingHorizontal: spacing.gutter - spacing.xxs
   },
-  side: { flex: 1, flexDirection: "row", alignItems: "center" },
+  // Equal sides center the title; a wider side takes its room from the title.
+  side: { minWidth: "25%", flexDirection: "row", alignItems: "center" },
   trailing: { justifyContent: "flex-end" },
-  titles: { maxWidth: "50%" }
+  titles: { flex: 1, paddingHorizontal: spacing.xs }
 });

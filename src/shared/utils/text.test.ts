@@ -8,6 +8,7 @@ describe("getInitials", () => {
     ["Mom", "MO"],
     ["Mom ❤️", "MO"],
     ["Q", "Q"],
+    ["Spring term 2027", "ST"],
     ["李明", "李"],
     ["Ana María de la Cruz", "AC"],
     ["  Dr.   Walsh ", "DW"],

@@ -34,7 +34,7 @@ export const getInitials = (name: string): string => {
   if (!LETTER.test(name)) return "";
   const lastInitial = otherWords
     .map(([initial = ""]) => initial)
-    .filter((initial) => !EMOJI.test(initial))
+    .filter((initial) => LETTER.test(initial))
     .at(-1);
   return (first + (lastInitial ?? (CASED_LETTER.test(second) ? second : ""))).toUpperCase();
 };
