@@ -51,7 +51,8 @@ export const DrawerProvider = ({ children }: PropsWithChildren) => {
 
   return (
     <DrawerContext value={drawer}>
-      <View aria-hidden={sheet?.isOpen} style={styles.content}>
+      {/* Without collapsable={false}, toggling aria-hidden would re-parent the native navigator. */}
+      <View collapsable={false} aria-hidden={sheet?.isOpen} style={styles.content}>
         {children}
       </View>
       {sheet && (

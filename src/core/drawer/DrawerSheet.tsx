@@ -73,6 +73,7 @@ export const DrawerSheet = ({ title, isOpen, onDismiss, onClosed, children }: Pr
 
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title ?? "Options"}
       aria-hidden={!isOpen}

@@ -15,6 +15,8 @@ export type AvatarProps = {
   photoPath?: string | null;
   /** Replaces the initials. */
   icon?: IconComponent;
+  /** Shows a person glyph, because `name` is a label such as "Deleted account". */
+  isAnonymous?: boolean;
   size?: number;
   isOnline?: boolean;
 };
@@ -22,12 +24,20 @@ export type AvatarProps = {
 const hashString = (text: string): number =>
   [...text].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521, 0);
 
-export const Avatar = ({ id, name, photoPath, icon, size = 40, isOnline }: AvatarProps) => {
+export const Avatar = ({
+  id,
+  name,
+  photoPath,
+  icon,
+  isAnonymous,
+  size = 40,
+  isOnline
+}: AvatarProps) => {
   const styles = useStyles();
   const { avatarTints } = useTheme();
   const source = useMediaSource(photoPath);
   const tint = avatarTints[hashString(id) % avatarTints.length] ?? avatarTints[0];
-  const initials = getInitials(name);
+  const initials = isAnonymous ? "" : getInitials(name);
   const Glyph = icon ?? (initials ? undefined : UserRound);
   const shape = { width: size, height: size, borderRadius: Math.round(size * 0.2) };
   const fontSize = Math.round(size * 0.36);

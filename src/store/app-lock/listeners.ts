@@ -72,13 +72,6 @@ export const registerAppLockListeners: RegisterListeners = (startListening) => {
   registerBlockListeners(startListening);
 
   startListening({
-    predicate: (_action, state, previous) =>
-      selectIsLockEnabled(state) !== selectIsLockEnabled(previous),
-    effect: (_action, { getState, extra }) =>
-      extra.screenPrivacy.setEnabled(selectIsLockEnabled(getState()))
-  });
-
-  startListening({
     matcher: isAnyOf(signedOut, sessionNotFound),
     effect: (_action, { extra }) => erasePin(extra)
   });

@@ -8,7 +8,7 @@ import { showToast } from "shared/utils/toast";
 import { selectSessionStatus } from "store/session/selectors";
 import { enterPin, pressButton } from "testing/interactions";
 import { createLockedContext, TEST_PIN } from "testing/app-lock";
-import type { TestContext } from "testing/store";
+import { createTestStore, type TestContext } from "testing/store";
 import { AppProviders } from "../../../AppProviders";
 import { AppLockGate } from "./AppLockGate";
 
@@ -82,6 +82,25 @@ it("signs out when the PIN is forgotten", async () => {
   await pressButton("Forgot PIN?");
   await pressButton("Sign out");
   expect(selectSessionStatus(store.getState())).toBe("signedOut");
+});
+
+describe("the app switcher's image", () => {
+  it("is protected from the launch on", async () => {
+    const { services } = await renderGate(await createLockedContext());
+    expect(services.screenPrivacy.setEnabled).toHaveBeenLastCalledWith(true);
+  });
+
+  it("is protected again when the tree remounts in the same process", async () => {
+    const context = await renderGate(await createLockedContext());
+    screen.unmount();
+    await renderGate(context);
+    expect(context.services.screenPrivacy.setEnabled.mock.calls).toEqual([[true], [false], [true]]);
+  });
+
+  it("is not protected while the lock is off", async () => {
+    const { services } = await renderGate(await createTestStore());
+    expect(services.screenPrivacy.setEnabled).not.toHaveBeenCalled();
+  });
 });
 
 describe("with biometrics enrolled", () => {

@@ -6,6 +6,7 @@ import { Screen } from "shared/components/Screen";
 import { ToastHost } from "shared/components/ToastHost";
 import { selectIsContentHidden, selectIsLocked } from "store/app-lock/selectors";
 import { useAppSelector } from "store/hooks";
+import { useScreenPrivacy } from "../hooks/use-screen-privacy";
 import { LockPage } from "../pages/LockPage";
 
 type Props = PropsWithChildren<{
@@ -19,6 +20,7 @@ type Props = PropsWithChildren<{
 export const AppLockGate = ({ overlay, isOverlayVisible = false, children }: Props) => {
   const isLocked = useAppSelector(selectIsLocked);
   const isContentHidden = useAppSelector(selectIsContentHidden);
+  useScreenPrivacy();
 
   return (
     <>
@@ -30,7 +32,7 @@ export const AppLockGate = ({ overlay, isOverlayVisible = false, children }: Pro
         {children}
       </View>
       {isContentHidden && (
-        <View aria-hidden={isOverlayVisible} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} aria-hidden={isOverlayVisible} style={StyleSheet.absoluteFill}>
           {isLocked ? (
             <DrawerProvider>
               <LockPage isCovered={isOverlayVisible} />
