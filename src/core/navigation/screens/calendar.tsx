@@ -6,11 +6,7 @@ import { Stack } from "../stack";
 
 export const calendarScreens = (
   <Stack.Group>
-    <Stack.Screen
-      name="CalendarItem"
-      component={CalendarItemPage}
-      getId={({ params }) => params.id}
-    />
+    <Stack.Screen name="CalendarItem" component={CalendarItemPage} />
     <Stack.Screen name="MeetingEditor" component={MeetingEditorPage} />
     <Stack.Screen name="NewReminder" component={NewReminderPage} />
     <Stack.Screen name="NewTodo" component={NewTodoPage} />

@@ -22,7 +22,7 @@ const renderItem = (item: CalendarItem) => {
 export const CalendarItemPage = ({ route }: PageProps<"CalendarItem">) => {
   const { kind, id } = route.params;
   return (
-    <ItemLoader kind={kind} id={id} isEditor={kind === "reminder" || kind === "todo"}>
+    <ItemLoader key={id} kind={kind} id={id} isEditor={kind === "reminder" || kind === "todo"}>
       {renderItem}
     </ItemLoader>
   );
