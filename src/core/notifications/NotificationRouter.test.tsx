@@ -56,6 +56,30 @@ it("opens the item of a calendar alert", async () => {
   });
 });
 
+it("opens another chat above the current one", async () => {
+  const context = await createTestStore();
+  await renderRouter(context);
+  act(() => navigationRef.navigate("Thread", { conversationId: "other" }));
+
+  await act(async () => tap(context, MESSAGE_DATA));
+
+  expect(navigationRef.getRootState().routes).toMatchObject([
+    { name: "Tabs" },
+    { params: { conversationId: "other" } },
+    { params: { conversationId: "chat" } }
+  ]);
+});
+
+it("does not open the current chat again", async () => {
+  const context = await createTestStore();
+  await renderRouter(context);
+  act(() => navigationRef.navigate("Thread", { conversationId: "chat" }));
+
+  await act(async () => tap(context, MESSAGE_DATA));
+
+  expect(navigationRef.getRootState().routes).toHaveLength(2);
+});
+
 it("waits for the app to be unlocked", async () => {
   const context = await createTestStore();
   context.store.dispatch(lockEnabled({ pinLength: 4 }));
