@@ -26,5 +26,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background
   },
-  button: { flex: 1 }
+  button: { flexGrow: 1, flexShrink: 1 }
 }));
