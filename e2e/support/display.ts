@@ -2,7 +2,6 @@ import type { CDPSession, Page } from "@playwright/test";
 
 export const STANDARD_DISPLAY = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 export const SMALL_DISPLAY = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
-export const LARGE_DISPLAY = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 
 // An override lasts only as long as the session that set it.
 const sessions = new WeakMap<Page, CDPSession>();
