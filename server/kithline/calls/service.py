@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.blocks.queries import is_blocked
 from kithline.calls.errors import InCallElsewhereError
 from kithline.calls.models import Call, CallMedia, CallParticipant, ParticipantState
 from kithline.calls.queries import (
@@ -20,8 +19,8 @@ from kithline.calls.state_machine import CallStateMachine
 from kithline.calls.transition import change_call
 from kithline.calls.turn import create_ice_servers
 from kithline.context import Context
-from kithline.conversations.access import LockedConversation, get_membership, lock_conversation
-from kithline.errors import ConflictError
+from kithline.conversations.access import get_membership, lock_conversation
+from kithline.messages.sending import check_write_access
 from kithline.rate_limits.limiter import WindowLimit
 
 JOIN_LIMIT = WindowLimit(name="call_joins", max_count=60, period=timedelta(minutes=10))
@@ -42,7 +41,7 @@ async def start_call(
         context, session, user_id=user_id, device_id=device_id, conversation_id=conversation_id
     )
     locked = await lock_conversation(session, conversation_id)
-    await check_conversation_is_callable(session, locked, user_id=user_id)
+    await check_write_access(session, locked, user_id)
     participant = None
     if call := await find_live_call(session, conversation_id):
         async with change_call(context, session, call) as machine:
@@ -116,17 +115,6 @@ async def list_live_calls(
         await serialize_call(session, await load_state_machine(context, session, call))
         for call in calls.all()
     ]
-
-
-async def check_conversation_is_callable(
-    session: AsyncSession, locked: LockedConversation, *, user_id: UUID
-) -> None:
-    if locked.conversation.read_only:
-        detail = f"conversation_id {locked.conversation.id} is read-only"
-        raise ConflictError(detail, code="conversation_read_only")
-    peer_id = locked.get_peer_id(user_id)
-    if peer_id and await is_blocked(session, blocker_id=user_id, blocked_id=peer_id):
-        raise ConflictError(f"user_id {peer_id} is blocked by the caller", code="recipient_blocked")
 
 
 async def prepare_to_join(

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.blocks.queries import list_blocker_ids
 from kithline.calls.models import Call, CallState, ParticipantState
 from kithline.calls.queries import load_state_machine
 from kithline.calls.serialization import serialize_call
@@ -89,5 +90,13 @@ async def publish_change(
             conversation_id=call.conversation_id,
             caller_id=call.started_by,
             media=call.media.value,
-            withheld=bool(hidden_ids),
+            withheld=bool(hidden_ids) or await is_caller_blocked(session, machine),
         )
+
+
+async def is_caller_blocked(session: AsyncSession, machine: CallStateMachine) -> bool:
+    """The callee of a direct call can block the caller after the ringing has started."""
+    caller_id = machine.call.started_by
+    if machine.is_group or caller_id is None:
+        return False
+    return bool(await list_blocker_ids(session, blocked_id=caller_id, among=machine.member_ids))

@@ -59,6 +59,18 @@ async def test_blocked_call_stays_hidden_after_unblocking(ana, ben, chat, advanc
     assert await list_missed_call_lines(ben, chat) == []
 
 
+async def test_block_during_the_ringing_withholds_the_missed_call_line(
+    ana, ben, chat, advance_and_sweep
+):
+    await unblock_user(ben, ana)
+    await start_call(ana, chat)
+
+    await block_user(ben, ana)
+    await advance_and_sweep(seconds=45)
+
+    assert await list_missed_call_lines(ben, chat) == []
+
+
 async def test_blocked_call_is_not_among_the_live_calls(ana, ben, chat):
     await start_call(ana, chat)
 
