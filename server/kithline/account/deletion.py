@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,10 +15,7 @@ from kithline.profiles.models import Profile
 
 async def erase_account(context: Context, session: AsyncSession, identity: Identity) -> None:
     """Erase the user's data in one transaction."""
-    # Senders lock a conversation before they refer to the profile, so the order here is the same.
-    await lock_user_conversations(session, identity.user_id)
-    # This lock blocks new rows that refer to the user, which the domains below would miss.
-    profile = await session.get(Profile, identity.user_id, with_for_update=True)
+    profile = await lock_account(session, identity.user_id)
     if profile is None:
         raise await explain_missing_device(context, identity)
     await revoke_devices(context, session, col(Device.user_id) == profile.id)
@@ -25,6 +24,22 @@ async def erase_account(context: Context, session: AsyncSession, identity: Ident
             await domain.erase_user_data(context, session, profile.id)
     await delete_profile(context, session, profile)
     await session.commit()
+
+
+async def lock_account(session: AsyncSession, user_id: UUID) -> Profile | None:
+    """Lock the user's conversations, then the profile, which blocks new rows that refer to it.
+
+    A send locks its conversation first, but a bulk send locks profiles first. To deadlock with
+    neither, this releases the conversations whenever it has to wait for the profile.
+    """
+    while True:
+        await lock_user_conversations(session, user_id)
+        if profile := await session.get(Profile, user_id, with_for_update={"skip_locked": True}):
+            return profile
+        await session.rollback()
+        if await session.get(Profile, user_id, with_for_update=True) is None:
+            return None
+        await session.rollback()
 
 
 async def delete_profile(context: Context, session: AsyncSession, profile: Profile) -> None:

@@ -1,0 +1,36 @@
+import asyncio
+
+from sqlalchemy import text
+
+from kithline.conversations.people import require_users
+from tests.bulk.batches import post_batch
+
+LOCK_TIMEOUT_SECONDS = 10
+SELECT_LOCK_WAITER = text(
+    "SELECT pid FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+async def wait_for_lock_waiter(context):
+    async with (
+        asyncio.timeout(LOCK_TIMEOUT_SECONDS),
+        context.database.connect_autocommit() as connection,
+    ):
+        while await connection.scalar(SELECT_LOCK_WAITER) is None:
+            pass
+
+
+async def test_bulk_send_does_not_deadlock_with_a_recipients_deletion(
+    ana, ben, chat, context, session
+):
+    # This lock pauses the deletion at the profile, after it has locked the chat.
+    await require_users(session, [ben.id], field="user_id")
+    deletion = asyncio.create_task(ben.http.delete("/account"))
+    await wait_for_lock_waiter(context)
+
+    batch = await post_batch(ana, ben)
+    await session.rollback()
+
+    assert batch["sent_count"] == 1
+    assert (await deletion).status_code == 204
