@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.blocks.queries import list_blocker_ids
 from kithline.calendar.events import emit_change_after_commit
-from kithline.calendar.meeting_access import list_invitees
+from kithline.calendar.meeting_access import IS_HIDDEN_BY_BLOCK, list_invitees
 from kithline.calendar.models import Invitation, Meeting, ResponseStatus
 from kithline.calendar.notifications import create_item_notification, format_day_and_time
 from kithline.context import Context
@@ -39,7 +39,7 @@ async def announce_change(
         )
 
     is_over = max(meeting.ends_at, previous.ends_at) <= context.clock.now()
-    await announce(context, session, meeting, None if is_over else create_notification)
+    await notify_invitees(context, session, meeting, None if is_over else create_notification)
 
 
 async def announce_cancellation(context: Context, session: AsyncSession, meeting: Meeting) -> None:
@@ -53,7 +53,7 @@ async def announce_cancellation(context: Context, session: AsyncSession, meeting
         )
 
     is_over = meeting.ends_at <= context.clock.now()
-    await announce(context, session, meeting, None if is_over else create_notification)
+    await notify_invitees(context, session, meeting, None if is_over else create_notification)
 
 
 async def announce_owner_departure(
@@ -71,7 +71,7 @@ async def announce_owner_departure(
         await announce_cancellation(context, session, meeting)
 
 
-async def announce(
+async def notify_invitees(
     context: Context,
     session: AsyncSession,
     meeting: Meeting,
@@ -79,22 +79,21 @@ async def announce(
 ) -> None:
     invitees = [
         (membership, response)
-        for membership, response in await list_invitees(session, meeting.id)
+        for membership, response in await list_invitees(session, meeting.id, ~IS_HIDDEN_BY_BLOCK)
         if membership.user_id != meeting.owner_id
     ]
     invitee_ids = [membership.user_id for membership, _ in invitees]
     emit_change_after_commit(context, session, item_id=meeting.id, user_ids=invitee_ids)
     if create_notification is None or not invitees:
         return
-    # Muting silences the chat, not a meeting that the member has put in their calendar.
+    blocker_ids = await list_blocker_ids(session, blocked_id=meeting.owner_id, among=invitee_ids)
+    # Neither muting nor a block in a group silences a meeting that the member is going to.
     recipient_ids = {
         membership.user_id
         for membership, response in invitees
-        if not membership.muted or (response and response.status is ResponseStatus.GOING)
+        if (response and response.status is ResponseStatus.GOING)
+        or not (membership.muted or membership.user_id in blocker_ids)
     }
-    recipient_ids.difference_update(
-        await list_blocker_ids(session, blocked_id=meeting.owner_id, among=invitee_ids)
-    )
 
     async def enqueue_push() -> None:
         context.push.enqueue(recipient_ids, create_notification)

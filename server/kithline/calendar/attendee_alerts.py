@@ -9,7 +9,8 @@ from functools import partial
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.calendar.models import Meeting, MeetingResponse, ResponseStatus
+from kithline.calendar.meeting_access import has_invitee_access
+from kithline.calendar.models import Invitation, Meeting, MeetingResponse, ResponseStatus
 from kithline.calendar.notifications import create_item_notification, format_time
 from kithline.context import Context
 from kithline.devices.models import Device
@@ -50,7 +51,9 @@ def create_alert_notification(meeting: Meeting, device: Device) -> Notification:
 async def send_attendee_alerts(context: Context) -> None:
     now = context.clock.now()
     statement = (
-        select(MeetingResponse, Meeting)
+        select(MeetingResponse, Meeting, has_invitee_access(MeetingResponse.user_id))
+        .select_from(MeetingResponse)
+        .join(Invitation, col(Invitation.meeting_id) == MeetingResponse.meeting_id)
         .join(Meeting, col(Meeting.id) == MeetingResponse.meeting_id)
         .where(col(MeetingResponse.alert_at) <= now)
         .limit(BATCH_SIZE)
@@ -58,8 +61,9 @@ async def send_attendee_alerts(context: Context) -> None:
     )
     async with context.database.open_session() as session:
         due_alerts = (await session.exec(statement)).all()
-        for response, _ in due_alerts:
+        for response, _, _ in due_alerts:
             response.alert_at = None
         await session.commit()
-    for response, meeting in due_alerts:
-        context.push.enqueue([response.user_id], partial(create_alert_notification, meeting))
+    for response, meeting, has_access in due_alerts:
+        if has_access:
+            context.push.enqueue([response.user_id], partial(create_alert_notification, meeting))

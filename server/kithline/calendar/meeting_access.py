@@ -8,17 +8,43 @@ from sqlalchemy import select as select_columns
 from sqlmodel import and_, col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.blocks.queries import UserIdExpression, has_blocked
 from kithline.calendar.models import Invitation, Meeting, MeetingResponse, ResponseStatus
 from kithline.calendar.rows import read_rows
 from kithline.calendar.schemas import MeetingPublic
-from kithline.conversations.models import Membership
+from kithline.conversations.models import Conversation, ConversationKind, Membership
 from kithline.errors import NotFoundError
+from kithline.messages.models import Message
 
 # Like the messages around the card, an invitation is hidden from those who joined after it.
 IS_INVITED = and_(
     Membership.conversation_id == Invitation.conversation_id,
     Membership.joined_sequence < Invitation.card_sequence,
 )
+
+
+# In a direct chat, the meeting is hidden from an invitee who blocks its owner, or did so when the
+# card was posted. The owner still sees them among the attendees, which keeps the block private.
+IS_HIDDEN_BY_BLOCK = (
+    exists()
+    .where(
+        col(Conversation.id) == Invitation.conversation_id,
+        col(Conversation.kind) == ConversationKind.DIRECT,
+        col(Message.conversation_id) == Conversation.id,
+        col(Message.sequence) == Invitation.card_sequence,
+        col(Message.withheld) | has_blocked(Membership.user_id, Invitation.owner_id),
+    )
+    .correlate_except(Conversation, Message)
+)
+
+
+def has_invitee_access(user_id: UserIdExpression) -> ColumnElement[bool]:
+    """Correlates with an Invitation row."""
+    return (
+        exists()
+        .where(IS_INVITED, col(Membership.user_id) == user_id, ~IS_HIDDEN_BY_BLOCK)
+        .correlate_except(Membership)
+    )
 
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
@@ -55,8 +81,8 @@ SELECT_MEETINGS = (
 async def get_visible_meeting(
     session: AsyncSession, *, meeting_id: UUID, viewer_id: UUID
 ) -> MeetingPublic:
-    is_invited = exists().where(IS_INVITED, col(Membership.user_id) == viewer_id)
-    statement = SELECT_MEETINGS.where(col(Meeting.id) == meeting_id, or_(IS_OWNER, is_invited))
+    is_visible = or_(IS_OWNER, has_invitee_access(VIEWER_ID))
+    statement = SELECT_MEETINGS.where(col(Meeting.id) == meeting_id, is_visible)
     meetings = await read_rows(session, MeetingPublic, statement, viewer_id=viewer_id)
     if not meetings:
         raise NotFoundError(f"Meeting {meeting_id} does not exist")
@@ -68,8 +94,9 @@ async def list_attended_meetings(
 ) -> list[MeetingPublic]:
     """Return the earliest meetings that the viewer owns or goes to."""
     meetings: list[MeetingPublic] = []
+    is_going = and_(MeetingResponse.status == ResponseStatus.GOING, has_invitee_access(VIEWER_ID))
     # Two statements use an index each, where one with OR would read every user's meetings.
-    for is_attended in (IS_OWNER, col(MeetingResponse.status) == ResponseStatus.GOING):
+    for is_attended in (IS_OWNER, is_going):
         statement = (
             SELECT_MEETINGS.where(is_attended, *conditions)
             .order_by(col(Meeting.starts_at), col(Meeting.id))
@@ -80,7 +107,7 @@ async def list_attended_meetings(
 
 
 async def list_invitees(
-    session: AsyncSession, meeting_id: UUID
+    session: AsyncSession, meeting_id: UUID, *conditions: ColumnElement[bool]
 ) -> Sequence[tuple[Membership, MeetingResponse | None]]:
     """Return the invited members, the owner among them. A private meeting has none."""
     statement = (
@@ -94,6 +121,6 @@ async def list_invitees(
                 MeetingResponse.user_id == Membership.user_id,
             ),
         )
-        .where(Invitation.meeting_id == meeting_id)
+        .where(Invitation.meeting_id == meeting_id, *conditions)
     )
     return (await session.exec(statement)).all()

@@ -12,6 +12,7 @@ from kithline.follow_ups.models import FollowUp
 from kithline.follow_ups.schemas import FollowUpPublic, FollowUpThread
 from kithline.messages.models import Message, MessageKind
 from kithline.messages.queries import IS_VISIBLE_TO_MEMBER
+from kithline.messages.rendering import get_body
 
 Reply = aliased(Message, name="reply")
 
@@ -43,7 +44,7 @@ async def list_follow_ups(
 ) -> list[FollowUpPublic]:
     """Omit follow-ups whose messages are all deleted, or out of their owner's reach."""
     statement = (
-        select(FollowUp, Message, HAS_REPLY)
+        select(FollowUp, Message, Membership, HAS_REPLY)
         .select_from(FollowUp)
         .join(Message, IS_WATCHED)
         .join(Membership, IS_VISIBLE_TO_OWNER)
@@ -51,10 +52,10 @@ async def list_follow_ups(
         .order_by(col(FollowUp.due_at), col(Message.id))
     )
     follow_ups: dict[UUID, FollowUpPublic] = {}
-    for follow_up, message, has_reply in await session.exec(statement):
+    for follow_up, message, owner, has_reply in await session.exec(statement):
         if follow_up.id not in follow_ups:
             follow_ups[follow_up.id] = FollowUpPublic(
-                **follow_up.model_dump(), title=create_title(message.body), threads=[]
+                **follow_up.model_dump(), title=create_title(get_body(message, owner)), threads=[]
             )
         thread = FollowUpThread(
             conversation_id=message.conversation_id,
