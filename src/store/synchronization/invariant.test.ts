@@ -120,17 +120,24 @@ const expectConvergence = async ({ chat, store, network, responses }: Scenario):
   expect(selectConversation(store.getState(), "chat")).toMatchObject(expected);
 };
 
-it("keeps cached state plus events equal to freshly fetched state", () =>
-  fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: "max" }), async (steps) => {
-      const scenario = await createScenario();
-      try {
-        await runSteps(scenario, steps);
-        await expectConvergence(scenario);
-      } finally {
-        scenario.store.stop();
-      }
-    }),
-    // Shrinking replays hundreds of scenarios. Remove `endOnFailure` to get a minimal one.
-    { seed: 20270112, numRuns: 150, endOnFailure: true }
-  ));
+// All 150 scenarios count against one test's timeout.
+const PROPERTY_TIMEOUT_MS = 180_000;
+
+it(
+  "keeps cached state plus events equal to freshly fetched state",
+  () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: "max" }), async (steps) => {
+        const scenario = await createScenario();
+        try {
+          await runSteps(scenario, steps);
+          await expectConvergence(scenario);
+        } finally {
+          scenario.store.stop();
+        }
+      }),
+      // Shrinking replays hundreds of scenarios. Remove `endOnFailure` to get a minimal one.
+      { seed: 20270112, numRuns: 150, endOnFailure: true }
+    ),
+  PROPERTY_TIMEOUT_MS
+);
