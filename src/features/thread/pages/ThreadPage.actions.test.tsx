@@ -37,6 +37,15 @@ it("offers the menu to a screen reader", async () => {
   expect(screen.getByRole("button", { name: "Reply" })).toBeOnTheScreen();
 });
 
+it("offers a meeting card's menu to a screen reader", async () => {
+  await renderMessage({ kind: "meeting", body: "Launch review" });
+  const menuButton = screen.getByRole("button", { name: "Message options" });
+
+  await act(async () => fireEvent(menuButton, "accessibilityTap"));
+
+  expect(screen.getByRole("button", { name: "Reply" })).toBeOnTheScreen();
+});
+
 it("has no menu for a deleted message", async () => {
   await renderMessage({ deleted: true, body: "" });
 

@@ -22,11 +22,27 @@ const Note = (props: { icon: IconComponent; text: string; variant: TextVariant }
   </View>
 );
 
+const ACTIVATE_ACTIONS = [{ name: "activate" }];
+
+/** Lies behind content that has no "Message options" action. iOS activates it with a tap event. */
+const ScreenReaderMenuButton = ({ onActivate }: { onActivate: () => void }) => (
+  <View
+    accessible
+    role="button"
+    aria-label="Message options"
+    accessibilityActions={ACTIVATE_ACTIONS}
+    onAccessibilityAction={onActivate}
+    onAccessibilityTap={onActivate}
+    style={StyleSheet.absoluteFill}
+  />
+);
+
 type Props = { message: ThreadMessage; searchQuery: string };
 
 export const MessageContent = ({ message, searchQuery }: Props) => {
   const { files } = useServices();
   const { openMenu } = useMessageActions();
+  const handleOpenMenu = () => openMenu(message);
   if (isStored(message) && message.deleted) {
     return <Note icon={Ban} text="Message deleted" variant="body" />;
   }
@@ -34,13 +50,13 @@ export const MessageContent = ({ message, searchQuery }: Props) => {
   if (isStored(message) && message.kind === "meeting") {
     return (
       <View style={[styles.content, styles.card]}>
+        <ScreenReaderMenuButton onActivate={handleOpenMenu} />
         <MeetingCard message={message} />
       </View>
     );
   }
 
   const content = getDisplayedContent(message, files);
-  const handleOpenMenu = () => openMenu(message);
   return (
     <View style={styles.content}>
       {content.isForwarded && <Note icon={Forward} text="Forwarded" variant="caption" />}
