@@ -1,3 +1,6 @@
+import { DateTime } from "luxon";
+import { postMeeting } from "../calendar/calendar-page";
+import { postCall } from "../calls/support";
 import {
   captureScreen,
   createAccount,
@@ -17,6 +20,7 @@ import {
   createAcquaintances,
   getComposer,
   getMessage,
+  getTick,
   openThread,
   postNotes,
   pressDrawerButton,
@@ -108,6 +112,42 @@ test("photos", async ({ openPhone }) => {
 
   await pressButton(page, "Photo");
   await captureScreen(page, "thread-photo-viewer");
+});
+
+test("a photo that fails to load", async ({ openPhone }) => {
+  const { ana, ben } = await createAcquaintances();
+  const page = await openThread(openPhone(ana), ben.name);
+  await pressButton(page, "Take a photo");
+  await sendText(page, "The view from the trailhead");
+  await expect(getTick(getMessage(page, "trailhead"), "Sent")).toBeVisible();
+
+  await page.route("**/media/**", (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, "Photo");
+  await expect(page.getByText("Couldn’t load the photo")).toBeVisible();
+  await captureScreen(page, "thread-photo-viewer-error", { small: true });
+});
+
+test("a message deleted while it is being forwarded", async ({ openPhone }) => {
+  const { ana, ben, chatId } = await createAcquaintances();
+  const message = await postMessage(ben, chatId, "Wrong chat");
+  const page = await openThread(openPhone(ana), ben.name);
+  await chooseMessageAction(getMessage(page, "Wrong chat"), "Forward");
+
+  await ben.api.delete(`/messages/${message.id}`);
+  await expect(page.getByText("This message is no longer available.")).toBeVisible();
+  await captureScreen(page, "thread-message-deleted");
+});
+
+test("meeting card, next meeting and a call in progress", async ({ openPhone }) => {
+  const { ana, daniel, chatId } = await createLaunchTeam();
+  const fields = { title: "Launch review", conversation_id: chatId, shared: true };
+  await postMeeting(daniel, DateTime.now().plus({ hours: 2 }).startOf("hour"), fields);
+  const page = await openThread(openPhone(ana), "Launch team");
+
+  await postCall(daniel, chatId);
+  await pressButton(page, "Decline");
+  await expect(page.getByRole("button", { name: "Join", exact: true })).toBeVisible();
+  await captureScreen(page, "thread-meeting-and-call", { small: true });
 });
 
 test("unusual content and a failed send", async ({ openPhone }) => {
