@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { spacing } from "core/theme";
+import { useStagedDrawDistance } from "features/thread/hooks/use-staged-draw-distance";
 import { SwipeableChatRow } from "./SwipeableChatRow";
 
 type Props = { conversationIds: string[]; header?: ReactElement; emptyState: ReactElement };
@@ -12,13 +13,13 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 // One screenful. The default mounts two rows per layout pass.
 const INITIAL_BATCH = { initialDrawBatchSize: 12 };
-const DRAW_DISTANCE = 250;
 
 const renderRow = ({ item }: { item: string }) => <SwipeableChatRow conversationId={item} />;
 
 export const ChatList = ({ conversationIds, header, emptyState }: Props) => {
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
+  const staging = useStagedDrawDistance();
 
   if (conversationIds.length === 0) {
     return (
@@ -36,7 +37,7 @@ export const ChatList = ({ conversationIds, header, emptyState }: Props) => {
       keyExtractor={String}
       renderItem={renderRow}
       overrideProps={INITIAL_BATCH}
-      drawDistance={DRAW_DISTANCE}
+      {...staging}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"

@@ -2,8 +2,6 @@ import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { RootRoutes } from "core/navigation/routes";
-import { NextMeetingBar } from "features/calendar/components/NextMeetingBar";
-import { JoinCallBar } from "features/calls/components/JoinCallBar";
 import type { Message } from "shared/api/models";
 import { Screen } from "shared/components/Screen";
 import { showToast } from "shared/utils/toast";
@@ -16,7 +14,7 @@ import { selectIsWritable } from "../utils/thread-selectors";
 import { MessageActionsProvider } from "./MessageActionsProvider";
 import { SearchHeader } from "./SearchHeader";
 import { SearchNavigator } from "./SearchNavigator";
-import { StrangerBar } from "./StrangerBar";
+import { ThreadBars } from "./ThreadBars";
 import { ThreadFooter } from "./ThreadFooter";
 import { ThreadHeader } from "./ThreadHeader";
 import { ThreadMessages } from "./ThreadMessages";
@@ -71,9 +69,7 @@ export const Thread = ({ conversationId, messageId, sequence }: RootRoutes["Thre
           onSearch={openSearch}
         />
       )}
-      <JoinCallBar conversationId={conversationId} />
-      {!isSearching && <NextMeetingBar conversationId={conversationId} />}
-      <StrangerBar conversationId={conversationId} />
+      <ThreadBars conversationId={conversationId} isSearching={isSearching} />
 
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <MessageActionsProvider

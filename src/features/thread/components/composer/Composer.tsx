@@ -1,12 +1,9 @@
-import Camera from "lucide-react-native/icons/camera";
-import ImageIcon from "lucide-react-native/icons/image";
+import { useMemoizedFn } from "ahooks";
 import Reply from "lucide-react-native/icons/reply";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
-import { ScheduleMeetingButton } from "features/calendar/components/ScheduleMeetingButton";
 import type { Quote } from "shared/api/models";
-import { IconButton } from "shared/components/IconButton";
 import { isolateBidirectionalText } from "shared/utils/text";
 import { selectConversationTitle } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
@@ -17,6 +14,7 @@ import { useComposer } from "../../hooks/use-composer";
 import { AttachmentStrip } from "./AttachmentStrip";
 import { ComposerBanner } from "./ComposerBanner";
 import { ComposerCard } from "./ComposerCard";
+import { ComposerTools } from "./ComposerTools";
 
 // A longer placeholder would wrap and make the empty input two lines high.
 const MAX_PLACEHOLDER_TITLE_LENGTH = 20;
@@ -45,11 +43,7 @@ export const Composer = ({ conversationId, onSend }: Props) => {
   const title = useAppSelector((state) => selectConversationTitle(state, conversationId));
   const hasPhotos = composer.photos.length > 0;
   const prompt = title.length > MAX_PLACEHOLDER_TITLE_LENGTH ? "Message" : `Message ${title}`;
-  const toolProps = {
-    iconSize: 22,
-    color: "textSecondary",
-    disabled: !composer.canAddPhotos
-  } as const;
+  const addPhotos = useMemoizedFn(composer.addPhotos);
 
   const inputRef = useRef<TextInput>(null);
   const replyToId = composer.replyTo?.id;
@@ -72,21 +66,11 @@ export const Composer = ({ conversationId, onSend }: Props) => {
       isTextOptional={hasPhotos}
       submit={{ label: "Send", icon: SendHorizontal, onPress: handleSend }}
       tools={
-        <>
-          <IconButton
-            icon={ImageIcon}
-            label="Choose photos"
-            onPress={() => composer.addPhotos("library")}
-            {...toolProps}
-          />
-          <IconButton
-            icon={Camera}
-            label="Take a photo"
-            onPress={() => composer.addPhotos("camera")}
-            {...toolProps}
-          />
-          <ScheduleMeetingButton conversationId={conversationId} />
-        </>
+        <ComposerTools
+          conversationId={conversationId}
+          canAddPhotos={composer.canAddPhotos}
+          onAddPhotos={addPhotos}
+        />
       }
     >
       {composer.replyTo && <ReplyBanner quote={composer.replyTo} onCancel={composer.cancelReply} />}
