@@ -143,6 +143,8 @@ test("meeting card, next meeting and a call in progress", async ({ openPhone }) 
   const fields = { title: "Launch review", conversation_id: chatId, shared: true };
   await postMeeting(daniel, DateTime.now().plus({ hours: 2 }).startOf("hour"), fields);
   const page = await openThread(openPhone(ana), "Launch team");
+  await page.getByRole("radio", { name: "Going" }).click();
+  await expect(page.getByRole("button", { name: /^Next meeting/ })).toBeVisible();
 
   await postCall(daniel, chatId);
   await pressButton(page, "Decline");
