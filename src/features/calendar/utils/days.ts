@@ -6,7 +6,7 @@ export type Day = string;
 /** A month as "2027-03". */
 export type Month = string;
 
-export const formatDay = (time: DateTime): Day => time.toFormat("yyyy-MM-dd", { locale: "en-US" });
+export const formatDay = (time: DateTime): Day => time.toISODate() as Day;
 
 /** Returns the day of an ISO instant in the phone's zone. */
 export const getDayOf = (instant: string): Day =>

@@ -12,16 +12,26 @@ export const RowLayout = ({ leading, children }: PropsWithChildren<{ leading: Re
 );
 
 export const RowTime = ({ start, end }: { start: string; end?: string }) => (
-  <View style={styles.times}>
-    <Text variant="caption" weight="semibold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+  <>
+    <Text
+      variant="caption"
+      weight="semibold"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.start}
+    >
       {start}
     </Text>
     {!!end && (
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.end}
+      >
         {end}
       </Text>
     )}
-  </View>
+  </>
 );
 
 const styles = StyleSheet.create({
@@ -33,5 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs
   },
   leading: { alignItems: "center", minHeight: MIN_TOUCH_SIZE },
-  times: { alignItems: "center", gap: spacing.xxs, paddingTop: 14 }
+  start: { marginTop: 14 },
+  end: { marginTop: spacing.xxs }
 });
