@@ -118,6 +118,6 @@ export const ContactBrowser = ({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
-  empty: { paddingTop: spacing.section },
+  empty: { paddingTop: spacing.md },
   letter: { paddingTop: spacing.lg }
 });
