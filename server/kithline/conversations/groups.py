@@ -1,8 +1,9 @@
 """Creation, name and photo of a group, and what every change to a group has in common."""
 
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -81,14 +82,22 @@ async def admit_members(
 
 
 async def create_group(
-    context: Context, session: AsyncSession, *, user_id: UUID, title: str, member_ids: list[UUID]
+    context: Context,
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    title: str,
+    member_ids: list[UUID],
+    client_id: UUID | None = None,
 ) -> UUID:
     member_count = len({user_id, *member_ids})
     if member_count < MIN_GROUP_SIZE:
         detail = f"member_count {member_count} is below MIN_GROUP_SIZE {MIN_GROUP_SIZE}"
         raise InvalidInputError(detail, code="group_too_small", field="member_ids")
     now = context.clock.now()
+    conversation_id = uuid5(user_id, str(client_id or uuid4()))
     conversation = Conversation(
+        id=conversation_id,
         kind=ConversationKind.GROUP,
         title=title,
         created_by=user_id,
@@ -96,7 +105,12 @@ async def create_group(
         last_message_at=now,
     )
     session.add(conversation)
-    await session.flush()
+    try:
+        await session.flush()
+    except IntegrityError:
+        # The id follows from the creator and client_id, so this request is a retry.
+        await session.rollback()
+        return conversation_id
     admin = Membership(
         conversation_id=conversation.id, user_id=user_id, role=MemberRole.ADMIN, joined_at=now
     )

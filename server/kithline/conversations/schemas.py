@@ -21,6 +21,9 @@ class ConversationCreate(Schema):
     kind: ConversationKind
     member_ids: MemberIds = Field(description="The other members.")
     title: GroupTitle | None = None
+    client_id: UUID | None = Field(
+        default=None, description="A request that repeats it returns the same group."
+    )
 
 
 class ConversationUpdate(Schema):

@@ -21,7 +21,12 @@ async def create_conversation(
         if request.title is None:
             raise InvalidInputError("title is required for a group", field="title")
         return await create_group(
-            context, session, user_id=user_id, title=request.title, member_ids=member_ids
+            context,
+            session,
+            user_id=user_id,
+            title=request.title,
+            member_ids=member_ids,
+            client_id=request.client_id,
         )
     if len(member_ids) != 1:
         detail = f"member_ids has {len(member_ids)} ids; a direct conversation takes 1"

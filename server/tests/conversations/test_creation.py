@@ -8,6 +8,7 @@ from tests.support.chats import (
     create_direct_chat,
     create_group_chat,
     get_error,
+    get_json,
     list_conversations,
 )
 
@@ -86,3 +87,28 @@ async def test_group_of_256_takes_no_further_member(ana, ben, session, clock):
 
     assert group["member_count"] == 256
     assert get_error(response) == (409, "group_full")
+
+
+async def post_group(creator, members, client_id):
+    member_ids = [str(member.id) for member in members]
+    body = {"kind": "group", "title": "Hiking", "member_ids": member_ids, "client_id": client_id}
+    return get_json(await creator.http.post("/conversations", json=body))
+
+
+async def test_concurrent_group_requests_with_one_client_id_create_one_group(create_account):
+    ana, *members = [await create_account(name) for name in ("Ana", "Ben", "Cleo")]
+    client_id = str(uuid4())
+
+    groups = await asyncio.gather(*(post_group(ana, members, client_id) for _ in range(3)))
+
+    assert len({group["id"] for group in groups}) == 1
+
+
+async def test_another_users_client_id_creates_a_separate_group(create_account):
+    ana, ben, cleo = [await create_account(name) for name in ("Ana", "Ben", "Cleo")]
+    client_id = str(uuid4())
+    first = await post_group(ana, [ben, cleo], client_id)
+
+    second = await post_group(ben, [ana, cleo], client_id)
+
+    assert second["id"] != first["id"]

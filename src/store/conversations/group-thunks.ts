@@ -7,6 +7,7 @@ import { conversationReceived, conversationRemoved } from "./actions";
 
 type Group = { conversationId: string };
 type GroupMember = Group & { userId: string };
+type NewGroup = { clientId: string; title: string; memberIds: string[] };
 type GroupRequest = { client: ApiClient; path: { conversation_id: string } };
 
 const changeGroup =
@@ -22,9 +23,9 @@ const changeGroup =
 
 /** Resolves with the new conversation's id. */
 export const createGroup =
-  ({ title, memberIds }: { title: string; memberIds: string[] }): AppThunk<Promise<string>> =>
+  ({ clientId, title, memberIds }: NewGroup): AppThunk<Promise<string>> =>
   async (dispatch, _getState, { client }) => {
-    const body = { kind: "group" as const, title, member_ids: memberIds };
+    const body = { kind: "group" as const, client_id: clientId, title, member_ids: memberIds };
     const { data } = await api.createConversation({ client, body });
     dispatch(conversationReceived(data));
     return data.id;

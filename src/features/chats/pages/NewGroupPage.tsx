@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { v4 as createUuid } from "uuid";
 import type { PageProps } from "core/navigation/routes";
 import { spacing } from "core/theme";
 import { PersonRow } from "shared/components/PersonRow";
@@ -28,6 +29,8 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
   const [members, setMembers] = useState(() =>
     knownPeople.filter(({ id }) => params?.memberIds?.includes(id))
   );
+  // A retry after a lost response returns the same group, unless the members have changed.
+  const [clientId, setClientId] = useState(() => createUuid());
   const hasEnoughMembers = members.length >= MIN_OTHER_MEMBER_COUNT;
   const [isNaming, setIsNaming] = useState(hasEnoughMembers);
 
@@ -37,7 +40,7 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
     describeError: describeGroupError,
     onSubmit: async ({ title, photo }) => {
       const conversationId = await dispatch(
-        createGroup({ title, memberIds: members.map(({ id }) => id) })
+        createGroup({ clientId, title, memberIds: members.map(({ id }) => id) })
       );
       // The group exists now, so a failed upload must not lead to a second submit.
       if (photo) {
@@ -58,7 +61,10 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
         title="New group"
         memberIds={[accountId]}
         selected={members}
-        onChange={setMembers}
+        onChange={(selected) => {
+          setMembers(selected);
+          setClientId(createUuid());
+        }}
         submitButton={{
           label: hasEnoughMembers ? "Next" : "Choose at least 2 people",
           disabled: !hasEnoughMembers,
