@@ -10,7 +10,7 @@ export default defineConfig({
   reporter: "list",
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
-    { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "screenshots", testDir: "e2e/screenshots", use: { isMobile: true } },
     { name: "benchmarks", testDir: "benchmarks", workers: 1, timeout: 600_000 }
   ],
   use: {

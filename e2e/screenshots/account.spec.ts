@@ -21,7 +21,7 @@ import {
 test("sign-in", async ({ openPhone }) => {
   const page = await openPhone();
   await expect(page.getByText("Welcome to Kithline")).toBeVisible();
-  await captureScreen(page, "auth-sign-in", { small: true });
+  await captureScreen(page, "auth-sign-in", { allLayouts: true });
 
   await pressButton(page, "Sign in");
   await captureScreen(page, "auth-sign-in-invalid");
@@ -44,18 +44,18 @@ test("sign-up", async ({ openPhone }) => {
   await pressButton(page, "Create an account");
   await fillField(page, "Email", email);
   await fillField(page, "Choose a password", "correct horse battery");
-  await captureScreen(page, "auth-sign-up", { small: true });
+  await captureScreen(page, "auth-sign-up", { allLayouts: true });
 
   await pressButton(page, "Continue");
   await fillField(page, "6-digit code", "481");
-  await captureScreen(page, "auth-code", { small: true });
+  await captureScreen(page, "auth-code", { allLayouts: true });
   await fillField(page, "6-digit code", "000000");
   await expect(page.getByText("That code is wrong")).toBeVisible();
   await captureScreen(page, "auth-code-wrong");
 
   await enterMailedCode(page, email);
   await expect(page.getByText("Set up your profile")).toBeVisible();
-  await captureScreen(page, "auth-profile-setup", { small: true });
+  await captureScreen(page, "auth-profile-setup", { allLayouts: true });
   await pressButton(page, "Add photo");
   await captureScreen(page, "auth-profile-photo-menu");
   await pressInDrawer(page, "Take a photo");
@@ -80,7 +80,7 @@ test("sign-up with a registered email", async ({ openPhone }) => {
 test("settings", async ({ openPhone }) => {
   const page = await openPhone(await createAccount("Maya Chen"));
   await pressButton(page, "Settings");
-  await captureScreen(page, "settings", { small: true });
+  await captureScreen(page, "settings", { allLayouts: true });
 
   await page.getByRole("button", { name: "Edit profile" }).click();
   await fillField(page, "Phone (optional)", "202 555 0199");
@@ -94,7 +94,7 @@ test("settings", async ({ openPhone }) => {
   await pressInDrawer(page, "Cancel");
 
   await pressButton(page, "Delete account");
-  await captureScreen(page, "settings-delete-account", { small: true });
+  await captureScreen(page, "settings-delete-account", { allLayouts: true });
   await pressButton(page, "Delete my account");
   await captureScreen(page, "settings-delete-account-confirmation");
   await pressInDrawer(page, "Keep my account");
@@ -141,7 +141,7 @@ test("devices", async ({ openPhone }) => {
   await page.unroute("**/devices");
   await pressButton(page, "Try again");
   await expect(page.getByText("iPhone 16 Pro")).toBeVisible();
-  await captureScreen(page, "settings-devices", { small: true });
+  await captureScreen(page, "settings-devices", { allLayouts: true });
 });
 
 test("app lock", async ({ openPhone }) => {
@@ -149,7 +149,7 @@ test("app lock", async ({ openPhone }) => {
   await pressButton(page, "Settings");
   await page.getByRole("switch", { name: "App lock" }).click();
   await enterPin(page, "25801");
-  await captureScreen(page, "lock-choose-pin", { small: true });
+  await captureScreen(page, "lock-choose-pin", { allLayouts: true });
   await pressButton(page, "Back");
   await enableAppLock(page, "2580");
   await captureScreen(page, "settings-lock-on");
@@ -161,7 +161,7 @@ test("app lock", async ({ openPhone }) => {
   );
   await setAppState(page, "background");
   await setAppState(page, "active");
-  await captureScreen(page, "lock", { small: true });
+  await captureScreen(page, "lock", { allLayouts: true });
   await enterPin(page, "1111");
   await captureScreen(page, "lock-wrong-pin");
   await pressButton(page, "Forgot PIN?");
@@ -190,7 +190,7 @@ test("recovery from a render error", async ({ openPhone }) => {
   await pressButton(page, "Settings");
   await pressButton(page, "Devices");
   await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
-  await captureScreen(page, "render-error", { small: true });
+  await captureScreen(page, "render-error", { allLayouts: true });
 
   await pressButton(page, "Try again");
   await expect(page.getByRole("tab", { name: "Chats" })).toBeVisible();

@@ -31,7 +31,7 @@ test("bulk message", async ({ openPhone }) => {
   await expect(page.getByText("No bulk messages yet")).toBeVisible();
   await captureScreen(page, "bulk-history-empty");
   await pressButton(page, "Choose people");
-  await captureScreen(page, "bulk-recipients", { small: true });
+  await captureScreen(page, "bulk-recipients", { allLayouts: true });
   await checkContacts(page, ["Elena Novak"]);
   await pressButton(page, "Next");
   await captureScreen(page, "bulk-no-recipients");
@@ -39,7 +39,7 @@ test("bulk message", async ({ openPhone }) => {
   await pressButton(page, "Select all");
   await pressButton(page, "Next");
   await page.getByRole("textbox", { name: "Message" }).fill("Meeting moved");
-  await captureScreen(page, "bulk-composer", { small: true });
+  await captureScreen(page, "bulk-composer", { allLayouts: true });
 
   const limitError = { code: "rate_limited", detail: "", retry_after_seconds: 900 };
   await page.route("**/bulk", (route) => route.fulfill({ status: 429, json: limitError }), {
@@ -54,7 +54,7 @@ test("bulk message", async ({ openPhone }) => {
   await postMessage(daniel, await createDirectChat(daniel, ana), "Thanks");
   await openChat(await openPhone(eric), "Ana Rivera");
   await expect(getPersonRow(page, "Éric Lambert")).toContainText("Read");
-  await captureScreen(page, "bulk-summary", { small: true });
+  await captureScreen(page, "bulk-summary", { allLayouts: true });
 
   await ana.api.put(`/blocks/${james.id}`);
   await ana.api.post("/bulk", {

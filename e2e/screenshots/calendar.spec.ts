@@ -69,7 +69,7 @@ test("calendar and its items", async ({ openPhone }) => {
   const { ana } = await createPlans();
   const page = await openCalendar(openPhone(ana, MORNING));
   await expect(getRow(page, "Launch review")).toBeVisible();
-  await captureScreen(page, "calendar", { small: true });
+  await captureScreen(page, "calendar", { allLayouts: true });
 
   await getRow(page, "Send the lease").click();
   await captureScreen(page, "calendar-todo");
@@ -77,7 +77,7 @@ test("calendar and its items", async ({ openPhone }) => {
 
   await getRow(page, "Launch review").click();
   await expect(page.getByText("Organizer")).toBeVisible();
-  await captureScreen(page, "calendar-meeting", { small: true });
+  await captureScreen(page, "calendar-meeting", { allLayouts: true });
   await pressButton(page, "Cancel meeting");
   await captureScreen(page, "calendar-meeting-cancel");
   await pressButton(page, "Keep meeting");
@@ -98,7 +98,7 @@ test("editors", async ({ openPhone }) => {
   await chooseInDrawer(page, "New meeting");
   await pickValue(page, "Ends time", "08:00");
   await pressButton(page, "Save");
-  await captureScreen(page, "calendar-meeting-editor-errors", { small: true });
+  await captureScreen(page, "calendar-meeting-editor-errors", { allLayouts: true });
 
   await page.getByRole("textbox", { name: "Title" }).fill("Release planning");
   await pickValue(page, "Ends time", "11:30");
@@ -122,7 +122,7 @@ test("invitation", async ({ openPhone }) => {
   const page = await openCalendar(openPhone(daniel, MORNING));
   await getRow(page, "Launch review").click();
   await expect(page.getByText("Organizer")).toBeVisible();
-  await captureScreen(page, "calendar-invitation", { small: true });
+  await captureScreen(page, "calendar-invitation", { allLayouts: true });
 
   await ana.api.delete(`/meetings/${meeting.id}`);
   await expect(page.getByText("This meeting is off")).toBeVisible();
@@ -143,7 +143,7 @@ test("plans in a chat", async ({ openPhone }) => {
 
   const priyaPage = await openThread(openPhone(priya, MORNING), "Launch team");
   await priyaPage.getByRole("radio", { name: "Going" }).click();
-  await captureScreen(priyaPage, "calendar-card-invitee", { small: true });
+  await captureScreen(priyaPage, "calendar-card-invitee", { allLayouts: true });
   await ana.api.delete(`/meetings/${meeting.id}`);
   await expect(getMessage(priyaPage, "Launch review")).toContainText("Cancelled");
   await captureScreen(priyaPage, "calendar-card-cancelled");
@@ -175,7 +175,7 @@ test("follow-ups", async ({ openPhone }) => {
   await expect(getRow(page, "Meeting moved")).toBeVisible();
   await captureScreen(page, "calendar-follow-ups");
   await getRow(page, "Meeting moved").click();
-  await captureScreen(page, "calendar-follow-up-bulk", { small: true });
+  await captureScreen(page, "calendar-follow-up-bulk", { allLayouts: true });
   await pressButton(page, "Back");
   await getRow(page, "Can you bring").click();
   await captureScreen(page, "calendar-follow-up");
@@ -201,7 +201,7 @@ test("loading, error and empty", async ({ openPhone }) => {
   await page.unroute(monthUrl);
   await pressButton(page, "Try again");
   await expect(page.getByText("Nothing planned")).toBeVisible();
-  await captureScreen(page, "calendar-empty", { small: true });
+  await captureScreen(page, "calendar-empty", { allLayouts: true });
 });
 
 test("alerts off, offline and a refused change", async ({ openPhone }) => {
@@ -255,5 +255,5 @@ test("long content, with a 12-hour clock and weeks from Sunday", async ({ openPh
   await openCalendar(page);
   await captureScreen(page, "calendar-long");
   await getRow(page, "Quarterly.*Conference").click();
-  await captureScreen(page, "calendar-meeting-long", { small: true });
+  await captureScreen(page, "calendar-meeting-long", { allLayouts: true });
 });

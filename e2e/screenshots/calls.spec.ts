@@ -54,7 +54,7 @@ test("ringing", async ({ openPhone }) => {
   await openChat(page, "Daniel Kim");
   await pressButton(page, "Audio call");
   await expect(page.getByText("Ringing…")).toBeVisible();
-  await captureScreen(page, "call-ringing", { small: true });
+  await captureScreen(page, "call-ringing", { allLayouts: true });
 });
 
 test("incoming", async ({ openPhone }) => {
@@ -62,7 +62,7 @@ test("incoming", async ({ openPhone }) => {
   const page = await openPhone(ana);
   await postCall(daniel, conversationId, "video");
   await expect(page.getByText("Incoming video call")).toBeVisible();
-  await captureScreen(page, "call-incoming", { small: true });
+  await captureScreen(page, "call-incoming", { allLayouts: true });
 });
 
 for (const [status, text] of [
@@ -91,7 +91,7 @@ test("permission refused and minimized", async ({ openPhone }) => {
   await expect(page.getByText("Microphone access is off")).toBeVisible();
   await captureScreen(page, "call-microphone-refused");
   await pressButton(page, "Minimize call");
-  await captureScreen(page, "call-banner", { small: true });
+  await captureScreen(page, "call-banner", { allLayouts: true });
 });
 
 test("direct video call", async ({ openPhone }) => {
@@ -117,7 +117,7 @@ for (const participantCount of [2, 3, 4, 8, 10]) {
     for (const member of members.slice(0, participantCount - 1)) await postCall(member, groupId);
     await page.getByRole("switch", { name: "Camera" }).click();
     await expect(getCallScreen(page).getByRole("img")).toHaveCount(Math.min(participantCount, 8));
-    await captureScreen(page, `call-${participantCount}-tiles`, { small: true });
+    await captureScreen(page, `call-${participantCount}-tiles`, { allLayouts: true });
   });
 }
 
@@ -137,7 +137,7 @@ test("history", async ({ openPhone }) => {
   const page = await openPhone(DEMO_ACCOUNT);
   await openTab(page, "Calls");
   await expect(page.getByText("Outgoing · 12 min")).toBeVisible();
-  await captureScreen(page, "calls", { small: true });
+  await captureScreen(page, "calls", { allLayouts: true });
   await pressButton(page, "New");
   await expect(page.getByRole("heading", { name: "New call" })).toBeVisible();
   await captureScreen(page, "new-call");
@@ -148,7 +148,7 @@ test("empty history with a call in progress", async ({ openPhone }) => {
   const page = await openPhone(ana);
   await openTab(page, "Calls");
   await expect(page.getByText("No calls yet")).toBeVisible();
-  await captureScreen(page, "calls-empty", { small: true });
+  await captureScreen(page, "calls-empty", { allLayouts: true });
   await joinMembers();
   await page.getByRole("radio", { name: "Missed" }).click();
   await expect(page.getByText("No missed calls")).toBeVisible();

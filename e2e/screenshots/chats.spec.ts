@@ -19,10 +19,10 @@ const CONVERSATIONS_URL = "**/conversations";
 test("chat list and search", async ({ openPhone }) => {
   const page = await openPhone(DEMO_ACCOUNT);
   await expect(getChatRow(page, "Launch team")).toBeVisible();
-  await captureScreen(page, "chats", { small: true });
+  await captureScreen(page, "chats", { allLayouts: true });
 
   await pressButton(page, "New");
-  await captureScreen(page, "chats-new-drawer", { small: true });
+  await captureScreen(page, "chats-new-drawer", { allLayouts: true });
   await page.reload();
   await pressLong(getChatRow(page, "Book club"));
   await captureScreen(page, "chats-row-menu");
@@ -59,10 +59,10 @@ test("chat list before its first load", async ({ openPhone }) => {
   await page.route(CONVERSATIONS_URL, (route) => route.continue());
   await page.reload();
   await expect(page.getByText("No conversations yet")).toBeVisible();
-  await captureScreen(page, "chats-empty", { small: true });
+  await captureScreen(page, "chats-empty", { allLayouts: true });
 
   await pressButton(page, "Start a chat");
-  await captureScreen(page, "new-chat-empty", { small: true });
+  await captureScreen(page, "new-chat-empty", { allLayouts: true });
   await page.getByRole("searchbox").fill("nobody@example.com");
   await expect(page.getByText("Not on Kithline yet")).toBeVisible();
   await captureScreen(page, "new-chat-not-found");
@@ -81,10 +81,10 @@ test("new chat and new group", async ({ openPhone }) => {
   await pressButton(page, "New group");
   await page.getByRole("checkbox", { name: "Daniel Kim" }).click();
   await page.getByRole("checkbox", { name: "James Okafor" }).click();
-  await captureScreen(page, "new-group-members", { small: true });
+  await captureScreen(page, "new-group-members", { allLayouts: true });
   await pressButton(page, "Next");
   await pressButton(page, "Create group");
-  await captureScreen(page, "new-group-name", { small: true });
+  await captureScreen(page, "new-group-name", { allLayouts: true });
 });
 
 test("group info, archive and blocked people with long names", async ({ openPhone }) => {
@@ -110,11 +110,11 @@ test("group info, archive and blocked people with long names", async ({ openPhon
       )
   });
   await expect(getChatRow(page, title)).toBeVisible();
-  await captureScreen(page, "chats-long-content", { small: true });
+  await captureScreen(page, "chats-long-content", { allLayouts: true });
 
   await openChat(page, title);
   await page.getByRole("button", { name: "Chat info:" }).click();
-  await captureScreen(page, "group-info", { small: true });
+  await captureScreen(page, "group-info", { allLayouts: true });
   await page.getByRole("button", { name: maximiliana.name }).click();
   await captureScreen(page, "group-info-member-menu");
   await pressButton(page, "Remove from group");

@@ -39,7 +39,7 @@ test("contacts access", async ({ openPhone }) => {
   const state = withAddressBook({ access: "undetermined", answer: "denied" });
   const page = await openPhone(await createAccount("Ana Rivera"), state);
   await openTab(page, "Contacts");
-  await captureScreen(page, "contacts-not-asked", { small: true });
+  await captureScreen(page, "contacts-not-asked", { allLayouts: true });
   await pressButton(page, "Find my contacts");
   await expect(page.getByText("Contacts access is off")).toBeVisible();
   await captureScreen(page, "contacts-refused");
@@ -64,7 +64,7 @@ test("contacts access", async ({ openPhone }) => {
   const refusedPage = await openPhone(DEMO_ACCOUNT, withAddressBook({ access: "denied" }));
   await openTab(refusedPage, "Contacts");
   await expect(getPersonRow(refusedPage, "Daniel Kim")).toBeVisible();
-  await captureScreen(refusedPage, "contacts-refused-partners", { small: true });
+  await captureScreen(refusedPage, "contacts-refused-partners", { allLayouts: true });
 });
 
 test("contact list and groups", async ({ openPhone }) => {
@@ -72,7 +72,7 @@ test("contact list and groups", async ({ openPhone }) => {
   await openTab(page, "Contacts");
   await expect(getPersonRow(page, "Daniel Kim")).toContainText("(202) 555-0143On the app");
   await pressButton(page, "Groups");
-  await captureScreen(page, "contact-groups-empty", { small: true });
+  await captureScreen(page, "contact-groups-empty", { allLayouts: true });
   await pressButton(page, "Create a group");
   await pressButton(page, "Create group");
   await captureScreen(page, "contact-group-name");
@@ -83,7 +83,7 @@ test("contact list and groups", async ({ openPhone }) => {
   await checkContacts(page, ["Ben Carter", "Julia Park"]);
   await captureScreen(page, "contact-group-members");
   await pressButton(page, "Save members");
-  await captureScreen(page, "contact-group", { small: true });
+  await captureScreen(page, "contact-group", { allLayouts: true });
   await pressButton(page, "Group options");
   await pressButton(page, "Delete group");
   await captureScreen(page, "contact-group-delete");
@@ -94,7 +94,7 @@ test("contact list and groups", async ({ openPhone }) => {
 
   await pressButton(page, "Select");
   await checkContacts(page, ["Daniel Kim", "Elena Novak", "Éric Lambert", "James Okafor"]);
-  await captureScreen(page, "contacts-selection", { small: true });
+  await captureScreen(page, "contacts-selection", { allLayouts: true });
   await pressButton(page, "Add to group");
   await captureScreen(page, "contacts-add-to-group");
   await closeDrawer(page);
@@ -105,7 +105,7 @@ test("contact list and groups", async ({ openPhone }) => {
   await page.getByRole("radio", { name: "Favorites" }).click();
   await captureScreen(page, "contacts-no-favorites");
   await pressButton(page, "Show all contacts");
-  await captureScreen(page, "contacts", { small: true });
+  await captureScreen(page, "contacts", { allLayouts: true });
   await page.getByRole("searchbox", { name: "Search by name or phone" }).fill("eric");
   await captureScreen(page, "contacts-search");
   await page.getByRole("searchbox", { name: "Search by name or phone" }).fill("xyz");
@@ -147,11 +147,11 @@ test("contact detail", async ({ openPhone }) => {
   await captureScreen(page, "contact-keep-in-touch");
   await page.getByRole("radio", { name: "Every month" }).click();
   await expect(page.getByText("Due now")).toBeVisible();
-  await captureScreen(page, "contact", { small: true });
+  await captureScreen(page, "contact", { allLayouts: true });
   await pressButton(page, "Back");
   await openTab(page, "Calendar");
   await page.getByRole("button", { name: "Call Sofia Marino" }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "contact-keep-in-touch-due", { small: true });
+  await captureScreen(page, "contact-keep-in-touch-due", { allLayouts: true });
   await pressRow(page, "You haven’t talked to Sofia");
   await changeAddressBook(page, { contacts: [] });
   await expect(page.getByText("Contact not found")).toBeVisible();
@@ -176,5 +176,5 @@ test("changed account and failed matching", async ({ openPhone }) => {
   await expect(page.getByText("Couldn’t check who’s on the app.")).toBeVisible();
   await captureScreen(page, "contacts-match-failed");
   await getPersonRow(page, LONG_NAME).click();
-  await captureScreen(page, "contact-changed-account", { small: true });
+  await captureScreen(page, "contact-changed-account", { allLayouts: true });
 });

@@ -11,5 +11,5 @@ test("the notification prompt", async ({ openPhone }) => {
   });
   await expect(getChatRow(page, ben.name)).toBeVisible();
   await expect(page.getByRole("button", { name: "Turn on" })).toBeVisible();
-  await captureScreen(page, "notification-prompt", { small: true });
+  await captureScreen(page, "notification-prompt", { allLayouts: true });
 });

@@ -57,10 +57,10 @@ test("group thread and its drawers", async ({ openPhone }) => {
   const page = await openThread(openPhone(ana), "Launch team");
   await getComposer(danielPage).fill("O");
   await expect(page.getByText(/is typing/)).toBeVisible();
-  await captureScreen(page, "thread-group", { small: true });
+  await captureScreen(page, "thread-group", { allLayouts: true });
 
   await pressLong(getMessage(page, "Can we go through it"));
-  await captureScreen(page, "thread-menu", { small: true });
+  await captureScreen(page, "thread-menu", { allLayouts: true });
   await pressDrawerButton(page, "Message info");
   await expect(page.getByRole("group", { name: "Read by" })).toBeVisible();
   await captureScreen(page, "thread-message-info");
@@ -85,13 +85,13 @@ test("composer", async ({ openPhone }) => {
 
   await chooseMessageAction(getMessage(page, "Final screens"), "Reply");
   await getComposer(page).fill("They look great. One thought about the first screen. ".repeat(76));
-  await captureScreen(page, "thread-reply-too-long", { small: true });
+  await captureScreen(page, "thread-reply-too-long", { allLayouts: true });
   await pressButton(page, "Cancel reply");
   await getComposer(page).clear();
 
   await chooseMessageAction(getMessage(page, "Final screens"), "Forward");
   await page.getByRole("checkbox", { name: daniel.name }).click();
-  await captureScreen(page, "thread-forward", { small: true });
+  await captureScreen(page, "thread-forward", { allLayouts: true });
 });
 
 test("photos", async ({ openPhone }) => {
@@ -108,7 +108,7 @@ test("photos", async ({ openPhone }) => {
 
   await page.context().setOffline(false);
   await expect(page.getByRole("progressbar", { name: "Uploading" })).toBeHidden();
-  await captureScreen(page, "thread-photo", { small: true });
+  await captureScreen(page, "thread-photo", { allLayouts: true });
 
   await pressButton(page, "Photo");
   await captureScreen(page, "thread-photo-viewer");
@@ -124,7 +124,7 @@ test("a photo that fails to load", async ({ openPhone }) => {
   await page.route("**/media/**", (route) => route.fulfill({ status: 503 }));
   await pressButton(page, "Photo");
   await expect(page.getByText("Couldn’t load the photo")).toBeVisible();
-  await captureScreen(page, "thread-photo-viewer-error", { small: true });
+  await captureScreen(page, "thread-photo-viewer-error", { allLayouts: true });
 });
 
 test("a message deleted while it is being forwarded", async ({ openPhone }) => {
@@ -149,7 +149,7 @@ test("meeting card, next meeting and a call in progress", async ({ openPhone }) 
   await postCall(daniel, chatId);
   await pressButton(page, "Decline");
   await expect(page.getByRole("button", { name: "Join", exact: true })).toBeVisible();
-  await captureScreen(page, "thread-meeting-and-call", { small: true });
+  await captureScreen(page, "thread-meeting-and-call", { allLayouts: true });
 });
 
 test("unusual content and a failed send", async ({ openPhone }) => {
@@ -168,7 +168,7 @@ test("unusual content and a failed send", async ({ openPhone }) => {
   });
   await postMessage(ana, chatId, "🎉🥳");
   const page = await openThread(openPhone(ana), title);
-  await captureScreen(page, "thread-content", { small: true });
+  await captureScreen(page, "thread-content", { allLayouts: true });
 
   await page.route("**/messages/photo", (route) =>
     route.fulfill({ status: 413, json: { code: "image_too_large", detail: "" } })
@@ -176,7 +176,7 @@ test("unusual content and a failed send", async ({ openPhone }) => {
   await pressButton(page, "Take a photo");
   await sendText(page, "Last year’s fair");
   await expect(page.getByText("Not sent – tap to retry")).toBeInViewport();
-  await captureScreen(page, "thread-not-sent", { small: true });
+  await captureScreen(page, "thread-not-sent", { allLayouts: true });
 });
 
 test("search", async ({ openPhone }) => {
@@ -189,7 +189,7 @@ test("search", async ({ openPhone }) => {
   await pressButton(page, "Search in chat");
   await searchField.fill("fri");
   await expect(page.getByText("1 of 2")).toBeVisible();
-  await captureScreen(page, "thread-search", { small: true });
+  await captureScreen(page, "thread-search", { allLayouts: true });
 
   await searchField.fill("saturday");
   await expect(page.getByText("No results")).toBeVisible();
@@ -200,7 +200,7 @@ test("stranger, blocked and deleted account", async ({ openPhone }) => {
   const [ana, sam] = await Promise.all([createAccount("Ana Reyes"), createAccount("Sam Doyle")]);
   await postMessage(sam, await createDirectChat(sam, ana), "Hi! Is the bike still for sale?");
   const page = await openThread(openPhone(ana), sam.name);
-  await captureScreen(page, "thread-stranger", { small: true });
+  await captureScreen(page, "thread-stranger", { allLayouts: true });
 
   await pressButton(page, "Block");
   await pressDrawerButton(page, "Block");
@@ -222,7 +222,7 @@ test("loading, error and removed", async ({ openPhone }) => {
   await page.reload();
   await openChat(page, "Launch team");
   await expect(page.getByText("Couldn’t load messages")).toBeVisible();
-  await captureScreen(page, "thread-error", { small: true });
+  await captureScreen(page, "thread-error", { allLayouts: true });
 
   await ana.api.delete(`/conversations/${chatId}/members/${daniel.id}`);
   await expect(page.getByText("You’re no longer in this chat")).toBeVisible();
@@ -232,7 +232,7 @@ test("loading, error and removed", async ({ openPhone }) => {
 test("missed call", async ({ openPhone }) => {
   const page = await openThread(openPhone(DEMO_ACCOUNT), "Sofia Marino");
   await expect(page.getByRole("button", { name: "Call back" })).toBeVisible();
-  await captureScreen(page, "thread-missed-call", { small: true });
+  await captureScreen(page, "thread-missed-call", { allLayouts: true });
 });
 
 test("empty chat", async ({ openPhone }) => {
@@ -246,7 +246,7 @@ test("empty chat", async ({ openPhone }) => {
   });
   await openChat(page, ben.name);
   await expect(page.getByText("No messages yet")).toBeVisible();
-  await captureScreen(page, "thread-empty", { small: true });
+  await captureScreen(page, "thread-empty", { allLayouts: true });
 });
 
 test("an older page that fails to load", async ({ openPhone }) => {

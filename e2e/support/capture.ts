@@ -1,6 +1,12 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
-import { SMALL_DISPLAY, STANDARD_DISPLAY, setDisplay } from "./display";
+import {
+  LARGE_DISPLAY,
+  SMALL_DISPLAY,
+  STANDARD_DISPLAY,
+  runWithLargeText,
+  setDisplay
+} from "./display";
 
 const MAX_SETTLE_ATTEMPTS = 6;
 const FRAMES_BETWEEN_ATTEMPTS = 8;
@@ -36,20 +42,29 @@ const findSeriousViolations = async (page: Page): Promise<string[]> => {
     );
 };
 
-/** Saves the current screen in both themes as screenshots/<name>-<theme>.png, and scans it. */
+const saveOtherLayouts = async (page: Page, pathPrefix: string): Promise<void> => {
+  await setDisplay(page, SMALL_DISPLAY);
+  await saveSettledScreenshot(page, `${pathPrefix}-small.png`);
+  await setDisplay(page, LARGE_DISPLAY);
+  await saveSettledScreenshot(page, `${pathPrefix}-large.png`);
+  await setDisplay(page, STANDARD_DISPLAY);
+  await runWithLargeText(page, () => saveSettledScreenshot(page, `${pathPrefix}-large-text.png`));
+};
+
+/**
+ * Saves the current screen in both themes as screenshots/<name>-<theme>.png, and scans it.
+ * `allLayouts` adds a small display, a large display and large text.
+ */
 export const captureScreen = async (
   page: Page,
   name: string,
-  options: { small?: boolean } = {}
+  options: { allLayouts?: boolean } = {}
 ): Promise<void> => {
   for (const colorScheme of ["dark", "light"] as const) {
+    const pathPrefix = `screenshots/${name}-${colorScheme}`;
     await page.emulateMedia({ colorScheme });
-    await saveSettledScreenshot(page, `screenshots/${name}-${colorScheme}.png`);
+    await saveSettledScreenshot(page, `${pathPrefix}.png`);
     expect.soft(await findSeriousViolations(page), `${name} (${colorScheme})`).toEqual([]);
-    if (options.small) {
-      await setDisplay(page, SMALL_DISPLAY);
-      await saveSettledScreenshot(page, `screenshots/${name}-${colorScheme}-small.png`);
-      await setDisplay(page, STANDARD_DISPLAY);
-    }
+    if (options.allLayouts) await saveOtherLayouts(page, pathPrefix);
   }
 };
