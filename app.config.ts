@@ -34,7 +34,9 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
       backgroundColor: "#1A1A1E"
     },
-    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    // Without exact alarms, calendar alerts can be an hour late. Android 12 grants the first
+    // permission at install; Android 13 and later grant the second, which users cannot revoke.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.USE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.WRITE_CONTACTS",
       "android.permission.READ_EXTERNAL_STORAGE",
