@@ -3,6 +3,8 @@ from collections.abc import AsyncIterator
 
 import socketio
 from redis.asyncio import Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import ExponentialBackoff, NoBackoff
 from redis.exceptions import RedisError
 
 from kithline.background import BackgroundTasks
@@ -10,6 +12,12 @@ from kithline.realtime.local_manager import LocalManager
 
 CHANNEL = "kithline"
 MAX_PENDING_MESSAGES = 10_000
+
+# `from_url` sets no retries. Without them, python-socketio abandons a subscription that redis-py
+# has already restored, with the events on it, and subscribes again up to a minute later.
+SUBSCRIBER_RETRY = Retry(ExponentialBackoff(cap=1), retries=-1)
+# The first command on a connection that Redis has closed fails.
+PUBLISHER_RETRY = Retry(NoBackoff(), retries=1)
 
 logger = logging.getLogger(__name__)
 
@@ -22,8 +30,8 @@ class BufferedRedisManager(socketio.AsyncRedisManager, LocalManager):  # type: i
     """
 
     def __init__(self, url: str) -> None:
-        super().__init__(url, channel=CHANNEL)
-        self._publisher = Redis.from_url(url)
+        super().__init__(url, channel=CHANNEL, redis_options={"retry": SUBSCRIBER_RETRY})
+        self._publisher = Redis.from_url(url, retry=PUBLISHER_RETRY)
         self._pending_messages: list[str] = []
         self._is_publishing = False
         self._tasks = BackgroundTasks()
