@@ -1,5 +1,6 @@
 import type { Conversation } from "shared/api/models";
 import type { CalendarItem } from "store/calendar/items";
+import { createConversationChanges } from "./chats";
 import { createFakeHttp } from "./fake-http";
 import { createFakeServices } from "./services";
 import { createTestStore, type TestContext } from "./store";
@@ -25,7 +26,9 @@ export const createCalendarStore = async (
   const http = createFakeHttp();
   http.on("GET /calendar", () => ({ items: [...items] }));
   http.on("GET /calendar/pending", () => ({ items: [...items] }));
-  http.on("GET /conversations", () => ({ items: conversations }));
+  http.on("POST /conversations/changes", ({ body }) =>
+    createConversationChanges(conversations, body)
+  );
   const context = await createTestStore({ http, services });
   await jest.advanceTimersByTimeAsync(200);
   return context;

@@ -1,4 +1,12 @@
-import type { ConversationDetail, Message, MessagePage, Profile } from "shared/api/models";
+import type { CachedVersions, ConversationChanges } from "shared/api/generated";
+import type {
+  Conversation,
+  ConversationDetail,
+  Message,
+  MessagePage,
+  Profile
+} from "shared/api/models";
+import { toLastMessage } from "store/conversations/summary";
 
 const START_TIME_MS = Date.parse("2027-01-12T09:00:00Z");
 
@@ -37,24 +45,27 @@ export const createMessage = (fields: Partial<Message> = {}): Message => {
   };
 };
 
+export type ConversationFields = Partial<Omit<ConversationDetail, "last_message">> & {
+  last_message?: Message | null;
+};
+
 /** The direct conversation "chat" with "ben". Its counters follow from `last_message`. */
-export const createConversation = (
-  fields: Partial<ConversationDetail> = {}
-): ConversationDetail => ({
+export const createConversation = ({
+  last_message,
+  ...fields
+}: ConversationFields = {}): ConversationDetail => ({
   id: "chat",
   kind: "direct",
   title: null,
   avatar_path: null,
-  created_by: "ben",
-  created_at: new Date(START_TIME_MS).toISOString(),
   peer_id: "ben",
   member_count: 2,
   profiles: [createProfile("ben", "Ben Okafor")],
   members: [],
-  last_message: null,
-  last_message_at: fields.last_message?.created_at ?? new Date(START_TIME_MS).toISOString(),
-  last_sequence: fields.last_message?.sequence ?? 0,
-  revision: fields.last_message?.revision ?? 0,
+  last_message: last_message ? toLastMessage(last_message) : null,
+  last_message_at: last_message?.created_at ?? new Date(START_TIME_MS).toISOString(),
+  last_sequence: last_message?.sequence ?? 0,
+  revision: last_message?.revision ?? 0,
   joined_sequence: 0,
   last_read_sequence: 0,
   unread_count: 0,
@@ -69,6 +80,22 @@ export const createConversation = (
   stranger: false,
   ...fields
 });
+
+/** Answers `POST /conversations/changes`. A conversation's JSON serves as its version. */
+export const createConversationChanges = (
+  conversations: Conversation[],
+  requestBody: unknown
+): ConversationChanges => {
+  const { versions } = requestBody as CachedVersions;
+  const items = conversations.map((conversation) => ({
+    version: JSON.stringify(conversation),
+    conversation
+  }));
+  return {
+    items: items.filter(({ version }) => !versions.includes(version)),
+    outdated_versions: versions.filter((version) => !items.some((item) => item.version === version))
+  };
+};
 
 export const createMessagePage = (
   items: Message[],

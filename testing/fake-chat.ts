@@ -1,6 +1,13 @@
 import type { MessageCreate, ReceiptCreate } from "shared/api/generated";
 import type { ConversationDetail, Message, MessagePage } from "shared/api/models";
-import { createConversation, createMessage, createMessagePage, createProfile } from "./chats";
+import {
+  createConversation,
+  createConversationChanges,
+  createMessage,
+  createMessagePage,
+  createProfile,
+  type ConversationFields
+} from "./chats";
 import { createFakeHttp, HttpFailure } from "./fake-http";
 import { createFakeServices } from "./services";
 import { createTestStore, OWN_PROFILE } from "./store";
@@ -13,7 +20,7 @@ export class FakeChat {
   revision = 0;
   lastReadSequence = 0;
   isMember = true;
-  fields: Partial<ConversationDetail> = {};
+  fields: ConversationFields = {};
   /** Receives each event. Replace it to drop, repeat or reorder them. */
   publish: (name: string, payload: unknown) => void = () => {};
 
@@ -126,7 +133,9 @@ export const createChatStore = async (chat: FakeChat, options: Options = {}) => 
     return [conversation];
   };
 
-  http.on("GET /conversations", () => deliver({ items: listConversations(), next_cursor: null }));
+  http.on("POST /conversations/changes", ({ body }) =>
+    deliver(createConversationChanges(listConversations(), body))
+  );
   http.on("GET /conversations/chat", () => deliver(chat.getConversation()));
   http.on("GET /conversations/chat/messages", ({ query }) => deliver(chat.getPage(query)));
   http.on("GET /presence", () => ({ items: [], next_cursor: null }));

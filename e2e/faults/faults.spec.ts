@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { setTimeout as delay } from "node:timers/promises";
 import { expect, test } from "@playwright/test";
 import { getConversation, listMessages } from "shared/api/generated";
@@ -42,7 +43,9 @@ const createConversations = async (size: number): Promise<void> => {
     const members = phones.slice(start, start + size);
     const memberIds = members.slice(1).map(({ accountId }) => accountId);
     const id = await members[0]!.store.dispatch(
-      size === 2 ? openDirectConversation(memberIds[0]!) : createGroup({ title: "Team", memberIds })
+      size === 2
+        ? openDirectConversation(memberIds[0]!)
+        : createGroup({ clientId: randomUUID(), title: "Team", memberIds })
     );
     members.forEach(({ conversationIds }) => conversationIds.push(id));
   }

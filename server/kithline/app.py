@@ -5,6 +5,7 @@ from functools import cache, partial
 
 import socketio
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from kithline import health
 from kithline.account.router import router as account_router
@@ -61,6 +62,8 @@ def create_api() -> FastAPI:
     )
     add_error_handlers(app)
     add_body_limit(app)
+    # Level 6 makes a long chat list a sixth smaller, for over twice the CPU time.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.include_router(health.router)
     app.include_router(account_router)
     for domain in DOMAINS:

@@ -1,12 +1,15 @@
 from http import HTTPStatus
 from uuid import UUID
 
-import orjson
 from fastapi import APIRouter, Response, UploadFile
 
 from kithline.auth.dependencies import CurrentUserId
 from kithline.conversations import groups, members, service, views
+from kithline.conversations.changes import find_changes
+from kithline.conversations.encoding import create_response
 from kithline.conversations.schemas import (
+    CachedVersions,
+    ConversationChanges,
     ConversationCreate,
     ConversationDetail,
     ConversationPreferencesUpdate,
@@ -24,10 +27,16 @@ router = APIRouter(prefix="/conversations", tags=["conversations"])
 
 @router.get("", response_model=Page[ConversationPublic])
 async def list_conversations(session: SessionDep, caller_id: CurrentUserId) -> Response:
-    page = {"items": await views.list_conversations(session, caller_id), "next_cursor": None}
-    # orjson needs the default for asyncpg's subclass of UUID.
-    content = orjson.dumps(page, default=str, option=orjson.OPT_UTC_Z)
-    return Response(content, media_type="application/json")
+    conversations = await views.list_conversations(session, caller_id)
+    return create_response({"items": conversations, "next_cursor": None})
+
+
+@router.post("/changes", response_model=ConversationChanges)
+async def list_conversation_changes(
+    session: SessionDep, caller_id: CurrentUserId, body: CachedVersions
+) -> Response:
+    conversations = await views.list_conversations(session, caller_id)
+    return create_response(find_changes(conversations, body.versions))
 
 
 @router.post("")

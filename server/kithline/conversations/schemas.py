@@ -5,15 +5,19 @@ from uuid import UUID
 from pydantic import Field
 
 from kithline.conversations.models import ConversationKind, MemberRole
-from kithline.messages.schemas import MessagePublic
+from kithline.messages.models import MessageKind
+from kithline.messages.schemas import SystemEvent
 from kithline.profiles.schemas import ProfilePublic
-from kithline.schemas import Schema, TrimmedText
+from kithline.schemas import Schema, Text, TrimmedText
 
 MIN_GROUP_SIZE = 3
 MAX_GROUP_SIZE = 256
 MAX_TITLE_LENGTH = 60
+MAX_VERSION_COUNT = 10_000
+MAX_VERSION_LENGTH = 64
 
 GroupTitle = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
+Version = Annotated[Text, Field(max_length=MAX_VERSION_LENGTH)]
 MemberIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_GROUP_SIZE - 1)]
 
 
@@ -44,6 +48,19 @@ class MemberUpdate(Schema):
     role: MemberRole
 
 
+class LastMessage(Schema):
+    """The fields of MessagePublic that a row of the chat list needs."""
+
+    sender_id: UUID | None
+    sequence: int
+    revision: int
+    kind: MessageKind
+    body: str
+    deleted: bool
+    system_event: SystemEvent | None
+    receipts_excluded: bool
+
+
 class ConversationPublic(Schema):
     """A conversation as one member sees it."""
 
@@ -51,8 +68,6 @@ class ConversationPublic(Schema):
     kind: ConversationKind
     title: str | None
     avatar_path: str | None
-    created_by: UUID | None
-    created_at: datetime
     peer_id: UUID | None = Field(
         description="The other member of a direct conversation; null once that account is deleted."
     )
@@ -60,7 +75,7 @@ class ConversationPublic(Schema):
     profiles: list[ProfilePublic] = Field(
         description="The peer and every user that last_message refers to."
     )
-    last_message: MessagePublic | None = Field(
+    last_message: LastMessage | None = Field(
         description="The newest visible message, which may be a deleted one."
     )
     last_message_at: datetime
@@ -78,6 +93,26 @@ class ConversationPublic(Schema):
     read_only: bool = Field(description="The peer's account is deleted.")
     blocked: bool = Field(description="The viewer has blocked the peer.")
     stranger: bool = Field(description="The peer has written and the viewer never has.")
+
+
+class CachedVersions(Schema):
+    versions: list[Version] = Field(
+        max_length=MAX_VERSION_COUNT, description="Of the conversations that the client holds."
+    )
+
+
+class VersionedConversation(Schema):
+    version: str = Field(description="Changes whenever any field of the conversation does.")
+    conversation: ConversationPublic
+
+
+class ConversationChanges(Schema):
+    items: list[VersionedConversation] = Field(
+        description="The conversations whose version is not in the request."
+    )
+    outdated_versions: list[str] = Field(
+        description="The request's versions whose conversation has changed or is no longer listed."
+    )
 
 
 class MemberPublic(Schema):

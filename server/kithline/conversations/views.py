@@ -4,27 +4,28 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.conversations.access import ConversationNotFoundError, list_memberships
 from kithline.conversations.people import load_profile_fields, load_profiles
 from kithline.conversations.schemas import ConversationDetail, MemberPublic
-from kithline.conversations.view_statement import SELECT_CONVERSATION, SELECT_CONVERSATIONS
-from kithline.messages.queries import load_details_by_id
-from kithline.messages.rendering import Fields, MessageDetails, get_referenced_user_ids
+from kithline.conversations.view_statement import (
+    CONVERSATION_COLUMNS,
+    LAST_MESSAGE_COLUMNS,
+    SELECT_CONVERSATION,
+    SELECT_CONVERSATIONS,
+)
+from kithline.messages.rendering import Fields
+from kithline.messages.schemas import SystemEvent
 
-ConversationRow = Row[*tuple[Any, ...]]
-COLUMN_NAMES = [str(column.key) for column in SELECT_CONVERSATIONS.selected_columns]
+ConversationRow = Sequence[Any]
 
 
 async def list_conversations(session: AsyncSession, user_id: UUID) -> list[Fields]:
-    """Return the fields of each ConversationPublic: building 1,500 models would triple the time."""
+    """Return the fields of each ConversationPublic, which cost far less than the models."""
     connection = await session.connection()
     rows = await connection.execute(SELECT_CONVERSATIONS, {"user_id": user_id})
-    return await _render_conversations(
-        session, [row for row in rows.all() if not _is_unsolicited(row)]
-    )
+    return await _render_conversations(session, rows.all())
 
 
 async def get_conversation(
@@ -46,16 +47,10 @@ async def get_conversation(
     return ConversationDetail(**conversation, members=members)
 
 
-def _is_unsolicited(row: ConversationRow) -> bool:
-    """A blocked user opened the conversation, and nothing in it is visible."""
-    return bool(row.blocked and row.last_message_id is None and row.created_by != row.user_id)
-
-
 async def _render_conversations(
     session: AsyncSession, rows: Sequence[ConversationRow]
 ) -> list[Fields]:
-    details = await load_details_by_id(session, (row.last_message_id for row in rows))
-    conversations = [_render_conversation(row, details.get(row.last_message_id)) for row in rows]
+    conversations = [_render_conversation(row) for row in rows]
     user_id_sets = [_get_shown_user_ids(conversation) for conversation in conversations]
     profiles = await load_profile_fields(session, set().union(*user_id_sets))
     for conversation, user_ids in zip(conversations, user_id_sets, strict=True):
@@ -65,14 +60,19 @@ async def _render_conversations(
     return conversations
 
 
-def _render_conversation(row: ConversationRow, last_message: MessageDetails | None) -> Fields:
-    fields = dict(zip(COLUMN_NAMES, row, strict=True))
-    del fields["user_id"], fields["last_message_id"]
-    fields["last_message"] = last_message.render_fields(row) if last_message else None
-    return fields
+def _render_conversation(row: ConversationRow) -> Fields:
+    column_count = len(CONVERSATION_COLUMNS)
+    conversation = dict(zip(CONVERSATION_COLUMNS, row[:column_count], strict=True))
+    message = dict(zip(LAST_MESSAGE_COLUMNS, row[column_count:], strict=True))
+    conversation["last_message"] = None if message["sequence"] is None else message
+    return conversation
 
 
 def _get_shown_user_ids(conversation: Fields) -> set[UUID]:
-    last_message, peer_id = conversation["last_message"], conversation["peer_id"]
-    user_ids = get_referenced_user_ids([last_message] if last_message else [])
-    return user_ids | {peer_id} if peer_id else user_ids
+    user_ids = [conversation["peer_id"]]
+    if message := conversation["last_message"]:
+        user_ids.append(message["sender_id"])
+        if message["system_event"]:
+            event = SystemEvent.model_validate(message["system_event"])
+            user_ids += [event.actor_id, *event.user_ids]
+    return {user_id for user_id in user_ids if user_id}

@@ -1,6 +1,7 @@
 export type {
   ConversationDetail,
   ConversationPublic as Conversation,
+  LastMessage,
   MemberRole,
   MessagePage,
   MessagePublic as Message,

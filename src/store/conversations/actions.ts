@@ -11,6 +11,7 @@ export const conversationRead = defineServerEvent("conversation:read");
 
 export const receiptUpdated = defineServerEvent("receipt:update");
 
+/** Holds the conversations that changed. One that is absent stays as it is. */
 export const conversationListReceived = createAction<Conversation[]>("conversations/listReceived");
 
 export const conversationReceived = createAction<ConversationDetail>("conversations/received");

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from "shared/api/models";
+import type { Conversation, LastMessage, Message } from "shared/api/models";
 
 export type ReceiptKind = "delivered" | "read";
 
@@ -9,10 +9,10 @@ export type CachedConversation = Omit<Conversation, "profiles"> & {
   acknowledgedReceipts: Record<ReceiptKind, number>;
 };
 
-const getNewerMessage = (current: Message | null, candidate: Message | null) => {
-  if (!current || !candidate) return current ?? candidate;
-  const difference = candidate.sequence - current.sequence || candidate.revision - current.revision;
-  return difference > 0 ? candidate : current;
+export const toLastMessage = (message: Message): LastMessage => {
+  const { sender_id, sequence, revision, kind, body, deleted, system_event, receipts_excluded } =
+    message;
+  return { sender_id, sequence, revision, kind, body, deleted, system_event, receipts_excluded };
 };
 
 /** A partial read leaves a count that only the server can give. */
@@ -54,13 +54,14 @@ export const applyMessage = (
   const isUnseen =
     message.sender_id !== accountId && message.sequence > conversation.last_read_sequence;
   const isUnread = isUnseen && message.sender_id !== null && !message.deleted;
-  const isVisible = message.sequence > conversation.joined_sequence;
+  const isLast =
+    message.sequence >= (conversation.last_message?.sequence ?? conversation.joined_sequence + 1);
   const hasGap = message.revision > conversation.revision + 1;
   return {
     ...conversation,
     revision: message.revision,
     last_sequence: Math.max(conversation.last_sequence, message.sequence),
-    last_message: getNewerMessage(conversation.last_message, isVisible ? message : null),
+    last_message: isLast ? toLastMessage(message) : conversation.last_message,
     last_message_at: isNew ? message.created_at : conversation.last_message_at,
     unread_count: conversation.unread_count + (isNew && isUnread ? 1 : 0),
     stranger: conversation.stranger && message.sender_id !== accountId,

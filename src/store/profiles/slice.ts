@@ -1,7 +1,7 @@
 import { createSlice, original, type Draft, type PayloadAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { defineServerEvent } from "core/realtime/server-event";
-import type { Conversation, Message, Profile } from "shared/api/models";
+import type { Conversation, LastMessage, Profile } from "shared/api/models";
 import { conversationListReceived, conversationReceived } from "../conversations/actions";
 import { pageReceived } from "../messages/actions";
 import {
@@ -32,7 +32,11 @@ const storeProfiles = (state: Draft<ProfilesState>, profiles: readonly Profile[]
 };
 
 /** A response includes the profile of everyone in its messages, unless the account is deleted. */
-const storeResponse = (state: Draft<ProfilesState>, profiles: Profile[], messages: Message[]) => {
+const storeResponse = (
+  state: Draft<ProfilesState>,
+  profiles: Profile[],
+  messages: LastMessage[]
+) => {
   storeProfiles(state, profiles);
   const existingIds = new Set(profiles.map(({ id }) => id));
   for (const userId of messages.flatMap(getReferencedUserIds)) {

@@ -1,5 +1,10 @@
 import { getErrorCode } from "shared/api";
-import { getConversation, listConversations, listPresence } from "shared/api/generated";
+import {
+  getConversation,
+  listConversationChanges,
+  listPresence,
+  type ConversationChanges
+} from "shared/api/generated";
 import type { Conversation } from "shared/api/models";
 import {
   conversationEvicted,
@@ -13,6 +18,7 @@ import { presenceListReceived } from "../presence/slice";
 import { accountDeleted } from "../profiles/slice";
 import type { AppThunk } from "../types";
 import { catchUpThread, selectOutdatedThreadIds } from "./catch-up";
+import { getCachedVersions, recordVersions } from "./versions";
 
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
@@ -43,6 +49,15 @@ const fetchConversation =
     }
   };
 
+const getListedIds = (changes: ConversationChanges, requestedVersions: Map<string, string>) => {
+  const outdatedVersions = new Set(changes.outdated_versions);
+  const listedIds = new Set(changes.items.map(({ conversation }) => conversation.id));
+  for (const [id, version] of requestedVersions) {
+    if (!outdatedVersions.has(version)) listedIds.add(id);
+  }
+  return listedIds;
+};
+
 const fetchConversationList =
   (): AppThunk =>
   async (dispatch, getState, { client }) => {
@@ -52,17 +67,21 @@ const fetchConversationList =
       ...Object.keys(before),
       ...Object.keys(getState().messages.threads)
     ]);
+    const versions = getCachedVersions(getState());
+    const body = { versions: [...versions.values()] };
     dispatch(listRequested());
-    const { data } = await listConversations({ client }).catch((error: unknown) => {
+    const { data } = await listConversationChanges({ client, body }).catch((error: unknown) => {
       if (getErrorCode(error) !== "session_ended") dispatch(listRequestFailed());
       throw error;
     });
     const after = selectConversationEntities(getState());
-    const snapshots = data.items.filter(({ id }) => id in after || !(id in before));
+    const changed = data.items.map(({ conversation }) => conversation);
+    const snapshots = changed.filter(({ id }) => id in after || !(id in before));
     dispatch(evictContradictedState(snapshots, before));
     dispatch(conversationListReceived(snapshots));
+    recordVersions(getState(), data.items);
 
-    const listedIds = new Set(data.items.map(({ id }) => id));
+    const listedIds = getListedIds(data, versions);
     for (const id of cachedIds) {
       if (!listedIds.has(id)) dispatch(conversationRemoved({ conversation_id: id }));
     }
@@ -76,8 +95,8 @@ const fetchPresence =
   };
 
 /**
- * Brings the cache up to date: fetches the conversations, or only the given one with its members,
- * and then the changes of each cached thread that is behind.
+ * Brings the cache up to date: fetches the changed conversations, or only the given one with its
+ * members, and then the changes of each cached thread that is behind.
  */
 export const synchronize =
   (conversationId?: string): AppThunk =>
