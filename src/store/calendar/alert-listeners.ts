@@ -3,10 +3,7 @@ import { appForegrounded } from "../connection/slice";
 import { selectNotificationPermission } from "../notifications/selectors";
 import { sessionNotFound, signedIn, signedOut } from "../session/actions";
 import { selectSessionStatus } from "../session/selectors";
-import {
-  selectAreNotificationsEnabled,
-  selectShouldHideNotificationText
-} from "../settings/selectors";
+import { selectAreNotificationsEnabled, selectIsLockEnabled } from "../settings/selectors";
 import { toastRequested } from "../toast";
 import type { RegisterListeners } from "../types";
 import { reconcileAlerts } from "./reconcile-alerts";
@@ -27,7 +24,7 @@ const isTrigger = isAnyOf(
 const INPUT_SELECTORS = [
   selectUnsentWrites,
   selectAreNotificationsEnabled,
-  selectShouldHideNotificationText,
+  selectIsLockEnabled,
   selectNotificationPermission
 ];
 

@@ -1,8 +1,5 @@
 import { selectAccountId } from "../session/selectors";
-import {
-  selectAreNotificationsEnabled,
-  selectShouldHideNotificationText
-} from "../settings/selectors";
+import { selectAreNotificationsEnabled, selectIsLockEnabled } from "../settings/selectors";
 import type { AppThunk } from "../types";
 import { getExpectedAlerts, subtractAlerts } from "./alert-plan";
 import { applyWrites } from "./calendar-write";
@@ -50,7 +47,7 @@ export const reconcileAlerts =
 
     const fetchedItems = queryClient.getQueryData(createPendingQuery(client).queryKey) ?? [];
     const items = applyWrites(fetchedItems, selectUnsentWrites(state));
-    const hidesTitles = selectShouldHideNotificationText(state);
+    const hidesTitles = selectIsLockEnabled(state);
     const expected = getExpectedAlerts(items, { accountId, nowMs, hidesTitles });
     const isExpected = ({ id }: Reminder) => expected.some(({ itemId }) => itemId === id);
     // Android may show an alert late, so one that is due but not yet shown is left in place.

@@ -3,10 +3,7 @@ import { updateCurrentDevice, type DeviceUpdate } from "shared/api/generated";
 import { selectIsConnected } from "../connection/selectors";
 import { isCatchUpAction } from "../connection/slice";
 import { signedOut } from "../session/actions";
-import {
-  selectAreNotificationsEnabled,
-  selectShouldHideNotificationText
-} from "../settings/selectors";
+import { selectAreNotificationsEnabled, selectIsLockEnabled } from "../settings/selectors";
 import type { ListenerApi, RegisterListeners, RootState, StartListening } from "../types";
 import { selectNotificationPermission } from "./selectors";
 import { pushTokenChanged } from "./thunks";
@@ -17,7 +14,7 @@ type DeviceFields = Omit<DeviceUpdate, "platform">;
 
 const INPUT_SELECTORS = [
   selectAreNotificationsEnabled,
-  selectShouldHideNotificationText,
+  selectIsLockEnabled,
   selectNotificationPermission
 ];
 
@@ -70,7 +67,8 @@ export const registerDeviceListeners: RegisterListeners = (startListening) => {
   synchronizeFields(startListening, ({ getState, extra }) => ({
     name: extra.appInfo.deviceName,
     notifications_enabled: selectAreNotificationsEnabled(getState()),
-    hide_previews: selectShouldHideNotificationText(getState()),
+    // Notifications show outside the app, where the lock cannot cover them.
+    hide_previews: selectIsLockEnabled(getState()),
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     uses_24_hour_clock: extra.locale.getSettings().uses24HourClock
   }));

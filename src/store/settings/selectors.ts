@@ -13,6 +13,3 @@ export const selectLockTimeoutMinutes = (state: RootState): LockTimeoutMinutes =
   state.settings.lockTimeoutMinutes;
 
 export const selectPinLength = (state: RootState): number => state.settings.pinLength;
-
-/** Notifications show outside the app, where the lock cannot cover them. */
-export const selectShouldHideNotificationText = selectIsLockEnabled;

@@ -8,10 +8,7 @@ import { SwitchRow } from "shared/components/SwitchRow";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectNotificationPermission } from "store/notifications/selectors";
 import { requestNotificationPermission } from "store/notifications/thunks";
-import {
-  selectAreNotificationsEnabled,
-  selectShouldHideNotificationText
-} from "store/settings/selectors";
+import { selectAreNotificationsEnabled, selectIsLockEnabled } from "store/settings/selectors";
 import { notificationsToggled } from "store/settings/slice";
 
 export const NotificationsSection = () => {
@@ -19,7 +16,7 @@ export const NotificationsSection = () => {
   const { links } = useServices();
   const permission = useAppSelector(selectNotificationPermission);
   const isOn = useAppSelector(selectAreNotificationsEnabled) && permission === "granted";
-  const isTextHidden = useAppSelector(selectShouldHideNotificationText);
+  const isTextHidden = useAppSelector(selectIsLockEnabled);
 
   const toggleNotifications = async (isEnabled: boolean) => {
     dispatch(notificationsToggled(isEnabled));
