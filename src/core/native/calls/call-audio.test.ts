@@ -1,4 +1,3 @@
-import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import { RTCAudioSession } from "react-native-webrtc";
@@ -8,14 +7,15 @@ import { createCallAudio } from "./call-audio";
 jest.mock("react-native-callkeep", () => jest.requireActual("testing/fake-callkeep"));
 jest.mock("react-native-incall-manager", () => ({
   setForceSpeakerphoneOn: jest.fn(),
+  setKeepScreenOn: jest.fn(),
   start: jest.fn(),
+  startProximitySensor: jest.fn(),
   startRingback: jest.fn(),
   stopProximitySensor: jest.fn()
 }));
 jest.mock("react-native-webrtc", () => ({
   RTCAudioSession: { audioSessionDidActivate: jest.fn() }
 }));
-jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn(async () => undefined) }));
 jest.useFakeTimers();
 
 beforeEach(() => jest.clearAllMocks());
@@ -77,9 +77,22 @@ it("plays the bundled ringback tone", () => {
   expect(InCallManager.startRingback).toHaveBeenCalledWith("_BUNDLE_");
 });
 
-it("keeps the screen on while video is shown", () => {
+it("does not let the library choose the speaker for an Android video call", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  createCallAudio().start("id", "video");
+
+  expect(InCallManager.start).toHaveBeenCalledWith({ media: "audio" });
+});
+
+it.each([true, false])("with isVideoShown %p, sets keep-screen-on to match", (isVideoShown) => {
+  startAudio().setVideoShown(isVideoShown);
+
+  expect(InCallManager.setKeepScreenOn).toHaveBeenCalledWith(isVideoShown);
+});
+
+it("stops the proximity sensor while video is shown", () => {
   startAudio().setVideoShown(true);
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(InCallManager.stopProximitySensor).toHaveBeenCalled();
 });

@@ -1,11 +1,9 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import RNCallKeep, { type AudioRoute } from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
 import { RTCAudioSession } from "react-native-webrtc";
 import type { CallAudio } from "core/services/calls/call-audio";
 
-const KEEP_AWAKE_TAG = "call";
 const HEADSET_ROUTE_TYPES = ["Bluetooth", "Headset", "CarAudio"];
 
 // The library declares Promise<void>; both native modules resolve a list of routes.
@@ -42,7 +40,9 @@ export const createCallAudio = (): CallAudio => {
   return {
     start: (callId, media) => {
       activeCallId = callId;
-      InCallManager.start({ media });
+      // For "video" the library turns the speaker on unless it sees a headset, and on Android it
+      // sees no Bluetooth one without BLUETOOTH_CONNECT. The store chooses the speaker instead.
+      InCallManager.start({ media: Platform.OS === "ios" ? media : "audio" });
     },
     hasHeadset: async () =>
       (await getAudioRoutes().catch(() => [])).some(({ type }) =>
@@ -59,15 +59,12 @@ export const createCallAudio = (): CallAudio => {
     setVideoShown: (isVideoShown) => {
       if (isVideoShown) InCallManager.stopProximitySensor();
       else InCallManager.startProximitySensor();
-      // Both reject when Android has no activity, in which case there is no screen to keep on.
-      const setKeepAwake = isVideoShown ? activateKeepAwakeAsync : deactivateKeepAwake;
-      setKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+      InCallManager.setKeepScreenOn(isVideoShown);
     },
     stop: () => {
       activeCallId = null;
       isSpeakerForced = false;
       InCallManager.stop();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
     }
   };
 };
