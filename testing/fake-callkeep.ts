@@ -21,6 +21,7 @@ const fakeCallKeep = {
 
 export default fakeCallKeep;
 
+/** The adapters import this through `jest.mock("react-native-callkeep")`. */
 export const CONSTANTS = {
   END_CALL_REASONS: { FAILED: 1, REMOTE_ENDED: 2, ANSWERED_ELSEWHERE: 4, MISSED: 6 }
 };

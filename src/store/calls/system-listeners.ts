@@ -1,5 +1,5 @@
 import { createAction, isAnyOf } from "@reduxjs/toolkit";
-import type { SystemCallEvent } from "core/services/calls/system-calls";
+import type { CallEvent, SystemCallEvent } from "core/services/calls/system-calls";
 import type { AppNotification } from "core/services/platform";
 import { updateCurrentDevice } from "shared/api/generated";
 import { socketConnected } from "../connection/slice";
@@ -28,10 +28,7 @@ const verifyCall = async (api: ListenerApi, callId: string): Promise<boolean> =>
   return false;
 };
 
-const handleCallEvent = async (
-  api: ListenerApi,
-  event: Extract<SystemCallEvent, { callId: string }>
-): Promise<void> => {
+const handleCallEvent = async (api: ListenerApi, event: CallEvent): Promise<void> => {
   const { dispatch, getState } = api;
   const { callId } = event;
   switch (event.type) {
@@ -61,8 +58,12 @@ export const registerSystemListeners: RegisterListeners = (startListening) => {
   const sendVoipToken = async ({ getState, extra: { client } }: ListenerApi) => {
     if (!voipToken || isVoipTokenSent || !selectAccountId(getState())) return;
     const body = { platform: "ios", voip_token: voipToken } as const;
-    // After a failure, the next connection of the socket tries again.
-    isVoipTokenSent = await updateCurrentDevice({ client, body }).then(Boolean, () => false);
+    try {
+      await updateCurrentDevice({ client, body });
+      isVoipTokenSent = true;
+    } catch {
+      // The next connection of the socket tries again.
+    }
   };
 
   // The adapters hold early events until now, when it is known who is signed in.

@@ -1,23 +1,18 @@
 import * as Notifications from "expo-notifications";
 import InCallManager from "react-native-incall-manager";
-import type { SystemCall, SystemCallEvent } from "core/services/calls/system-calls";
+import type { CallEvent, SystemCall } from "core/services/calls/system-calls";
 
 const CHANNEL_ID = "incoming-calls";
 const CATEGORY_ID = "incomingCall";
 const MAX_RING_SECONDS = 45;
 const VIBRATION_PATTERN_MS = [0, ...Array<number>(MAX_RING_SECONDS).fill(1000)];
 
+type Ringer = { start: (call: SystemCall) => void; stop: (callId: string) => void };
+
 const EVENT_TYPE_BY_ACTION: Record<string, "answer" | "end"> = { answer: "answer", decline: "end" };
 
-export const getPushedCallId = (data: unknown): string | null => {
-  const { type, call_id: callId } = (data ?? {}) as { type?: unknown; call_id?: unknown };
-  return type === "call" && typeof callId === "string" ? callId : null;
-};
-
 /** The event for a press on Answer or Decline. The notification's identifier is the call id. */
-export const getActionEvent = (
-  response: Notifications.NotificationResponse
-): SystemCallEvent | null => {
+export const getActionEvent = (response: Notifications.NotificationResponse): CallEvent | null => {
   const type = EVENT_TYPE_BY_ACTION[response.actionIdentifier];
   return type ? { type, callId: response.notification.request.identifier } : null;
 };
@@ -47,26 +42,23 @@ const presentNotification = async ({ callId, title, media }: SystemCall): Promis
 };
 
 /** Telecom draws nothing for a self-managed call, so the app rings and posts the notification. */
-export const createRinger = (): {
-  start: (call: SystemCall) => void;
-  stop: (callId: string) => void;
-} => {
-  let ringing: { callId: string; presentation: Promise<void> } | null = null;
+export const createRinger = (): Ringer => {
+  let currentRing: { callId: string; presentation: Promise<void> } | null = null;
   return {
     start: (call) => {
       InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN_MS, "default", MAX_RING_SECONDS);
       // Without notification permission the ringtone and the in-app screen remain.
       const presentation = presentNotification(call).catch(() => undefined);
-      ringing = { callId: call.callId, presentation };
+      currentRing = { callId: call.callId, presentation };
     },
     stop: (callId) => {
-      const stopped = ringing?.callId === callId ? ringing : null;
-      if (stopped) {
-        ringing = null;
+      const stoppedRing = currentRing?.callId === callId ? currentRing : null;
+      if (stoppedRing) {
+        currentRing = null;
         InCallManager.stopRingtone();
       }
-      // Also without `stopped`: a sticky notification outlives a killed process.
-      void Promise.resolve(stopped?.presentation).then(() =>
+      // Also without `stoppedRing`: a sticky notification outlives a killed process.
+      void Promise.resolve(stoppedRing?.presentation).then(() =>
         Notifications.dismissNotificationAsync(callId)
       );
     }

@@ -3,8 +3,9 @@ import * as TaskManager from "expo-task-manager";
 import { AppRegistry, AppState } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import type { SystemCallEvent } from "core/services/calls/system-calls";
-import callKeep from "testing/fake-callkeep";
-import { createAndroidSystemCalls, TASK_LINGER_MS } from "./android-system-calls";
+import callKeep, { emitCallKeepEvent } from "testing/fake-callkeep";
+import { TASK_GRACE_PERIOD_MS } from "./android-call-tasks";
+import { createAndroidSystemCalls } from "./android-system-calls";
 
 jest.mock("react-native-callkeep", () => jest.requireActual("testing/fake-callkeep"));
 jest.mock("react-native-incall-manager", () => ({
@@ -28,7 +29,11 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask").moc
 
 const CALL = { callId: "id", title: "Ben", media: "audio" } as const;
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(async () => {
+  // Lets the previous test's notification settle before its calls are cleared.
+  await jest.advanceTimersByTimeAsync(0);
+  jest.clearAllMocks();
+});
 
 const buildPush = (data: object) => ({ data: { dataString: JSON.stringify(data) } });
 
@@ -63,17 +68,30 @@ it("ignores a message push", async () => {
   expect(events).toEqual([]);
 });
 
-it("keeps the background task running until the call has ended", async () => {
-  const { calls, runTask } = createSubscribedCalls();
-  const onFinish = jest.fn();
-  void runTask(buildPush({ type: "call", call_id: "id" })).then(onFinish);
-  await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
-  expect(onFinish).not.toHaveBeenCalled();
+describe("the task of a call push", () => {
+  const runPushTask = () => {
+    const { calls, runTask } = createSubscribedCalls();
+    const onFinish = jest.fn();
+    void runTask(buildPush({ type: "call", call_id: "id" })).then(onFinish);
+    return { calls, onFinish };
+  };
 
-  calls.end("id", "ended");
-  await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+  it("keeps running during the call", async () => {
+    const { onFinish } = runPushTask();
 
-  expect(onFinish).toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(TASK_GRACE_PERIOD_MS);
+
+    expect(onFinish).not.toHaveBeenCalled();
+  });
+
+  it("finishes after the call has ended", async () => {
+    const { calls, onFinish } = runPushTask();
+
+    calls.end("id", "ended");
+    await jest.advanceTimersByTimeAsync(TASK_GRACE_PERIOD_MS);
+
+    expect(onFinish).toHaveBeenCalled();
+  });
 });
 
 describe("the headless task that keeps timers running", () => {
@@ -88,7 +106,7 @@ describe("the headless task that keeps timers running", () => {
     createSubscribedCalls().calls.start(CALL);
 
     const onFinish = runActiveCallTask();
-    await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+    await jest.advanceTimersByTimeAsync(TASK_GRACE_PERIOD_MS);
 
     expect(onFinish).not.toHaveBeenCalled();
   });
@@ -99,7 +117,7 @@ describe("the headless task that keeps timers running", () => {
     const onFinish = runActiveCallTask();
 
     calls.end("id", "ended");
-    await jest.advanceTimersByTimeAsync(TASK_LINGER_MS);
+    await jest.advanceTimersByTimeAsync(TASK_GRACE_PERIOD_MS);
 
     expect(onFinish).toHaveBeenCalled();
   });
@@ -116,11 +134,16 @@ describe("the headless task that keeps timers running", () => {
   });
 });
 
-it("rings and posts a notification for an incoming call", async () => {
+it("plays the ringtone for an incoming call", () => {
+  createSubscribedCalls().calls.showIncoming(CALL);
+
+  expect(InCallManager.startRingtone).toHaveBeenCalled();
+});
+
+it("posts a notification for an incoming call", async () => {
   createSubscribedCalls().calls.showIncoming(CALL);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(InCallManager.startRingtone).toHaveBeenCalled();
   expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
     [{ identifier: "id", content: { title: "Ben", body: "Incoming audio call" } }]
   ]);
@@ -159,12 +182,76 @@ it("renews the foreground service when the app becomes visible during a call", (
   expect(callKeep.setCurrentCallActive).toHaveBeenCalledTimes(2);
 });
 
-it("stops ringing and activates the connection on answer", () => {
+it("stops the ringtone on answer", () => {
   const { calls } = createSubscribedCalls();
   calls.showIncoming(CALL);
 
   calls.start(CALL);
 
   expect(InCallManager.stopRingtone).toHaveBeenCalled();
+});
+
+it("activates the connection on answer", () => {
+  const { calls } = createSubscribedCalls();
+  calls.showIncoming(CALL);
+
+  calls.start(CALL);
+
   expect(callKeep.setCurrentCallActive).toHaveBeenCalledWith("id");
+});
+
+describe("a connection that Telecom creates late", () => {
+  const emitCreation = (eventName: "showIncomingCallUi" | "didReceiveStartCallAction") => {
+    jest.clearAllMocks();
+    emitCallKeepEvent(eventName, { callUUID: "id" });
+  };
+
+  it("is answered when the incoming call was answered", () => {
+    const { calls } = createSubscribedCalls();
+    calls.showIncoming(CALL);
+    calls.start(CALL);
+
+    emitCreation("showIncomingCallUi");
+
+    expect(callKeep.answerIncomingCall).toHaveBeenCalledWith("id");
+  });
+
+  it("is ended when the incoming call was cancelled", () => {
+    const { calls } = createSubscribedCalls();
+    calls.showIncoming(CALL);
+    calls.end("id", "unanswered");
+
+    emitCreation("showIncomingCallUi");
+
+    expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledWith("id", expect.any(Number));
+  });
+
+  it("is left ringing while the incoming call is unanswered", () => {
+    createSubscribedCalls().calls.showIncoming(CALL);
+
+    emitCreation("showIncomingCallUi");
+
+    expect(callKeep.answerIncomingCall).not.toHaveBeenCalled();
+    expect(callKeep.reportEndCallWithUUID).not.toHaveBeenCalled();
+  });
+
+  it("is activated when the outgoing call has connected", () => {
+    const { calls } = createSubscribedCalls();
+    calls.start(CALL);
+    calls.setConnected("id");
+
+    emitCreation("didReceiveStartCallAction");
+
+    expect(callKeep.setCurrentCallActive).toHaveBeenCalledWith("id");
+  });
+
+  it("is ended when the outgoing call has ended", () => {
+    const { calls } = createSubscribedCalls();
+    calls.start(CALL);
+    calls.end("id", "ended");
+
+    emitCreation("didReceiveStartCallAction");
+
+    expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledWith("id", expect.any(Number));
+  });
 });

@@ -1,17 +1,12 @@
 import * as Notifications from "expo-notifications";
-import * as TaskManager from "expo-task-manager";
-import { AppRegistry, AppState } from "react-native";
+import { AppState } from "react-native";
 import RNCallKeep from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
-import type { SystemCallEvent, SystemCalls } from "core/services/calls/system-calls";
-import { createRinger, getActionEvent, getPushedCallId } from "./android-ringer";
-import { CALL_HANDLE, createEventQueue, forwardCallActions, reportCallEnded } from "./callkeep";
-
-const BACKGROUND_TASK_NAME = "incoming-call";
-/** The patched callkeep starts this headless task in `setCurrentCallActive`. */
-const ACTIVE_CALL_TASK_NAME = "RNCallKeepActiveCall";
-/** Time for the store to tell the server about a decline, before the runtime may be destroyed. */
-export const TASK_LINGER_MS = 15_000;
+import type { SystemCalls } from "core/services/calls/system-calls";
+import { registerCallTasks } from "./android-call-tasks";
+import { createRinger, getActionEvent } from "./android-ringer";
+import { CALL_HANDLE, forwardCallActions, reportCallEnded } from "./callkeep";
+import { createEventQueue } from "./event-queue";
 
 // A self-managed account needs no phone permissions and no switch in the system's settings.
 // The alert texts belong to the other mode, and are required by the library's types only.
@@ -28,15 +23,15 @@ const CALLKEEP_OPTIONS = {
       channelId: "ongoing-calls",
       channelName: "Ongoing calls",
       notificationTitle: "Call in progress",
-      notificationIcon: "ic_launcher"
+      // Without the prefix callkeep looks in mipmap, whose adaptive icon is not a valid small icon.
+      notificationIcon: "drawable/notification_icon"
     }
   }
 };
 
-const getTaskEvent = (payload: Notifications.NotificationTaskPayload): SystemCallEvent | null => {
-  if ("actionIdentifier" in payload) return getActionEvent(payload);
-  const callId = getPushedCallId(JSON.parse(payload.data.dataString ?? "null"));
-  return callId ? { type: "push", callId } : null;
+const answerConnection = (callId: string): void => {
+  RNCallKeep.answerIncomingCall(callId);
+  RNCallKeep.setCurrentCallActive(callId);
 };
 
 export const createAndroidSystemCalls = (): SystemCalls => {
@@ -45,35 +40,26 @@ export const createAndroidSystemCalls = (): SystemCalls => {
   const incomingCallIds = new Set<string>();
   let startedCallId: string | null = null;
   let connectedCallId: string | null = null;
-  let runningTasks: { callId: string; finish: () => void }[] = [];
+  const tasks = registerCallTasks({ emit, isCallStarted: (callId) => callId === startedCallId });
 
-  const waitForCallEnd = (callId: string) =>
-    new Promise<void>((finish) => runningTasks.push({ callId, finish }));
-
-  // In the background, timers run only during a task. Token renewal and reconnection need them.
-  AppRegistry.registerHeadlessTask(ACTIVE_CALL_TASK_NAME, () => async ({ callUUID }) => {
-    if (callUUID === startedCallId) await waitForCallEnd(callUUID);
-  });
-
-  TaskManager.defineTask<Notifications.NotificationTaskPayload>(
-    BACKGROUND_TASK_NAME,
-    async ({ data }) => {
-      const event = getTaskEvent(data);
-      if (!event || !("callId" in event)) return;
-      // A headless runtime is destroyed when its last task finishes, so this lasts until `end`.
-      const callEnd = waitForCallEnd(event.callId);
-      emit(event);
-      await callEnd;
-    }
-  );
-  void Notifications.registerTaskAsync(BACKGROUND_TASK_NAME);
   Notifications.addNotificationResponseReceivedListener((response) => {
     const event = getActionEvent(response);
     if (event) emit(event);
   });
-
   forwardCallActions(emit);
   RNCallKeep.addEventListener("silenceIncomingCall", () => InCallManager.stopRingtone());
+
+  // Telecom creates a connection asynchronously, and callkeep drops the commands that precede it.
+  // These two events report the creation, so their listeners repeat what may have been dropped.
+  RNCallKeep.addEventListener("showIncomingCallUi", ({ callUUID: callId }) => {
+    if (!incomingCallIds.has(callId)) reportCallEnded(callId, "unanswered");
+    else if (callId === startedCallId) answerConnection(callId);
+  });
+  RNCallKeep.addEventListener("didReceiveStartCallAction", ({ callUUID: callId }) => {
+    if (!callId) return;
+    if (callId !== startedCallId) reportCallEnded(callId, "ended");
+    else if (callId === connectedCallId) RNCallKeep.setCurrentCallActive(callId);
+  });
   void RNCallKeep.setup(CALLKEEP_OPTIONS);
 
   // The foreground service can gain the microphone only while the app is visible and permitted.
@@ -92,17 +78,14 @@ export const createAndroidSystemCalls = (): SystemCalls => {
     start: ({ callId, title, media }) => {
       startedCallId = callId;
       ringer.stop(callId);
-      if (!incomingCallIds.has(callId)) {
-        return RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
-      }
-      RNCallKeep.answerIncomingCall(callId);
-      RNCallKeep.setCurrentCallActive(callId);
+      if (incomingCallIds.has(callId)) answerConnection(callId);
+      else RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
     },
     setConnected: (callId) => {
       connectedCallId = callId;
       RNCallKeep.setCurrentCallActive(callId);
     },
-    // Telecom has no mute control of its own to keep in step.
+    // Telecom has no mute control of its own to synchronize.
     setMuted: () => undefined,
     end: (callId, reason) => {
       ringer.stop(callId);
@@ -110,10 +93,7 @@ export const createAndroidSystemCalls = (): SystemCalls => {
       if (callId === startedCallId) startedCallId = null;
       if (callId === connectedCallId) connectedCallId = null;
       reportCallEnded(callId, reason);
-      for (const task of runningTasks) {
-        if (task.callId === callId) setTimeout(task.finish, TASK_LINGER_MS);
-      }
-      runningTasks = runningTasks.filter((task) => task.callId !== callId);
+      tasks.finishTasks(callId);
     }
   };
 };

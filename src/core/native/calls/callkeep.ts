@@ -1,9 +1,6 @@
 import RNCallKeep, { CONSTANTS } from "react-native-callkeep";
-import type {
-  SystemCallEndReason,
-  SystemCallEvent,
-  SystemCalls
-} from "core/services/calls/system-calls";
+import type { SystemCallEndReason } from "core/services/calls/system-calls";
+import type { EmitEvent } from "./event-queue";
 
 const { END_CALL_REASONS } = CONSTANTS;
 
@@ -16,22 +13,6 @@ const END_REASON_CODES: Record<SystemCallEndReason, number> = {
 
 /** Shown where the system expects a phone number. It identifies nobody. */
 export const CALL_HANDLE = "Kithline";
-
-export type EmitEvent = (event: SystemCallEvent) => void;
-
-/** Holds events until the store subscribes, which is after a cold start's answer or push. */
-export const createEventQueue = (): { emit: EmitEvent; subscribe: SystemCalls["subscribe"] } => {
-  const pendingEvents: SystemCallEvent[] = [];
-  let listener: EmitEvent | null = null;
-  return {
-    emit: (event) => (listener ? listener(event) : void pendingEvents.push(event)),
-    subscribe: (nextListener) => {
-      listener = nextListener;
-      for (const event of pendingEvents.splice(0)) nextListener(event);
-      return () => (listener = null);
-    }
-  };
-};
 
 export const forwardCallActions = (emit: EmitEvent): void => {
   RNCallKeep.addEventListener("answerCall", ({ callUUID }) =>

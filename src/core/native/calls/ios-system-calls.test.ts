@@ -87,6 +87,35 @@ it("reports a call that is not ringing as outgoing", () => {
   expect(callKeep.startCall).toHaveBeenCalledWith("id", "Kithline", "Ben", "generic", true);
 });
 
+it("repeats a connection report that preceded the start action", () => {
+  const { calls } = createSubscribedCalls();
+  calls.start(CALL);
+  calls.setConnected("id");
+
+  emitCallKeepEvent("didReceiveStartCallAction", { callUUID: "id" });
+
+  expect(callKeep.reportConnectedOutgoingCallWithUUID.mock.calls).toEqual([["id"], ["id"]]);
+});
+
+it("repeats an end report that preceded the start action", () => {
+  const { calls } = createSubscribedCalls();
+  calls.start(CALL);
+  calls.end("id", "ended");
+
+  emitCallKeepEvent("didReceiveStartCallAction", { callUUID: "id" });
+
+  expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledTimes(2);
+});
+
+it("reports nothing at the start action of an unanswered call", () => {
+  createSubscribedCalls().calls.start(CALL);
+
+  emitCallKeepEvent("didReceiveStartCallAction", { callUUID: "id" });
+
+  expect(callKeep.reportConnectedOutgoingCallWithUUID).not.toHaveBeenCalled();
+  expect(callKeep.reportEndCallWithUUID).not.toHaveBeenCalled();
+});
+
 it("tells CallKit that a call was answered elsewhere", () => {
   createSubscribedCalls().calls.end("id", "answered_elsewhere");
 
@@ -112,10 +141,10 @@ it("mutes a call that the system puts on hold", () => {
 
 it("forwards the VoIP token once it is not empty", () => {
   const { events } = createSubscribedCalls();
-  const register = jest.mocked(VoipPush.addEventListener).mock.calls[0]![1] as (t: string) => void;
+  const emitToken = (VoipPush.addEventListener as jest.Mock).mock.calls[0][1];
 
-  register("");
-  register("token");
+  emitToken("");
+  emitToken("token");
 
   expect(events).toEqual([{ type: "voip_token", token: "token" }]);
 });

@@ -1,13 +1,8 @@
 import RNCallKeep, { type EventsPayload } from "react-native-callkeep";
 import VoipPush from "react-native-voip-push-notification";
 import type { SystemCalls } from "core/services/calls/system-calls";
-import {
-  CALL_HANDLE,
-  createEventQueue,
-  forwardCallActions,
-  reportCallEnded,
-  type EmitEvent
-} from "./callkeep";
+import { CALL_HANDLE, forwardCallActions, reportCallEnded } from "./callkeep";
+import { createEventQueue, type EmitEvent } from "./event-queue";
 
 const CALL_CAPABILITIES = {
   ios: {
@@ -24,6 +19,7 @@ export const createIosSystemCalls = (): SystemCalls => {
   const incomingCallIds = new Set<string>();
   const ringingCallIds = new Set<string>();
   const outgoingCallIds = new Set<string>();
+  const connectedCallIds = new Set<string>();
 
   const emit: EmitEvent = (event) => {
     if (event.type === "answer") ringingCallIds.delete(event.callId);
@@ -35,15 +31,17 @@ export const createIosSystemCalls = (): SystemCalls => {
     ringingCallIds.add(callId);
   };
 
-  const forgetCall = (callId: string): void => {
-    for (const ids of [incomingCallIds, ringingCallIds, outgoingCallIds]) ids.delete(callId);
+  const removeCall = (callId: string): void => {
+    for (const callIds of [incomingCallIds, ringingCallIds, outgoingCallIds, connectedCallIds]) {
+      callIds.delete(callId);
+    }
   };
 
   const handleDisplay = (call: EventsPayload["didDisplayIncomingCall"]): void => {
     const { callUUID: callId, error, errorCode } = call;
     if (!error && !incomingCallIds.has(callId)) addIncomingCall(callId);
     // CallKit refused the call, as in Do Not Disturb. Answering in the app then starts a new one.
-    if (error && errorCode !== "CallUUIDAlreadyExists") forgetCall(callId);
+    if (error && errorCode !== "CallUUIDAlreadyExists") removeCall(callId);
     if (call.fromPushKit === "1") emit({ type: "push", callId });
   };
 
@@ -61,6 +59,12 @@ export const createIosSystemCalls = (): SystemCalls => {
     }
   });
   RNCallKeep.addEventListener("didDisplayIncomingCall", handleDisplay);
+  // CallKit starts an outgoing call asynchronously, and ignores the reports that precede it.
+  RNCallKeep.addEventListener("didReceiveStartCallAction", ({ callUUID: callId }) => {
+    if (!callId) return;
+    if (!outgoingCallIds.has(callId)) reportCallEnded(callId, "ended");
+    else if (connectedCallIds.has(callId)) RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
+  });
   RNCallKeep.addEventListener("didResetProvider", () => {
     for (const callId of [...incomingCallIds, ...outgoingCallIds]) emit({ type: "end", callId });
   });
@@ -93,11 +97,12 @@ export const createIosSystemCalls = (): SystemCalls => {
       RNCallKeep.startCall(callId, CALL_HANDLE, title, "generic", media === "video");
     },
     setConnected: (callId) => {
+      connectedCallIds.add(callId);
       if (outgoingCallIds.has(callId)) RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
     },
     setMuted: (callId, isMuted) => RNCallKeep.setMutedCall(callId, isMuted),
     end: (callId, reason) => {
-      forgetCall(callId);
+      removeCall(callId);
       reportCallEnded(callId, reason);
     }
   };

@@ -2,14 +2,15 @@ export type SystemCall = { callId: string; title: string; media: "audio" | "vide
 
 export type SystemCallEndReason = "ended" | "unanswered" | "answered_elsewhere" | "failed";
 
-export type SystemCallEvent =
+export type CallEvent =
   /** A call push arrived. The listener must check it, then call `showIncoming` or `end`. */
   | { type: "push"; callId: string }
   | { type: "answer"; callId: string }
   /** The user declined or hung up. The listener must call `end`. */
   | { type: "end"; callId: string }
-  | { type: "mute"; callId: string; isMuted: boolean }
-  | { type: "voip_token"; token: string };
+  | { type: "mute"; callId: string; isMuted: boolean };
+
+export type SystemCallEvent = CallEvent | { type: "voip_token"; token: string };
 
 /** The operating system's view of calls: CallKit on iOS, Telecom on Android. */
 export interface SystemCalls {
