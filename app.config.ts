@@ -4,6 +4,14 @@ import { callPlugins } from "./plugins";
 
 const APPLICATION_ID = "app.kithline";
 
+// Expo CLI sets NODE_ENV to "production" when it bundles a release, also under Xcode and Gradle.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+if (process.env.NODE_ENV === "production" && !/^https:\/\/[^/\s]+\S*$/.test(apiUrl)) {
+  throw new Error(
+    `A release build requires an https:// EXPO_PUBLIC_API_URL, but it is "${apiUrl}"`
+  );
+}
+
 const config: ExpoConfig = {
   name: "Kithline",
   slug: "kithline",

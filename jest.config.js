@@ -23,7 +23,10 @@ const createProject = (platform) => {
     displayName: platform,
     roots: ["<rootDir>"],
     modulePathIgnorePatterns: ["<rootDir>/server", "<rootDir>/dev/dist"],
-    testMatch: ["<rootDir>/{src,dev,plugins,scripts,testing}/**/*.test.{ts,tsx}"],
+    testMatch: [
+      "<rootDir>/app.config.test.ts",
+      "<rootDir>/{src,dev,plugins,scripts,testing}/**/*.test.{ts,tsx}"
+    ],
     modulePaths: ["<rootDir>/src", "<rootDir>"],
     resolver: "react-native-worklets/jest/resolver",
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
