@@ -16,6 +16,7 @@ const callPlugins = [
   withPushKit,
   "@config-plugins/react-native-callkeep",
   ["@config-plugins/react-native-webrtc", usageDescriptions],
+  // Android omits the scanner, and Google ML Kit with it, only under package.json's buildFromSource.
   ["expo-camera", { ...usageDescriptions, barcodeScannerEnabled: false }],
   // react-native-incall-manager looks for its "_BUNDLE_" ringback tone under this file name.
   ["expo-asset", { assets: ["./plugins/sounds/incallmanager_ringback.mp3"] }]
