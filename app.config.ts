@@ -63,7 +63,8 @@ const config: ExpoConfig = {
       }
     ],
     ["expo-local-authentication", { faceIDPermission: "Kithline uses Face ID to unlock the app." }],
-    "expo-localization",
+    // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#004EEB" }],
     ["expo-secure-store", { configureAndroidBackup: false }],
     [

@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -69,6 +69,23 @@ describe("the iOS project", () => {
   it("bundles the ringback tone", () => {
     expect(readGenerated("ios/Kithline.xcodeproj/project.pbxproj")).toContain(
       "incallmanager_ringback.mp3 in Resources"
+    );
+  });
+});
+
+describe("the Android resources", () => {
+  const RESOURCE_DIRECTORY = "android/app/src/main/res";
+
+  it.each(["drawable-xhdpi/notification_icon.png", "raw/incallmanager_ringback.mp3"])(
+    "include %s, which the call adapters look up by name",
+    (file) => {
+      expect(existsSync(path.join(projectDirectory, RESOURCE_DIRECTORY, file))).toBe(true);
+    }
+  );
+
+  it("turn right-to-left layout off", () => {
+    expect(readGenerated(`${RESOURCE_DIRECTORY}/values/strings.xml`)).toMatch(
+      /"ExpoLocalization_supportsRTL"[^>]*>false</
     );
   });
 });
