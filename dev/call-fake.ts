@@ -7,6 +7,7 @@ import type {
   Signal,
   TransportState
 } from "core/services/calls/call-transport";
+import { createEmitter } from "shared/utils/emitter";
 
 /** A transport without media: every peer has `peerStatus` as soon as the server announces it. */
 export class FakeCallTransport implements CallTransport {
@@ -18,7 +19,7 @@ export class FakeCallTransport implements CallTransport {
   readonly receivedSignals: { roomName: string; peerId: string; signal: Signal }[] = [];
   private peerIds: string[] = [];
   private peerStatus: PeerStatus = "connected";
-  private readonly listeners = new Set<(state: TransportState) => void>();
+  private readonly stateChanges = createEmitter<TransportState>();
 
   join(roomName: string, options: RoomOptions): void {
     this.room = { name: roomName, ...options };
@@ -62,8 +63,7 @@ export class FakeCallTransport implements CallTransport {
   }
 
   subscribe(listener: (state: TransportState) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.stateChanges.subscribe(listener);
   }
 
   private publishState(): void {
@@ -73,6 +73,6 @@ export class FakeCallTransport implements CallTransport {
       peers: Object.fromEntries(this.peerIds.map((peerId) => [peerId, peer])),
       speakingPeerId: this.peerIds.length > 1 ? (this.peerIds[0] ?? null) : null
     };
-    for (const listener of this.listeners) listener(state);
+    this.stateChanges.emit(state);
   }
 }

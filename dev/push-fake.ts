@@ -13,8 +13,8 @@ type DevPush = Omit<AppNotification, "id"> & {
   badge: number | null;
 };
 
-const received = createEmitter<AppNotification>();
-const opened = createEmitter<AppNotification>();
+const deliveries = createEmitter<AppNotification>();
+const taps = createEmitter<AppNotification>();
 export const presentationChanges = createEmitter();
 
 let shouldShowInForeground = (_notification: AppNotification) => true;
@@ -41,13 +41,13 @@ export const pushFake = {
         notification
       ]);
     }
-    received.emit(notification);
+    deliveries.emit(notification);
   },
   /** Taps a presented notification, by default the newest. */
   open: (notification?: AppNotification): void => {
     const target = notification ?? pushFake.presented.at(-1);
     setPresented(pushFake.presented.filter(({ id }) => id !== target?.id));
-    if (target) opened.emit(target);
+    if (target) taps.emit(target);
   }
 };
 
@@ -90,8 +90,8 @@ export const createPreviewPushGateway = (): PushGateway => {
       return token;
     },
     onTokenChange: () => () => {},
-    onReceive: received.subscribe,
-    onOpen: opened.subscribe,
+    onReceive: deliveries.subscribe,
+    onOpen: taps.subscribe,
     setForegroundFilter: (shouldShow) => void (shouldShowInForeground = shouldShow),
     setBadgeCount: async (count) => void (pushFake.badgeCount = count),
     dismiss: async (isMatch) =>

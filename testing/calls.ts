@@ -84,7 +84,9 @@ export const createCallContext = async (options?: Parameters<typeof createTestSt
 };
 
 export const listEmitted = ({ services }: TestContext, name: string): unknown[] =>
-  services.socketServer.received.filter((event) => event.name === name).map((e) => e.payload);
+  services.socketServer.received
+    .filter((event) => event.name === name)
+    .map(({ payload }) => payload);
 
 export const placeCall = async (context: TestContext, fields: Partial<CallPublic> = {}) => {
   context.http.on("POST /calls", () => buildJoinedCall({ ...OUTGOING, ...fields }));

@@ -25,7 +25,7 @@ const createTransceiver = (kind: TrackKind, direction: string) => {
   return { direction, sender, receiver };
 };
 
-export class FakePeerConnection implements PeerConnection {
+class FakePeerConnection implements PeerConnection {
   connectionState = "new";
   localDescription: { sdp: string } | null = null;
   readonly remoteDescriptions: { type: string; sdp: string }[] = [];

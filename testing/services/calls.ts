@@ -4,23 +4,17 @@ import type { CallServices } from "core/services/calls";
 import type { VideoViewProps } from "core/services/calls/call-transport";
 import type { MediaDevice } from "core/services/calls/media-permissions";
 import type { SystemCallEvent } from "core/services/calls/system-calls";
+import { createEmitter } from "shared/utils/emitter";
 import { FakeCallTransport } from "../../dev/call-fake";
 
-const createFakeSystemCalls = () => {
-  const listeners = new Set<(event: SystemCallEvent) => void>();
-  return {
-    subscribe: (listener: (event: SystemCallEvent) => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    emit: (event: SystemCallEvent) => listeners.forEach((listener) => listener(event)),
-    showIncoming: jest.fn(),
-    start: jest.fn(),
-    setConnected: jest.fn(),
-    setMuted: jest.fn(),
-    end: jest.fn()
-  };
-};
+const createFakeSystemCalls = () => ({
+  ...createEmitter<SystemCallEvent>(),
+  showIncoming: jest.fn(),
+  start: jest.fn(),
+  setConnected: jest.fn(),
+  setMuted: jest.fn(),
+  end: jest.fn()
+});
 
 export const createFakeCallServices = () =>
   ({

@@ -3,7 +3,7 @@ import { MeshTransport } from "core/services/calls/mesh/mesh-transport";
 import { FakeCallTransport } from "../../call-fake";
 import { BrowserVideoView, browserWebRtc } from "./browser-webrtc";
 
-const doNothing = () => undefined;
+const noop = () => undefined;
 
 /**
  * Two localStorage keys choose the behavior:
@@ -24,20 +24,20 @@ export const createPreviewCallServices = (): CallServices => {
       request: async (device) => !localStorage.getItem("preview.refusedDevices")?.includes(device)
     },
     callAudio: {
-      start: doNothing,
+      start: noop,
       hasHeadset: async () => false,
-      setSpeakerOn: doNothing,
-      setRingbackOn: doNothing,
-      setVideoShown: doNothing,
-      stop: doNothing
+      setSpeakerOn: noop,
+      setRingbackOn: noop,
+      setVideoShown: noop,
+      stop: noop
     },
     systemCalls: {
-      subscribe: () => doNothing,
-      showIncoming: doNothing,
-      start: doNothing,
-      setConnected: doNothing,
-      setMuted: doNothing,
-      end: doNothing
+      subscribe: () => noop,
+      showIncoming: noop,
+      start: noop,
+      setConnected: noop,
+      setMuted: noop,
+      end: noop
     }
   };
 };

@@ -2,7 +2,7 @@ import type { BiometricKind, DeviceServices, LocaleSettings } from "core/service
 import { imagePicker } from "./image-picker-fake";
 
 /** What the stand-ins answer and what they recorded. Tests read and change it on `window`. */
-export type DeviceFakeState = {
+type DeviceFakeState = {
   biometricKind: BiometricKind | null;
   isBiometricMatch: boolean;
   locale: LocaleSettings;

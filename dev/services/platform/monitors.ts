@@ -5,21 +5,21 @@ const getStatus = () => (document.visibilityState === "visible" ? "active" : "ba
 export const appStateMonitor: AppStateMonitor = {
   getStatus,
   subscribe: (listener) => {
-    const report = () => listener(getStatus());
-    document.addEventListener("visibilitychange", report);
-    return () => document.removeEventListener("visibilitychange", report);
+    const notifyListener = () => listener(getStatus());
+    document.addEventListener("visibilitychange", notifyListener);
+    return () => document.removeEventListener("visibilitychange", notifyListener);
   }
 };
 
 export const networkMonitor: NetworkMonitor = {
   subscribe: (listener) => {
-    const report = () => listener(navigator.onLine);
-    report();
-    window.addEventListener("online", report);
-    window.addEventListener("offline", report);
+    const notifyListener = () => listener(navigator.onLine);
+    notifyListener();
+    window.addEventListener("online", notifyListener);
+    window.addEventListener("offline", notifyListener);
     return () => {
-      window.removeEventListener("online", report);
-      window.removeEventListener("offline", report);
+      window.removeEventListener("online", notifyListener);
+      window.removeEventListener("offline", notifyListener);
     };
   }
 };

@@ -22,17 +22,33 @@ const createActiveContext = async (media: "audio" | "video" = "audio") => {
   return context;
 };
 
-describe("devices", () => {
-  it("mutes the transport, the system's call and the peers' view together", async () => {
+describe("muting", () => {
+  const createMutedContext = async () => {
     const context = await createActiveContext();
-
     await context.store.dispatch(setMuted(true));
+    return context;
+  };
 
-    expect(context.services.callTransport.isMuted).toBe(true);
-    expect(context.services.systemCalls.setMuted).toHaveBeenCalledWith(CALL_ID, true);
-    expect(listEmitted(context, "call:media").at(-1)).toMatchObject({ is_muted: true });
+  it("mutes the transport", async () => {
+    const { services } = await createMutedContext();
+
+    expect(services.callTransport.isMuted).toBe(true);
   });
 
+  it("mutes the system's call", async () => {
+    const { services } = await createMutedContext();
+
+    expect(services.systemCalls.setMuted).toHaveBeenCalledWith(CALL_ID, true);
+  });
+
+  it("is published to the peers", async () => {
+    const context = await createMutedContext();
+
+    expect(listEmitted(context, "call:media").at(-1)).toMatchObject({ is_muted: true });
+  });
+});
+
+describe("devices", () => {
   it("follows the mute button of the system's call screen", async () => {
     const { services } = await createActiveContext();
 
@@ -71,7 +87,9 @@ describe("devices", () => {
 
   it("falls back to an audio call when the camera is refused", async () => {
     const context = await createCallContext();
-    context.services.mediaPermissions.request.mockImplementation(async (d) => d !== "camera");
+    context.services.mediaPermissions.request.mockImplementation(
+      async (device) => device !== "camera"
+    );
 
     await placeCall(context, { media: "video" });
 

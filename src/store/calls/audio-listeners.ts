@@ -1,10 +1,10 @@
 import type { ListenerApi, RegisterListeners, RootState } from "../types";
 import { selectCallSession, selectCallStatus, selectHasVideo, selectJoinedCall } from "./selectors";
 import { sessionChanged } from "./slice";
-import { watch } from "./watch";
+import { watchSelector } from "./watch-selector";
 
 /** Selects nothing until the call is joined, since there is no audio session before that. */
-const whileJoined =
+const restrictToJoinedCall =
   (select: (state: RootState) => boolean | undefined) =>
   (state: RootState): boolean | undefined =>
     selectJoinedCall(state)?.ended_at === null ? select(state) : undefined;
@@ -14,7 +14,7 @@ export const registerAudioListeners: RegisterListeners = (startListening) => {
     select: (state: RootState) => boolean | undefined,
     effect: (value: boolean, api: ListenerApi) => void | Promise<void>
   ) =>
-    watch(startListening, whileJoined(select), (value, api) =>
+    watchSelector(startListening, restrictToJoinedCall(select), (value, api) =>
       value === undefined ? undefined : effect(value, api)
     );
 

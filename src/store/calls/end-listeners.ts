@@ -14,7 +14,7 @@ import {
 import { sessionEnded } from "./slice";
 import { sendLeave } from "./thunks";
 import type { SessionEndReason } from "./types";
-import { watch } from "./watch";
+import { watchSelector } from "./watch-selector";
 
 export const CONNECTION_TIMEOUT_MS = 60_000;
 
@@ -52,17 +52,17 @@ const selectIsStalled = (state: RootState): boolean => {
 };
 
 export const registerEndListeners: RegisterListeners = (startListening) => {
-  watch(startListening, selectEndReason, (reason, { dispatch }) => {
+  watchSelector(startListening, selectEndReason, (reason, { dispatch }) => {
     if (reason) dispatch(sessionEnded(reason));
   });
 
   // The server owns both timeouts. These cover a phone that can no longer hear from it.
-  watch(startListening, selectRingExpiry, async (expiresAt, { delay, dispatch }) => {
+  watchSelector(startListening, selectRingExpiry, async (expiresAt, { delay, dispatch }) => {
     if (expiresAt === undefined) return;
     await delay(expiresAt - Date.now());
     dispatch(sessionEnded("missed"));
   });
-  watch(startListening, selectIsStalled, async (isStalled, { delay, dispatch }) => {
+  watchSelector(startListening, selectIsStalled, async (isStalled, { delay, dispatch }) => {
     if (!isStalled) return;
     await delay(CONNECTION_TIMEOUT_MS);
     dispatch(sessionEnded("connection_lost"));

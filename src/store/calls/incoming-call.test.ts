@@ -69,16 +69,17 @@ it("does not ring again for a call that it has declined", async () => {
   expect(context.getSession()).toBeNull();
 });
 
-it("stops ringing at 45 s when the network is lost", async () => {
+it.each([
+  [44_999, []],
+  [45_000, [[CALL_ID, "unanswered"]]]
+])("after ringing offline for %i ms, has ended %j", async (elapsedMs, expectedEnds) => {
   const context = await createCallContext();
   receiveRing(context);
   context.services.network.setOnline(false);
 
-  await jest.advanceTimersByTimeAsync(44_999);
-  expect(context.getSession()?.phase).toBe("incoming");
-  await jest.advanceTimersByTimeAsync(1);
+  await jest.advanceTimersByTimeAsync(elapsedMs);
 
-  expect(context.services.systemCalls.end).toHaveBeenCalledWith(CALL_ID, "unanswered");
+  expect(context.services.systemCalls.end.mock.calls).toEqual(expectedEnds);
 });
 
 it("stops ringing when another phone of the account accepts", async () => {

@@ -26,15 +26,31 @@ it("plays the ringback tone while the callee is being rung", async () => {
   expect(context.services.callAudio.setRingbackOn).toHaveBeenLastCalledWith(true);
 });
 
-it("stops the ringback tone and connects when the callee accepts", async () => {
-  const context = await createCallContext();
-  await placeCall(context);
+describe("when the callee accepts", () => {
+  const createAcceptedContext = async () => {
+    const context = await createCallContext();
+    await placeCall(context);
+    context.services.socketServer.emit("call:state", buildCall(ACTIVE));
+    return context;
+  };
 
-  context.services.socketServer.emit("call:state", buildCall(ACTIVE));
+  it("has the status connected", async () => {
+    const { store } = await createAcceptedContext();
 
-  expect(selectCallStatus(context.store.getState())).toBe("connected");
-  expect(context.services.callAudio.setRingbackOn).toHaveBeenLastCalledWith(false);
-  expect(context.services.systemCalls.setConnected).toHaveBeenCalledWith(CALL_ID);
+    expect(selectCallStatus(store.getState())).toBe("connected");
+  });
+
+  it("stops the ringback tone", async () => {
+    const { services } = await createAcceptedContext();
+
+    expect(services.callAudio.setRingbackOn).toHaveBeenLastCalledWith(false);
+  });
+
+  it("reports the connection to the system", async () => {
+    const { services } = await createAcceptedContext();
+
+    expect(services.systemCalls.setConnected).toHaveBeenCalledWith(CALL_ID);
+  });
 });
 
 it.each([
@@ -60,16 +76,32 @@ it("does not report a call to a busy callee to the system", async () => {
   expect(context.services.systemCalls.start).not.toHaveBeenCalled();
 });
 
-it("releases the devices and tells the server on hang-up", async () => {
-  const context = await createCallContext();
-  await placeCall(context, { media: "video" });
+describe("hanging up", () => {
+  const createEndedContext = async () => {
+    const context = await createCallContext();
+    await placeCall(context, { media: "video" });
+    context.store.dispatch(hangUp());
+    await flushPromises();
+    return context;
+  };
 
-  context.store.dispatch(hangUp());
-  await flushPromises();
+  it("releases the devices", async () => {
+    const { services } = await createEndedContext();
 
-  expect(context.services.callTransport).toMatchObject({ room: null, isCameraOn: false });
-  expect(context.services.systemCalls.end).toHaveBeenCalledWith(CALL_ID, "ended");
-  expect(context.http.getRequests(LEAVE_ROUTE)).toHaveLength(1);
+    expect(services.callTransport).toMatchObject({ room: null, isCameraOn: false });
+  });
+
+  it("ends the system's call", async () => {
+    const { services } = await createEndedContext();
+
+    expect(services.systemCalls.end).toHaveBeenCalledWith(CALL_ID, "ended");
+  });
+
+  it("sends the leave request", async () => {
+    const { http } = await createEndedContext();
+
+    expect(http.getRequests(LEAVE_ROUTE)).toHaveLength(1);
+  });
 });
 
 it("cancels a call that the server created after the user had hung up", async () => {

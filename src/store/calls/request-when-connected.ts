@@ -6,7 +6,7 @@ const CONNECTION_WAIT_MS = 10_000;
 const STALE_SOCKET_CODES = ["disconnected", "timeout"];
 
 /**
- * Sends an answer or a decline, which a push can bring about before the socket has connected, or
+ * Sends an answer or a decline, which a push can trigger before the socket has connected, or
  * while the socket of a suspended app only looks open. Both events are safe to repeat.
  */
 export const requestWhenConnected = async <Response>(
@@ -14,7 +14,7 @@ export const requestWhenConnected = async <Response>(
   name: "call:accept" | "call:decline",
   callId: string
 ): Promise<Response> => {
-  const send = async () => {
+  const sendRequest = async () => {
     if (!selectIsConnected(getState())) {
       await condition((_action, state) => selectIsConnected(state), CONNECTION_WAIT_MS);
     }
@@ -22,9 +22,9 @@ export const requestWhenConnected = async <Response>(
   };
 
   try {
-    return await send();
+    return await sendRequest();
   } catch (error) {
     if (!STALE_SOCKET_CODES.includes(getErrorCode(error))) throw error;
-    return send();
+    return sendRequest();
   }
 };

@@ -3,7 +3,7 @@ import type { Call, CallSession, CallStatus, SessionEndReason } from "./types";
 
 export const isLive = (call: Call): boolean => call.ended_at === null;
 
-/** Why the server's view of `call` ends `session`, or null if it goes on. */
+/** Why the server's view of `call` ends `session`, or null if it continues. */
 export const getEndReason = (
   session: CallSession,
   call: Call | undefined,

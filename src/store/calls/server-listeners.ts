@@ -65,7 +65,7 @@ export const registerServerListeners: RegisterListeners = (startListening) => {
     actionCreator: pingReceived,
     effect: async ({ payload: { call_id, revision } }, { dispatch, getState, extra }) => {
       const { byId, session } = getState().calls;
-      // The app was restarted, or hung up while offline, and the server still counts it in.
+      // The app was restarted, or hung up while offline, and the server still lists it as a participant.
       if (!session) return dispatch(sendLeave(call_id));
       if (session.callId !== call_id) return;
       extra.realtime.emit("call:pong", { call_id });

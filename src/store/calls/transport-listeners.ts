@@ -12,7 +12,7 @@ import {
   selectJoinedCall
 } from "./selectors";
 import { sessionChanged } from "./slice";
-import { watch } from "./watch";
+import { watchSelector } from "./watch-selector";
 
 const selectParticipants = (state: RootState) => selectJoinedCall(state)?.participants;
 
@@ -34,35 +34,35 @@ const probeSocket = async ({ getState, extra }: ListenerApi): Promise<void> => {
 };
 
 export const registerTransportListeners: RegisterListeners = (startListening) => {
-  watch(startListening, selectParticipants, (participants, { extra }) => {
+  watchSelector(startListening, selectParticipants, (participants, { extra }) => {
     if (!participants) return;
     extra.callTransport.setPeers(
       participants.map((peer) => ({ peerId: peer.peer_id, hasVideoSlot: peer.has_video_slot }))
     );
   });
 
-  watch(startListening, selectIsMicrophoneActive, async (isActive, { dispatch, extra }) => {
+  watchSelector(startListening, selectIsMicrophoneActive, async (isActive, { dispatch, extra }) => {
     await extra.callTransport.setMuted(!isActive).catch(() => {
       dispatch(sessionChanged({ isMuted: true }));
       dispatch(toastRequested({ message: NOTICES.microphoneUnavailable }));
     });
   });
 
-  watch(startListening, selectIsCameraActive, async (isActive, { dispatch, extra }) => {
+  watchSelector(startListening, selectIsCameraActive, async (isActive, { dispatch, extra }) => {
     await extra.callTransport.setCameraOn(isActive).catch(() => {
       dispatch(sessionChanged({ isCameraOn: false }));
       dispatch(toastRequested({ message: NOTICES.cameraUnavailable }));
     });
   });
 
-  watch(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch, getState }) => {
+  watchSelector(startListening, selectHasVideoSlot, (hasVideoSlot, { dispatch, getState }) => {
     const session = selectCallSession(getState());
     if (hasVideoSlot || !(session?.isCameraOn || session?.media === "video")) return;
     dispatch(sessionChanged({ isCameraOn: false }));
     dispatch(toastRequested({ message: NOTICES.videoFull }));
   });
 
-  watch(
+  watchSelector(
     startListening,
     (state) => JSON.stringify(selectMediaState(state)),
     (_mediaState, api) => sendMediaState(api)
@@ -78,7 +78,7 @@ export const registerTransportListeners: RegisterListeners = (startListening) =>
     }
   });
 
-  watch(startListening, selectCallStatus, async (status, api) => {
+  watchSelector(startListening, selectCallStatus, async (status, api) => {
     if (status === "reconnecting") await probeSocket(api);
   });
 };

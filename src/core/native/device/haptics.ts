@@ -7,11 +7,11 @@ import {
 } from "expo-haptics";
 import type { HapticFeedback, Haptics } from "core/services/device";
 
-const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+const FEEDBACK_FUNCTIONS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
   longPress: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error)
 };
 
-export const haptics: Haptics = { play: (feedback) => void PLAYERS[feedback]() };
+export const haptics: Haptics = { play: (feedback) => void FEEDBACK_FUNCTIONS[feedback]() };

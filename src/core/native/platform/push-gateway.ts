@@ -36,7 +36,7 @@ const createChannels = async (): Promise<void> => {
   }
 };
 
-const getToken = async (): Promise<string | null> => {
+const getPushToken = async (): Promise<string | null> => {
   if ((await getPermission()) !== "granted") return null;
   await createChannels();
   // On Android this rejects when the build has no push credentials.
@@ -47,65 +47,71 @@ const getToken = async (): Promise<string | null> => {
 };
 
 /** The library keeps the last tap until it is cleared, and would repeat it after a reload. */
-const takeLaunchResponse = (): Notifications.NotificationResponse | null => {
+const consumeLaunchResponse = (): Notifications.NotificationResponse | null => {
   const response = Notifications.getLastNotificationResponse();
   if (response) Notifications.clearLastNotificationResponse();
   return response;
 };
 
-export const createPushGateway = (launchResponse = takeLaunchResponse()): PushGateway => ({
-  platform: Platform.OS === "ios" ? "ios" : "android",
-  getPermission,
-  requestPermission: async () => {
-    await createChannels();
-    return toPermission(await trackSystemDialog(() => Notifications.requestPermissionsAsync()));
-  },
-  register: getToken,
-  onTokenChange: (listener) => {
-    // Every request for the token emits it again, so an unfiltered listener would loop.
-    let lastToken: unknown;
-    const subscription = Notifications.addPushTokenListener(({ data }) => {
-      if (data === lastToken) return;
-      lastToken = data;
-      listener();
-    });
-    return () => subscription.remove();
-  },
-  onReceive: (listener) => {
-    const subscription = Notifications.addNotificationReceivedListener((notification) =>
-      listener(toAppNotification(notification))
-    );
-    return () => subscription.remove();
-  },
-  onOpen: (listener) => {
-    if (launchResponse) listener(toAppNotification(launchResponse.notification));
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-      Notifications.clearLastNotificationResponse();
-      listener(toAppNotification(response.notification));
-    });
-    return () => subscription.remove();
-  },
-  setForegroundFilter: (shouldShow) =>
-    Notifications.setNotificationHandler({
-      handleNotification: async (notification) => {
-        const isShown = shouldShow(toAppNotification(notification));
-        return {
-          shouldShowBanner: isShown,
-          shouldShowList: isShown,
-          shouldPlaySound: isShown,
-          shouldSetBadge: false
-        };
-      }
-    }),
-  setBadgeCount: async (count) => {
-    // Android derives the badge from the notifications, and a count of 0 there cancels all of
-    // them, including a ringing call.
-    if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
-  },
-  dismiss: async (isMatch) => {
-    const presented = (await Notifications.getPresentedNotificationsAsync()).map(toAppNotification);
-    await Promise.all(
-      presented.filter(isMatch).map(({ id }) => Notifications.dismissNotificationAsync(id))
-    );
-  }
-});
+export const createPushGateway = (): PushGateway => {
+  // Read once, because two subscribers need it.
+  const launchResponse = consumeLaunchResponse();
+  return {
+    platform: Platform.OS === "ios" ? "ios" : "android",
+    getPermission,
+    requestPermission: async () => {
+      await createChannels();
+      return toPermission(await trackSystemDialog(() => Notifications.requestPermissionsAsync()));
+    },
+    register: getPushToken,
+    onTokenChange: (listener) => {
+      // Every request for the token emits it again, so an unfiltered listener would loop.
+      let lastToken: unknown;
+      const subscription = Notifications.addPushTokenListener(({ data }) => {
+        if (data === lastToken) return;
+        lastToken = data;
+        listener();
+      });
+      return () => subscription.remove();
+    },
+    onReceive: (listener) => {
+      const subscription = Notifications.addNotificationReceivedListener((notification) =>
+        listener(toAppNotification(notification))
+      );
+      return () => subscription.remove();
+    },
+    onOpen: (listener) => {
+      if (launchResponse) listener(toAppNotification(launchResponse.notification));
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        Notifications.clearLastNotificationResponse();
+        listener(toAppNotification(response.notification));
+      });
+      return () => subscription.remove();
+    },
+    setForegroundFilter: (shouldShow) =>
+      Notifications.setNotificationHandler({
+        handleNotification: async (notification) => {
+          const isShown = shouldShow(toAppNotification(notification));
+          return {
+            shouldShowBanner: isShown,
+            shouldShowList: isShown,
+            shouldPlaySound: isShown,
+            shouldSetBadge: false
+          };
+        }
+      }),
+    setBadgeCount: async (count) => {
+      // Android derives the badge from the notifications, and a count of 0 there cancels all of
+      // them, including a ringing call.
+      if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
+    },
+    dismiss: async (isMatch) => {
+      const presented = (await Notifications.getPresentedNotificationsAsync()).map(
+        toAppNotification
+      );
+      await Promise.all(
+        presented.filter(isMatch).map(({ id }) => Notifications.dismissNotificationAsync(id))
+      );
+    }
+  };
+};

@@ -1,3 +1,4 @@
+import { createEmitter } from "shared/utils/emitter";
 import type {
   CallTransport,
   CameraFacing,
@@ -28,7 +29,7 @@ export class MeshTransport implements CallTransport {
   private facing: CameraFacing = "user";
   private speakingPeerId: string | null = null;
   private audioLevelTimer: ReturnType<typeof setInterval> | undefined;
-  private readonly listeners = new Set<(state: TransportState) => void>();
+  private readonly stateChanges = createEmitter<TransportState>();
 
   constructor(private readonly webRtc: WebRtc) {}
 
@@ -99,8 +100,7 @@ export class MeshTransport implements CallTransport {
   }
 
   subscribe(listener: (state: TransportState) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.stateChanges.subscribe(listener);
   }
 
   private createMicrophone(): LocalCapture {
@@ -139,7 +139,7 @@ export class MeshTransport implements CallTransport {
   }
 
   private async detectSpeaker(): Promise<void> {
-    // With a single peer there is nobody to tell the speaker apart from.
+    // A call with one peer does not highlight the speaker.
     const links = this.links.size > 1 ? [...this.links] : [];
     let loudest = { peerId: null as string | null, level: MIN_SPEAKING_LEVEL };
     for (const [peerId, link] of links) {
@@ -161,6 +161,6 @@ export class MeshTransport implements CallTransport {
       peers: Object.fromEntries(peers),
       speakingPeerId: this.speakingPeerId
     };
-    for (const listener of this.listeners) listener(state);
+    this.stateChanges.emit(state);
   }
 }

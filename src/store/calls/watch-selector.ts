@@ -1,7 +1,7 @@
 import type { ListenerApi, RootState, StartListening } from "../types";
 
 /** Runs `effect` whenever the selected value changes, and cancels the run for the previous value. */
-export const watch = <Value>(
+export const watchSelector = <Value>(
   startListening: StartListening,
   select: (state: RootState) => Value,
   effect: (value: Value, api: ListenerApi) => void | Promise<void>
