@@ -9,6 +9,7 @@ from kithline.app import create_app
 from kithline.auth import passwords
 from kithline.settings import Settings
 from tests.support.accounts import AccountFactory, create_http_client
+from tests.support.chat_fixtures import *  # noqa: F403
 from tests.support.databases import create_test_database, delete_all_rows
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
 from tests.support.processes import SECRET_KEY

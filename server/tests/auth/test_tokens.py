@@ -7,11 +7,6 @@ from tests.support.responses import get_error
 pytestmark = pytest.mark.settings(access_token_lifetime_seconds=900)
 
 
-@pytest.fixture
-async def ana(create_account):
-    return await create_account()
-
-
 async def rotate_token(auth, refresh_token):
     return (await auth.refresh(refresh_token)).raise_for_status().json()["refresh_token"]
 

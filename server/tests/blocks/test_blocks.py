@@ -8,8 +8,6 @@ from tests.support.chats import (
     create_group_chat,
     edit_message,
     get_conversation,
-    get_error,
-    get_json,
     get_message,
     list_bodies,
     list_conversations,
@@ -19,6 +17,7 @@ from tests.support.chats import (
     set_reaction,
     unblock_user,
 )
+from tests.support.responses import get_error, get_json
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
-from tests.support.chats import get_json, list_bodies, list_conversations
+from tests.support.chats import list_bodies, list_conversations
+from tests.support.responses import get_json
 
 
 def build_batch(*recipients, **fields):

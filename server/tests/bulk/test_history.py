@@ -6,7 +6,7 @@ from sqlmodel import select
 from kithline.bulk.models import BulkBatch
 from kithline.messages.models import Message
 from tests.bulk.batches import list_statuses, post_batch
-from tests.support.chats import get_json
+from tests.support.responses import get_json
 
 
 async def get_page(account, **query):

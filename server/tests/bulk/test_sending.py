@@ -6,13 +6,8 @@ import pytest
 from kithline.errors import UnavailableError
 from kithline.messages.sending import add_bulk_messages
 from tests.bulk.batches import build_batch, list_received_bodies, post_batch
-from tests.support.chats import (
-    block_user,
-    create_direct_chat,
-    get_error,
-    get_message_page,
-    list_conversations,
-)
+from tests.support.chats import block_user, create_direct_chat, get_message_page, list_conversations
+from tests.support.responses import get_error
 
 
 async def test_each_recipient_gets_one_direct_message(ana, ben, cleo):

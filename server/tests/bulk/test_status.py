@@ -1,12 +1,7 @@
 import pytest
 
 from tests.bulk.batches import list_statuses, post_batch
-from tests.support.chats import (
-    block_user,
-    post_message,
-    send_receipt,
-    unblock_user,
-)
+from tests.support.chats import block_user, post_message, send_receipt, unblock_user
 
 
 @pytest.mark.parametrize("status", ["delivered", "read"])

@@ -2,10 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.chat_fixtures import ana, ben, cleo, group, outsider
 from tests.support.fakes import ManualClock
-
-__all__ = ["ana", "ben", "cleo", "clock", "group", "outsider"]
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 """The clock of these tests starts at 09:00 UTC on Tuesday 2037-03-24."""
 
-from tests.support.chats import get_json
+from tests.support.responses import get_json
 
 MARCH = {"start": "2037-03-01T00:00:00Z", "end": "2037-04-01T00:00:00Z"}
 
@@ -58,10 +58,6 @@ async def list_march_items(account):
 
 async def list_pending_items(account):
     return get_json(await account.http.get("/calendar/pending"))["items"]
-
-
-async def leave_group(account, conversation):
-    (await account.http.post(f"/conversations/{conversation['id']}/leave")).raise_for_status()
 
 
 def get_calendar_pushes(pushes):

@@ -8,7 +8,7 @@ from tests.calendar.factories import (
     list_march_items,
     list_pending_items,
 )
-from tests.support.chats import get_error
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize(

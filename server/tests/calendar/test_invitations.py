@@ -5,7 +5,6 @@ import pytest
 
 from tests.calendar.factories import (
     create_item,
-    leave_group,
     list_march_items,
     post_item,
     put_response,
@@ -17,12 +16,12 @@ from tests.support.chats import (
     add_member,
     block_user,
     create_direct_chat,
-    get_error,
-    get_json,
     get_message_page,
+    leave_group,
     list_bodies,
     remove_member,
 )
+from tests.support.responses import get_error, get_json
 
 
 @pytest.fixture

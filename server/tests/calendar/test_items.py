@@ -17,7 +17,7 @@ from tests.calendar.factories import (
     post_item,
     update_item,
 )
-from tests.support.chats import get_error, get_json
+from tests.support.responses import get_error, get_json
 
 each_kind = pytest.mark.parametrize("path", DRAFTS)
 

@@ -5,13 +5,12 @@ import pytest
 from kithline.calendar.attendee_alerts import send_attendee_alerts
 from tests.calendar.factories import (
     get_calendar_pushes,
-    leave_group,
     move_meeting,
     send_response,
     share_meeting,
     update_item,
 )
-from tests.support.chats import block_user, update_preferences
+from tests.support.chats import block_user, leave_group, update_preferences
 
 
 @pytest.fixture

@@ -1,13 +1,8 @@
 import pytest
 
-from tests.calendar.factories import (
-    create_item,
-    format_instant,
-    leave_group,
-    post_item,
-    update_item,
-)
-from tests.support.chats import get_error, list_bodies
+from tests.calendar.factories import create_item, format_instant, post_item, update_item
+from tests.support.chats import leave_group, list_bodies
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize("end", ["11:00", "12:00"])

@@ -7,7 +7,8 @@ from tests.calendar.factories import (
     post_item,
     update_item,
 )
-from tests.support.chats import add_member, delete_message, get_error, post_message
+from tests.support.chats import add_member, delete_message, post_message
+from tests.support.responses import get_error
 
 each_sourced_kind = pytest.mark.parametrize("path", ["/reminders", "/todos"])
 

@@ -2,7 +2,6 @@ import pytest
 
 from kithline.calls.sweep import sweep_calls
 from tests.calls.support import accept_call, start_call
-from tests.support.chat_fixtures import *  # noqa: F403
 
 
 @pytest.fixture

@@ -8,11 +8,7 @@ from tests.calls.support import (
     post_call,
     start_call,
 )
-from tests.support.chats import (
-    block_user,
-    create_direct_chat,
-    unblock_user,
-)
+from tests.support.chats import block_user, create_direct_chat, unblock_user
 
 
 @pytest.fixture(autouse=True)

@@ -13,9 +13,7 @@ from tests.calls.support import (
     post_call,
     start_call,
 )
-from tests.support.chats import (
-    create_direct_chat,
-)
+from tests.support.chats import create_direct_chat
 
 
 async def test_start_call_rings_the_callee(ana, ben, chat):

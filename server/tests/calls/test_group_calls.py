@@ -9,11 +9,7 @@ from tests.calls.support import (
     send_event,
     start_call,
 )
-from tests.support.chats import (
-    create_group_chat,
-    remove_member,
-    update_preferences,
-)
+from tests.support.chats import create_group_chat, remove_member, update_preferences
 
 
 async def test_one_decline_keeps_a_group_call_ringing(ana, ben, cleo, group):

@@ -1,9 +1,7 @@
 from datetime import timedelta
 
 from tests.calls.support import start_call
-from tests.support.chats import (
-    update_preferences,
-)
+from tests.support.chats import update_preferences
 
 
 async def test_call_push_uses_the_voip_token_and_expires_with_the_ring(

@@ -4,9 +4,7 @@ import hmac
 import pytest
 
 from tests.calls.support import leave_call, start_call
-from tests.support.chats import (
-    remove_member,
-)
+from tests.support.chats import remove_member
 
 OFFER = {"type": "offer", "negotiation": 1, "sdp": "v=0"}
 

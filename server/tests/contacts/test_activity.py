@@ -3,11 +3,8 @@ from datetime import datetime
 import pytest
 
 from tests.calls.support import accept_call, decline_call, leave_call, start_call
-from tests.support.chats import (
-    block_user,
-    get_json,
-    post_message,
-)
+from tests.support.chats import block_user, post_message
+from tests.support.responses import get_json
 
 
 async def get_last_talked_times(account):

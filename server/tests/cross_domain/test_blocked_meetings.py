@@ -11,7 +11,8 @@ from tests.calendar.factories import (
     send_response,
     share_meeting,
 )
-from tests.support.chats import block_user, get_json, unblock_user
+from tests.support.chats import block_user, unblock_user
+from tests.support.responses import get_json
 
 
 @pytest.fixture

@@ -5,11 +5,6 @@ from kithline.devices.revocation import delete_expired_devices
 from tests.support.responses import get_error
 
 
-@pytest.fixture
-async def ana(create_account):
-    return await create_account()
-
-
 async def update_device(account, **fields):
     return await account.http.put("/devices/current", json={"platform": "ios", **fields})
 

@@ -1,3 +1,3 @@
-from tests.calendar.conftest import ana, ben, cleo, clock, group, outsider
+from tests.calendar.conftest import clock
 
-__all__ = ["ana", "ben", "cleo", "clock", "group", "outsider"]
+__all__ = ["clock"]

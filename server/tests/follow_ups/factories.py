@@ -1,5 +1,5 @@
 from tests.calendar.factories import format_instant
-from tests.support.chats import get_json
+from tests.support.responses import get_json
 
 DUE_AT = format_instant("10:00")
 

@@ -3,9 +3,10 @@ from sqlmodel import select
 
 from kithline.follow_ups.models import FollowUp
 from tests.bulk.batches import post_batch
-from tests.calendar.factories import format_instant, leave_group, list_march_items
+from tests.calendar.factories import format_instant, list_march_items
 from tests.follow_ups.factories import create_follow_up, post_follow_up
-from tests.support.chats import get_error, post_message
+from tests.support.chats import leave_group, post_message
+from tests.support.responses import get_error
 
 
 @pytest.fixture

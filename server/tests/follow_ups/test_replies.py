@@ -7,7 +7,6 @@ from tests.bulk.batches import post_batch
 from tests.calendar.factories import (
     format_instant,
     get_calendar_pushes,
-    leave_group,
     list_march_items,
     update_item,
 )
@@ -16,6 +15,7 @@ from tests.support.chats import (
     block_user,
     create_direct_chat,
     delete_message,
+    leave_group,
     post_message,
     set_reaction,
 )

@@ -6,12 +6,11 @@ from tests.support.chats import (
     add_member,
     delete_message,
     edit_message,
-    get_error,
-    get_json,
     get_message,
     post_message,
     set_reaction,
 )
+from tests.support.responses import get_error, get_json
 
 MESSAGE_REQUESTS = [
     ("GET", "", None),

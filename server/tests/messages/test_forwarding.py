@@ -3,13 +3,12 @@ from uuid import uuid4
 from tests.support.chats import (
     create_direct_chat,
     delete_message,
-    get_error,
-    get_json,
     list_bodies,
     list_stored_images,
     post_message,
     post_photo,
 )
+from tests.support.responses import get_error, get_json
 
 
 async def request_forward(account, message, conversations, client_id=None):

@@ -3,12 +3,12 @@ import pytest
 from tests.support.chats import (
     delete_message,
     edit_message,
-    get_error,
     get_message_page,
     leave_group,
     post_message,
     set_reaction,
 )
+from tests.support.responses import get_error
 
 
 @pytest.fixture

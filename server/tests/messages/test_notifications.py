@@ -3,12 +3,7 @@ from uuid import UUID
 import pytest
 
 from kithline.messages.system_lines import add_missed_call_line
-from tests.support.chats import (
-    create_group_chat,
-    post_message,
-    post_photo,
-    update_preferences,
-)
+from tests.support.chats import create_group_chat, post_message, post_photo, update_preferences
 
 
 async def test_direct_push_names_the_sender_and_counts_unread(ana, ben, chat, get_pushes):

@@ -8,10 +8,10 @@ from tests.support.chats import (
     build_message,
     delete_message,
     edit_message,
-    get_error,
     list_stored_images,
     post_photo,
 )
+from tests.support.responses import get_error
 
 
 async def fetch_photo(account, message):

@@ -5,10 +5,10 @@ from tests.support.chats import (
     build_message,
     delete_message,
     edit_message,
-    get_error,
     get_message,
     post_message,
 )
+from tests.support.responses import get_error
 
 
 @pytest.fixture

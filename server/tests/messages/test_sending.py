@@ -3,13 +3,8 @@ from uuid import uuid4
 import pytest
 
 from kithline.messages.router import SEND_LIMIT
-from tests.support.chats import (
-    build_message,
-    get_error,
-    get_message,
-    list_bodies,
-    post_message,
-)
+from tests.support.chats import build_message, get_message, list_bodies, post_message
+from tests.support.responses import get_error
 
 
 async def test_recipient_gets_the_acknowledged_message(ana, ben, chat):

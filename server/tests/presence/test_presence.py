@@ -1,10 +1,8 @@
 from uuid import UUID
 
 from kithline.presence.service import HEARTBEAT_LIFETIME, expire_heartbeats, renew_heartbeats
-from tests.support.chats import (
-    get_json,
-    post_message,
-)
+from tests.support.chats import post_message
+from tests.support.responses import get_json
 
 
 async def get_online_states(account):

@@ -1,17 +1,11 @@
 from io import BytesIO
 
-import pytest
 from PIL import Image
 
 from kithline.media.jobs import delete_scheduled_media
 from kithline.media.store import MAX_UPLOAD_BYTES
 from tests.support.images import encode_image, upload_avatar
 from tests.support.responses import get_error
-
-
-@pytest.fixture
-async def ana(create_account):
-    return await create_account()
 
 
 async def upload_and_get_url(account, content=None):

@@ -8,11 +8,6 @@ async def priya(create_account):
     return await create_account("Priya", email="priya@example.com", phone_e164="+12025550155")
 
 
-@pytest.fixture
-async def ana(create_account):
-    return await create_account("Ana")
-
-
 async def search(account, query, **fields):
     return await account.http.post("/profiles/search", json={"query": query, **fields})
 

@@ -8,11 +8,6 @@ from tests.support.responses import get_error
 PHONE_NUMBER = "+12025550123"
 
 
-@pytest.fixture
-async def ana(create_account):
-    return await create_account("Ana")
-
-
 async def update_profile(account, **fields):
     return await account.http.patch("/profile", json=fields)
 

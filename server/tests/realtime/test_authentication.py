@@ -9,11 +9,6 @@ from tests.support.sockets import SocketClient
 pytestmark = pytest.mark.settings(access_token_lifetime_seconds=900)
 
 
-@pytest.fixture
-async def ana(create_account):
-    return await create_account()
-
-
 async def get_refusal_code(base_url, token):
     socket = SocketClient()
     with pytest.raises(SocketConnectionError):

@@ -8,11 +8,6 @@ from kithline.realtime.hub import MAX_EVENT_BYTES
 
 
 @pytest.fixture
-async def ana(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def payload(ana):
     return ProfilePublic(id=ana.id, display_name="Ana", avatar_path=None, masked_email="")
 

@@ -4,14 +4,8 @@ from datetime import datetime
 from sqlmodel import func, select
 
 from kithline.receipts.models import Receipt
-from tests.support.chats import (
-    add_member,
-    get_conversation,
-    get_error,
-    get_json,
-    post_message,
-    send_receipt,
-)
+from tests.support.chats import add_member, get_conversation, post_message, send_receipt
+from tests.support.responses import get_error, get_json
 
 
 def get_watermarks(item):

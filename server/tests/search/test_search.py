@@ -6,12 +6,11 @@ from tests.support.chats import (
     block_user,
     delete_message,
     edit_message,
-    get_error,
-    get_json,
     post_message,
     post_photo,
     search_bodies,
 )
+from tests.support.responses import get_error, get_json
 
 BODIES = [
     "Dinner with Éric on Straße 5",

@@ -7,13 +7,13 @@ from tests.support.chats import (
     block_user,
     create_direct_chat,
     create_group_chat,
-    get_json,
     post_message,
     post_photo,
     send_receipt,
     set_reaction,
 )
 from tests.support.images import upload_avatar
+from tests.support.responses import get_json
 
 
 async def post_item(account, path, **body):

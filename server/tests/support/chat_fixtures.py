@@ -1,4 +1,4 @@
-"""Fixtures shared by the messaging test packages, whose conftest.py files import them."""
+"""The accounts and conversations that most tests start from."""
 
 import pytest
 

@@ -10,15 +10,7 @@ from sqlalchemy import event
 
 from kithline.media.jobs import delete_scheduled_media
 from tests.support.images import encode_image
-
-
-def get_json(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+from tests.support.responses import get_error, get_json  # noqa: F401
 
 
 async def create_direct_chat(account, peer):
