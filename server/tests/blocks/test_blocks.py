@@ -63,7 +63,6 @@ async def test_blocked_person_is_not_told(ana, ben, chat):
 
 
 async def test_withheld_message_causes_no_event_or_push(ana, ben, chat, earlier, get_pushes):
-    await get_pushes()
     token = await ana.enable_push()
     socket = await ana.connect()
 

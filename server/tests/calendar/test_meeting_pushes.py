@@ -168,7 +168,6 @@ async def test_due_alert_is_pushed_once(ben, meeting, context, clock, get_bodies
 
 async def test_alert_follows_a_move(ana, ben, meeting, context, clock, get_bodies):
     await move_meeting(ana, meeting)
-    await context.push.flush()
     token = await ben.enable_push()
 
     clock.advance(hours=2, minutes=45)
@@ -193,7 +192,6 @@ async def test_no_alert_is_pushed_after(
             await leave_group(ben, group)
         case "started":
             clock.advance(minutes=15)
-    await context.push.flush()
     token = await ben.enable_push()
     clock.advance(hours=2, minutes=45)
 

@@ -8,7 +8,7 @@ import pytest
 from dev.database import SERVER_DIRECTORY
 from dev.seed.people import DEMO_PASSWORD
 from tests.support.databases import reserve_database_url
-from tests.support.processes import find_free_port, run_server
+from tests.support.processes import find_free_port, run_server, wait_until
 
 
 @pytest.fixture(scope="module")
@@ -29,6 +29,10 @@ def client(dev_server):
         yield client
 
 
+def list_mails(client, email):
+    return client.get("/dev/mail", params={"email": email}).json()["items"]
+
+
 def test_new_database_is_created_and_seeded(client):
     credentials = {"email": "ana@example.com", "password": DEMO_PASSWORD}
 
@@ -40,7 +44,9 @@ def test_new_database_is_created_and_seeded(client):
 def test_code_is_printed_and_served(client, dev_server):
     client.post("/auth/code/request", json={"email": "new@example.com"})
 
-    [mail] = client.get("/dev/mail", params={"email": "new@example.com"}).json()["items"]
+    wait_until(lambda: list_mails(client, "new@example.com"))
+
+    [mail] = list_mails(client, "new@example.com")
 
     assert f"new@example.com: {mail['code']}" in dev_server.log_path.read_text()
 

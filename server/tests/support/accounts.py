@@ -12,12 +12,20 @@ from kithline.devices.models import Device, Platform
 from kithline.profiles.models import Profile
 from tests.support.sockets import SocketClient
 
+# httpx and uvicorn both default to 5 s, so a request could reuse a connection as it is closed.
+KEEPALIVE_SECONDS = 1
+
 
 def create_http_client(base_url, *, access_token=None):
     headers = {"Authorization": f"Bearer {access_token}"} if access_token else {}
     # The server is plain HTTP on loopback, and loading certificates costs 20 ms per client.
     return httpx.AsyncClient(
-        base_url=base_url, headers=headers, timeout=30, verify=False, trust_env=False
+        base_url=base_url,
+        headers=headers,
+        timeout=30,
+        limits=httpx.Limits(keepalive_expiry=KEEPALIVE_SECONDS),
+        verify=False,
+        trust_env=False,
     )
 
 
@@ -46,6 +54,8 @@ class Account:
 
     async def enable_push(self, **device_fields):
         """Give this device a push token, and return it."""
+        # A notification that is still in its batch window would otherwise reach the new token.
+        await self.factory.context.push.flush()
         values = {"platform": Platform.IOS, "push_token": uuid4().hex, **device_fields}
         async with self.factory.context.database.connect_autocommit() as connection:
             statement = update(Device).where(col(Device.id) == self.device_id).values(values)
