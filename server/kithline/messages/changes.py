@@ -44,8 +44,9 @@ async def edit_message(
     require_sender(message, user_id)
     require_content(message)
     _require_change_window(context, message)
-    if message.kind is MessageKind.MEETING:
-        raise ConflictError(f"message {message_id} is a meeting card", code="message_not_editable")
+    if message.kind is MessageKind.MEETING or message.forwarded:
+        detail = f"message {message_id} is a meeting card or a forwarded copy"
+        raise ConflictError(detail, code="message_not_editable")
     if message.kind is MessageKind.TEXT and not body.strip():
         raise InvalidInputError("body must not be blank", field="body")
     withheld = await check_write_access(session, locked, user_id)

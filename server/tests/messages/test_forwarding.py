@@ -3,6 +3,7 @@ from uuid import uuid4
 from tests.support.chats import (
     create_direct_chat,
     delete_message,
+    leave_group,
     list_bodies,
     list_stored_images,
     post_message,
@@ -69,3 +70,30 @@ async def test_forwarded_photo_outlives_its_source(ana, cleo, chat, group, conte
 
     assert len(await list_stored_images(context)) == 1
     assert (await cleo.http.get(f"/media/{copy['photo']['path']}")).status_code == 200
+
+
+async def test_forward_retried_after_its_source_was_deleted_returns_the_copy(ana, chat, group):
+    source = await post_message(ana, chat)
+    client_id = str(uuid4())
+    first = get_json(await request_forward(ana, source, [group], client_id))
+    await delete_message(ana, source)
+
+    assert get_json(await request_forward(ana, source, [group], client_id)) == first
+
+
+async def test_forward_retried_after_leaving_the_source_chat_returns_the_copy(ben, chat, group):
+    source = await post_message(ben, group)
+    client_id = str(uuid4())
+    first = get_json(await request_forward(ben, source, [chat], client_id))
+    await leave_group(ben, group)
+
+    assert get_json(await request_forward(ben, source, [chat], client_id)) == first
+
+
+async def test_forwarded_copy_cannot_be_edited(ana, ben, chat, group):
+    source = await post_message(ben, chat)
+    [copy] = get_json(await request_forward(ana, source, [group]))["items"]
+
+    response = await ana.http.patch(f"/messages/{copy['id']}", json={"body": "Edited"})
+
+    assert get_error(response) == (409, "message_not_editable")
