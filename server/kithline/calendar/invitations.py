@@ -1,17 +1,19 @@
 from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.calendar.announcements import announce_cancellation
 from kithline.calendar.attendee_alerts import get_alert_time
 from kithline.calendar.events import emit_change_after_commit
 from kithline.calendar.meeting_access import get_visible_meeting, list_invitees
 from kithline.calendar.models import Invitation, Meeting, MeetingResponse, ResponseStatus
-from kithline.calendar.schemas import AttendeePublic, ResponseUpdate
+from kithline.calendar.schemas import AttendeePublic, MeetingPublic, ResponseUpdate
 from kithline.context import Context
+from kithline.conversations.access import lock_conversations
 from kithline.errors import ConflictError, InvalidInputError
 from kithline.messages.drafts import MessageDraft
-from kithline.messages.models import MessageKind
+from kithline.messages.models import Message, MessageKind
 from kithline.messages.sending import add_message
 from kithline.profiles.models import Profile
 from kithline.profiles.schemas import ProfilePublic
@@ -42,6 +44,28 @@ async def invite_conversation(context: Context, session: AsyncSession, meeting: 
     )
 
 
+async def withdraw_invitation(context: Context, session: AsyncSession, card: Message) -> None:
+    """Cancel the meeting for its invitees, and leave it private in its owner's calendar.
+
+    The caller holds the conversation's lock, and commits.
+    """
+    statement = (
+        select(Meeting)
+        .join(Invitation)
+        .where(
+            Meeting.id == card.meeting_id,
+            Invitation.conversation_id == card.conversation_id,
+            Invitation.card_sequence == card.sequence,
+        )
+    )
+    meeting = (await session.exec(statement.with_for_update(of=Meeting))).first()
+    if meeting is None:
+        return
+    await announce_cancellation(context, session, meeting)
+    await session.exec(delete(Invitation).where(col(Invitation.meeting_id) == meeting.id))
+    emit_change_after_commit(context, session, item_id=meeting.id, user_ids=[meeting.owner_id])
+
+
 async def respond_to_meeting(
     context: Context,
     session: AsyncSession,
@@ -50,16 +74,11 @@ async def respond_to_meeting(
     user_id: UUID,
     update: ResponseUpdate,
 ) -> None:
-    # The lock keeps the owner from moving the meeting while alert_at is derived from its start.
-    await session.exec(select(Meeting.id).where(Meeting.id == meeting_id).with_for_update())
-    meeting = await get_visible_meeting(session, meeting_id=meeting_id, viewer_id=user_id)
-    if meeting.owner_id == user_id:
-        raise ConflictError(f"user {user_id} owns meeting {meeting_id}", code="meeting_owner")
-    invitation = await session.get_one(Invitation, meeting_id)
+    meeting = await _lock_invited_meeting(session, meeting_id=meeting_id, user_id=user_id)
     response = MeetingResponse(
         meeting_id=meeting_id,
         user_id=user_id,
-        conversation_id=invitation.conversation_id,
+        conversation_id=meeting.conversation_id,
         status=update.response,
         remind_minutes=update.remind_minutes,
     )
@@ -86,3 +105,17 @@ async def list_attendees(
         AttendeePublic(profile=ProfilePublic.model_validate(profile), response=statuses[profile.id])
         for profile in profiles
     ]
+
+
+async def _lock_invited_meeting(
+    session: AsyncSession, *, meeting_id: UUID, user_id: UUID
+) -> MeetingPublic:
+    """Keep the members from leaving, and the owner from moving the meeting, until commit."""
+    meeting = await get_visible_meeting(session, meeting_id=meeting_id, viewer_id=user_id)
+    if meeting.owner_id == user_id:
+        raise ConflictError(f"user {user_id} owns meeting {meeting_id}", code="meeting_owner")
+    if meeting.conversation_id:
+        await lock_conversations(session, [meeting.conversation_id])
+    await session.exec(select(Meeting.id).where(Meeting.id == meeting_id).with_for_update())
+    # The meeting or its invitation may have changed while this transaction waited for the locks.
+    return await get_visible_meeting(session, meeting_id=meeting_id, viewer_id=user_id)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.calendar.invitations import withdraw_invitation
 from kithline.context import Context
 from kithline.conversations.access import LockedConversation, lock_conversation
 from kithline.errors import ConflictError, ForbiddenError, InvalidInputError
@@ -69,6 +70,8 @@ async def delete_message(
     if message.deleted:
         return await _render_unchanged(session, locked, message, user_id)
     _require_change_window(context, message)
+    if message.kind is MessageKind.MEETING:
+        await withdraw_invitation(context, session, message)
     context.media.schedule_deletion(session, [message.photo_path])
     message.sqlmodel_update(DELETED_MESSAGE_VALUES)
     await session.exec(delete(Reaction).where(col(Reaction.message_id) == message_id))

@@ -125,8 +125,8 @@ def _build_select_effects() -> Select[*tuple[Any, ...]]:
     other = aliased(Membership)
     watermarks = (
         select(
-            func.min(other.last_delivered_sequence).label("delivered_sequence"),
-            func.min(other.last_read_sequence).label("read_sequence"),
+            func.coalesce(func.min(other.last_delivered_sequence), 0).label("delivered_sequence"),
+            func.coalesce(func.min(other.last_read_sequence), 0).label("read_sequence"),
         )
         .where(
             col(other.conversation_id) == Membership.conversation_id,

@@ -1,5 +1,6 @@
 """The clock of these tests starts at 09:00 UTC on Tuesday 2037-03-24."""
 
+from tests.support.chats import delete_message, get_message_page
 from tests.support.responses import get_json
 
 MARCH = {"start": "2037-03-01T00:00:00Z", "end": "2037-04-01T00:00:00Z"}
@@ -36,6 +37,12 @@ async def share_meeting(owner, conversation, **fields):
     return await create_item(
         owner, "/meetings", conversation_id=conversation["id"], shared=True, **fields
     )
+
+
+async def delete_card(owner, conversation, meeting):
+    messages = (await get_message_page(owner, conversation))["items"]
+    [card] = [message for message in messages if message["meeting_id"] == meeting["id"]]
+    await delete_message(owner, card)
 
 
 async def put_response(account, meeting, response="going", **fields):

@@ -5,6 +5,7 @@ import pytest
 
 from tests.calendar.factories import (
     create_item,
+    delete_card,
     list_march_items,
     post_item,
     put_response,
@@ -190,3 +191,40 @@ async def test_meeting_turns_private_when_its_owner_leaves(ana, ben, group):
     await assert_no_access(ana, meeting)
     assert await list_march_items(ben) == [meeting | {"shared": False}]
     assert await get_responses(ben, meeting) == {}
+
+
+async def test_deleting_the_card_ends_access(ana, ben, group, meeting):
+    await send_response(ben, meeting)
+
+    await delete_card(ana, group, meeting)
+
+    await assert_no_access(ben, meeting)
+
+
+async def test_deleting_the_card_leaves_the_owner_a_private_meeting(ana, group, meeting):
+    await delete_card(ana, group, meeting)
+
+    assert await list_march_items(ana) == [meeting | {"shared": False}]
+
+
+async def test_deleting_the_card_is_emitted_to_the_owner(ana, group, meeting):
+    socket = await ana.connect()
+
+    await delete_card(ana, group, meeting)
+
+    assert await socket.drain("calendar:changed") == [{"item_id": meeting["id"]}]
+
+
+async def test_deleting_a_card_keeps_the_other_meetings_of_the_chat(ana, ben, group, meeting):
+    await delete_card(ana, group, await share_meeting(ana, group))
+
+    assert (await ben.http.get(f"/meetings/{meeting['id']}")).status_code == 200
+
+
+async def test_meeting_can_be_shared_again_after_its_card_is_deleted(ana, ben, group, meeting):
+    await send_response(ben, meeting)
+    await delete_card(ana, group, meeting)
+
+    await update_item(ana, "/meetings", meeting, shared=True)
+
+    assert await get_responses(ben, meeting) == {"Ana": "going", "Ben": None, "Cleo": None}

@@ -4,6 +4,7 @@ import pytest
 
 from kithline.calendar.attendee_alerts import send_attendee_alerts
 from tests.calendar.factories import (
+    delete_card,
     get_calendar_pushes,
     move_meeting,
     send_response,
@@ -143,6 +144,14 @@ async def test_departure_of_the_owner_is_a_cancellation(ana, ben, group, get_bod
     token = await ana.enable_push()
 
     await leave_group(ben, group)
+
+    assert await get_bodies(token) == ["Cancelled · was Tue, Mar 24, 12:00 PM"]
+
+
+async def test_deletion_of_the_card_is_a_cancellation(ana, ben, group, meeting, get_bodies):
+    token = await ben.enable_push()
+
+    await delete_card(ana, group, meeting)
 
     assert await get_bodies(token) == ["Cancelled · was Tue, Mar 24, 12:00 PM"]
 

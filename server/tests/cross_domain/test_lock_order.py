@@ -1,24 +1,8 @@
 import asyncio
 
-from sqlalchemy import text
-
 from kithline.conversations.people import require_users
 from tests.bulk.batches import post_batch
-
-LOCK_TIMEOUT_SECONDS = 10
-SELECT_LOCK_WAITER = text(
-    "SELECT pid FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_for_lock_waiter(context):
-    async with (
-        asyncio.timeout(LOCK_TIMEOUT_SECONDS),
-        context.database.connect_autocommit() as connection,
-    ):
-        while await connection.scalar(SELECT_LOCK_WAITER) is None:
-            pass
+from tests.support.locks import wait_for_lock_waiter
 
 
 async def test_bulk_send_does_not_deadlock_with_a_recipients_deletion(
