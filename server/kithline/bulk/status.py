@@ -1,23 +1,23 @@
 from uuid import UUID
 
-from sqlalchemy.orm import aliased
-from sqlmodel import and_, col, exists, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.bulk.models import BulkRecipient
 from kithline.bulk.schemas import BulkRecipientPublic, BulkRecipientStatus
 from kithline.conversations.models import Membership
-from kithline.messages.models import Message, MessageKind
+from kithline.messages.models import Message
+from kithline.messages.queries import HAS_REPLY
 from kithline.profiles.models import Profile
 from kithline.profiles.schemas import ProfilePublic
 
 
 def get_status(
-    message: Message | None, membership: Membership, *, has_replied: bool
+    message: Message | None, membership: Membership, *, has_reply: bool
 ) -> BulkRecipientStatus:
     if message is None:
         return BulkRecipientStatus.FAILED
-    if has_replied:
+    if has_reply:
         return BulkRecipientStatus.REPLIED
     # The recipient had blocked the sender, who must not be able to tell.
     if message.withheld:
@@ -33,16 +33,8 @@ async def list_recipient_statuses(
     session: AsyncSession, *, batch_id: UUID
 ) -> list[BulkRecipientPublic]:
     """The caller checks that the batch belongs to the user."""
-    reply = aliased(Message)
-    has_replied = exists().where(
-        col(reply.conversation_id) == Message.conversation_id,
-        col(reply.sequence) > Message.sequence,
-        col(reply.sender_id) == Membership.user_id,
-        col(reply.kind) != MessageKind.SYSTEM,
-        ~col(reply.withheld),
-    )
     rows = await session.exec(
-        select(Profile, Membership, Message, has_replied)
+        select(Profile, Membership, Message, HAS_REPLY)
         .select_from(BulkRecipient)
         .join(Profile, col(Profile.id) == BulkRecipient.user_id)
         .join(
@@ -68,7 +60,7 @@ async def list_recipient_statuses(
             profile=ProfilePublic.model_validate(profile),
             conversation_id=membership.conversation_id,
             message_id=message.id if message else None,
-            status=get_status(message, membership, has_replied=is_replied),
+            status=get_status(message, membership, has_reply=has_reply),
         )
-        for profile, membership, message, is_replied in rows
+        for profile, membership, message, has_reply in rows
     ]

@@ -1,8 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlalchemy.orm import aliased
-from sqlmodel import and_, col, exists, not_, or_, select
+from sqlmodel import and_, col, not_, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.calendar.schemas import MAX_TITLE_LENGTH
@@ -10,11 +9,9 @@ from kithline.conversations.models import Membership
 from kithline.errors import NotFoundError
 from kithline.follow_ups.models import FollowUp
 from kithline.follow_ups.schemas import FollowUpPublic, FollowUpThread
-from kithline.messages.models import Message, MessageKind
-from kithline.messages.queries import IS_VISIBLE_TO_MEMBER
+from kithline.messages.models import Message
+from kithline.messages.queries import HAS_REPLY, IS_VISIBLE_TO_MEMBER
 from kithline.messages.rendering import get_body
-
-Reply = aliased(Message, name="reply")
 
 IS_WATCHED = and_(
     or_(Message.id == FollowUp.message_id, Message.bulk_batch_id == FollowUp.bulk_batch_id),
@@ -24,14 +21,6 @@ IS_WATCHED = and_(
 
 # Without this, a follow-up would tell a former member whether the chat went on.
 IS_VISIBLE_TO_OWNER = and_(IS_VISIBLE_TO_MEMBER, Membership.user_id == FollowUp.owner_id)
-
-HAS_REPLY = exists().where(
-    col(Reply.conversation_id) == Message.conversation_id,
-    col(Reply.sequence) > Message.sequence,
-    col(Reply.sender_id).is_distinct_from(FollowUp.owner_id),
-    col(Reply.kind) != MessageKind.SYSTEM,
-    not_(col(Reply.withheld)),
-)
 
 
 def create_title(body: str) -> str:

@@ -3,16 +3,16 @@ from collections.abc import Iterable, Sequence
 from types import SimpleNamespace
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam
+from sqlalchemy import any_, bindparam, exists
 from sqlalchemy import select as core_select
-from sqlalchemy.orm import class_mapper, defer
+from sqlalchemy.orm import aliased, class_mapper, defer
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from kithline.conversations.models import Membership
 from kithline.errors import NotFoundError
-from kithline.messages.models import Message, Reaction
+from kithline.messages.models import Message, MessageKind, Reaction
 from kithline.messages.rendering import MessageDetails, StoredMessage
 from kithline.sql import UUID_ARRAY, is_any_of
 
@@ -21,6 +21,17 @@ IS_VISIBLE_TO_MEMBER = and_(
     col(Message.conversation_id) == Membership.conversation_id,
     col(Message.sequence) > Membership.joined_sequence,
     or_(~col(Message.withheld), col(Message.sender_id) == Membership.user_id),
+)
+
+_later_message = aliased(Message, name="later_message")
+
+# Correlates with a Message row: someone else wrote later in its conversation.
+HAS_REPLY = exists().where(
+    col(_later_message.conversation_id) == Message.conversation_id,
+    col(_later_message.sequence) > Message.sequence,
+    col(_later_message.sender_id).is_distinct_from(Message.sender_id),
+    col(_later_message.kind) != MessageKind.SYSTEM,
+    ~col(_later_message.withheld),
 )
 
 SELECT_MESSAGES = select(Message).options(
