@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.blocks.models import Block
@@ -11,8 +11,6 @@ from kithline.conversations.direct import find_direct_conversation_id
 from kithline.conversations.events import CONVERSATION_CHANGED, emit_after_commit
 from kithline.conversations.people import require_users
 from kithline.errors import InvalidInputError
-from kithline.messages.models import Message
-from kithline.messages.revisions import revise_messages
 from kithline.profiles.models import Profile
 from kithline.profiles.schemas import ProfilePublic
 
@@ -46,20 +44,18 @@ async def block_user(
 async def unblock_user(
     context: Context, session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID
 ) -> None:
-    conversation_id = await _lock_direct_conversation(context, session, blocker_id, blocked_id)
+    await _lock_direct_conversation(context, session, blocker_id, blocked_id)
     await session.exec(
         delete(Block).where(
             col(Block.blocker_id) == blocker_id, col(Block.blocked_id) == blocked_id
         )
     )
-    if conversation_id:
-        await _exclude_from_receipts(session, conversation_id=conversation_id, sender_id=blocked_id)
     await session.commit()
 
 
 async def _lock_direct_conversation(
     context: Context, session: AsyncSession, blocker_id: UUID, blocked_id: UUID
-) -> UUID | None:
+) -> None:
     """Order the change against concurrent sends, and tell the blocker's phones after commit."""
     conversation_id = await find_direct_conversation_id(
         session, user_id=blocker_id, peer_id=blocked_id
@@ -73,18 +69,3 @@ async def _lock_direct_conversation(
             conversation_id=conversation_id,
             user_ids=[blocker_id],
         )
-    return conversation_id
-
-
-async def _exclude_from_receipts(
-    session: AsyncSession, *, conversation_id: UUID, sender_id: UUID
-) -> None:
-    """Keep withheld messages at "sent" when the peer goes on to read later ones."""
-    condition = (
-        (col(Message.conversation_id) == conversation_id)
-        & (col(Message.sender_id) == sender_id)
-        & col(Message.withheld)
-        & ~col(Message.receipts_excluded)
-    )
-    await revise_messages(session, condition)
-    await session.exec(update(Message).where(condition).values(receipts_excluded=True))

@@ -68,6 +68,11 @@ class Message(Table, table=True):
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         ),
+        Index(
+            "ix_message_withheld_edit",
+            "sender_id",
+            postgresql_where=text("withheld_body IS NOT NULL"),
+        ),
         _create_partial_index("reply_to_id"),
         _create_partial_index("bulk_batch_id"),
         _create_partial_index("meeting_id"),
@@ -102,7 +107,7 @@ class Message(Table, table=True):
     # An edit made while the peer blocked the sender, shown to the sender in place of body.
     withheld_body: str | None = None
     withheld_edited_at: datetime | None = None
-    # Set on withheld messages when the block ends, since the peer's watermarks can then pass them.
+    # Set on a withheld message just before the peer's watermarks pass it.
     receipts_excluded: bool = False
 
 

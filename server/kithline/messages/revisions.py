@@ -1,5 +1,6 @@
 """Every change to a message takes the next revision of its locked conversation."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
@@ -43,12 +44,18 @@ async def revise_message(
     if include_replies:
         statement = SELECT_MESSAGES.where(Message.reply_to_id == message.id)
         messages += await session.exec(statement.order_by(col(Message.sequence)))
-    for changed_message in messages:
-        changed_message.revision = locked.advance_revision()
+    return (await revise_and_emit_messages(context, session, locked, messages))[0]
+
+
+async def revise_and_emit_messages(
+    context: Context, session: AsyncSession, locked: LockedConversation, messages: Sequence[Message]
+) -> list[MessageDetails]:
+    for message in messages:
+        message.revision = locked.advance_revision()
     all_details = await load_details(session, messages)
     for details in all_details:
         emit_message_after_commit(context, session, MESSAGE_UPDATE, locked, details)
-    return all_details[0]
+    return all_details
 
 
 async def revise_messages(session: AsyncSession, condition: ColumnElement[bool]) -> None:

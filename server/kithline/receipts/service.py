@@ -3,6 +3,7 @@ from uuid import UUID
 from kithline.context import Context
 from kithline.conversations.access import ConversationNotFoundError
 from kithline.realtime.router import EventRouter
+from kithline.receipts.exclusion import exclude_withheld_messages
 from kithline.receipts.schemas import ConversationRead, ReceiptCreate, ReceiptUpdate
 from kithline.receipts.writer import ReceiptDraft
 
@@ -23,6 +24,9 @@ async def record_receipt(
         is_read=is_read,
     )
     written = await context.receipt_writer.write(draft)
+    while written and written.is_deferred:
+        await exclude_withheld_messages(context, written)
+        written = await context.receipt_writer.write(draft)
     if written is None:
         raise ConversationNotFoundError(receipt.conversation_id)
     for sender_id, update in written.updates_by_sender.items():

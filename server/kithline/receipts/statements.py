@@ -4,12 +4,14 @@ from typing import Any
 
 from sqlalchemy import (
     Boolean,
+    ColumnElement,
     DateTime,
     Integer,
     Select,
     Uuid,
     bindparam,
     case,
+    exists,
     func,
     select,
     true,
@@ -20,6 +22,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
+from kithline.blocks.queries import UserIdExpression
 from kithline.conversations.models import Membership
 from kithline.messages.models import Message
 from kithline.messages.queries import IS_VISIBLE_TO_MEMBER
@@ -30,8 +33,20 @@ from kithline.sql import unnest_parameters
 NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
+def is_pending_exclusion(reader_id: UserIdExpression) -> ColumnElement[bool]:
+    """The message is withheld from the reader, and their watermarks still apply to its tick."""
+    return (
+        col(Message.withheld)
+        & ~col(Message.receipts_excluded)
+        & (col(Message.sender_id) != reader_id)
+    )
+
+
 def _build_advance_watermarks() -> Select[*tuple[Any, ...]]:
-    """Return a row per receipt of a member, with the previous and the new watermark."""
+    """Return a row per receipt of a member, with the previous and the new watermark.
+
+    A receipt that would pass a message which is pending exclusion is deferred, and changes nothing.
+    """
     request = unnest_parameters(
         "request", conversation_id=Uuid(), user_id=Uuid(), sequence=Integer(), is_read=Boolean()
     )
@@ -59,13 +74,24 @@ def _build_advance_watermarks() -> Select[*tuple[Any, ...]]:
         .with_for_update(key_share=True)
         .lateral("locked")
     )
+    is_deferred = (
+        exists()
+        .where(
+            col(Message.conversation_id) == request.c.conversation_id,
+            col(Message.sequence) > locked.c.last_delivered_sequence,
+            col(Message.sequence) < locked.c.sequence,
+            is_pending_exclusion(request.c.user_id),
+        )
+        .correlate_except(Message)
+        .label("is_deferred")
+    )
     accepted = (
-        select(request.c.conversation_id, request.c.user_id, request.c.is_read, locked)
+        select(request.c.conversation_id, request.c.user_id, request.c.is_read, locked, is_deferred)
         .join_from(request, locked, true())
         .cte("accepted")
     )
     sequence, is_read = accepted.c.sequence, accepted.c.is_read
-    advances = sequence > accepted.c.previous_sequence
+    advances = (sequence > accepted.c.previous_sequence) & ~accepted.c.is_deferred
     update_memberships = (
         update(Membership)
         .where(
@@ -95,7 +121,11 @@ def _build_advance_watermarks() -> Select[*tuple[Any, ...]]:
         .on_conflict_do_update(constraint="pk_receipt", set_={"read_at": NOW})
     )
     return select(
-        accepted.c.conversation_id, accepted.c.user_id, accepted.c.previous_sequence, sequence
+        accepted.c.conversation_id,
+        accepted.c.user_id,
+        accepted.c.previous_sequence,
+        sequence,
+        accepted.c.is_deferred,
     ).add_cte(update_memberships.cte("updated"), insert_receipts.cte("inserted"))
 
 

@@ -33,6 +33,8 @@ class WrittenReceipt:
     draft: ReceiptDraft
     previous_sequence: int
     sequence: int
+    # Nothing was stored: the receipt would pass a withheld message that is not yet excluded.
+    is_deferred: bool
     # The events to emit: to each sender whose ticks changed, and to the reader's own phones.
     updates_by_sender: dict[UUID, ReceiptUpdate] = field(default_factory=dict)
     read_state: ConversationRead | None = None
@@ -78,14 +80,19 @@ class ReceiptWriter:
                 draft=drafts_by_key[conversation_id, user_id],
                 previous_sequence=previous_sequence,
                 sequence=sequence,
+                is_deferred=is_deferred,
             )
-            for conversation_id, user_id, previous_sequence, sequence in rows
+            for conversation_id, user_id, previous_sequence, sequence, is_deferred in rows
         }
 
     async def _load_effects(
         self, connection: AsyncConnection, written: dict[MembershipKey, WrittenReceipt]
     ) -> None:
-        advanced = [item for item in written.values() if item.sequence > item.previous_sequence]
+        advanced = [
+            item
+            for item in written.values()
+            if item.sequence > item.previous_sequence and not item.is_deferred
+        ]
         if not advanced:
             return
         parameters = {

@@ -2,13 +2,15 @@ from collections.abc import Collection, Mapping
 from typing import Any
 from uuid import UUID
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.messages.models import Message
 from kithline.messages.rendering import Viewer
 from kithline.search.index import build_search_query
 from kithline.search.schemas import SearchQuery
 from kithline.search.statements import SELECT_RECENT_MATCHES, SELECT_SAMPLE
-from kithline.search.tokens import extract_query_prefixes
+from kithline.search.tokens import extract_query_prefixes, is_match
 
 # Must exceed the largest page.
 SAMPLE_SIZE = 2000
@@ -19,9 +21,34 @@ async def find_matching_ids(
     session: AsyncSession, *, user_id: UUID, viewers: Mapping[UUID, Viewer], query: SearchQuery
 ) -> list[UUID]:
     """Return the newest matches: a page, and one more if there is a next page."""
-    prefixes = extract_query_prefixes(query.q)
-    if not prefixes:
+    if not extract_query_prefixes(query.q):
         return []
+    matching_ids = {
+        *await _match_indexed_messages(session, user_id=user_id, viewers=viewers, query=query),
+        *await _match_withheld_edits(session, user_id=user_id, viewers=viewers, query=query),
+    }
+    return sorted(matching_ids, reverse=True)[: query.limit + 1]
+
+
+async def _match_withheld_edits(
+    session: AsyncSession, *, user_id: UUID, viewers: Mapping[UUID, Viewer], query: SearchQuery
+) -> list[UUID]:
+    statement = select(Message.id, Message.conversation_id, Message.withheld_body).where(
+        Message.sender_id == user_id,
+        col(Message.withheld_body).is_not(None),
+        Message.id < (query.cursor or MAX_UUID),
+    )
+    return [
+        message_id
+        for message_id, conversation_id, body in await session.exec(statement)
+        if conversation_id in viewers and body and is_match(body, query.q)
+    ]
+
+
+async def _match_indexed_messages(
+    session: AsyncSession, *, user_id: UUID, viewers: Mapping[UUID, Viewer], query: SearchQuery
+) -> list[UUID]:
+    prefixes = extract_query_prefixes(query.q)
 
     def build_parameters(scope: Collection[UUID], **others: object) -> dict[str, Any]:
         return {

@@ -16,9 +16,9 @@ from sqlalchemy import (
     Uuid,
     and_,
     bindparam,
+    case,
     cast,
     func,
-    or_,
     select,
     true,
 )
@@ -37,6 +37,7 @@ SELECT_CANDIDATES: Select[*tuple[Any, ...]] = (
         col(Message.sequence),
         col(Message.sender_id),
         col(Message.withheld),
+        col(Message.withheld_body).is_not(None).label("has_withheld_edit"),
     )
     .correlate(SCOPES)
     .offset(0)
@@ -47,7 +48,11 @@ def _is_permitted(candidates: FromClause) -> ColumnElement[bool]:
     return and_(
         candidates.c.conversation_id == SCOPES.c.conversation_id,
         candidates.c.sequence > SCOPES.c.joined_sequence,
-        or_(~candidates.c.withheld, candidates.c.sender_id == bindparam("user_id")),
+        # The index holds the text that the peer sees, which a withheld edit hides from the sender.
+        ~case(
+            (candidates.c.sender_id == bindparam("user_id"), candidates.c.has_withheld_edit),
+            else_=candidates.c.withheld,
+        ),
     )
 
 

@@ -75,3 +75,10 @@ def extract_query_prefixes(query: str) -> set[str]:
         else:
             prefixes.add(token[:MAX_WORD_LENGTH])
     return prefixes
+
+
+def is_match(text: str, query: str) -> bool:
+    """Apply the search index's rule to a text that the index does not hold."""
+    tokens = extract_index_tokens(text)
+    prefixes = extract_query_prefixes(query)
+    return all(any(token.startswith(prefix) for token in tokens) for prefix in prefixes)

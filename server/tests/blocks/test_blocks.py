@@ -105,6 +105,36 @@ async def test_withheld_message_stays_sent_when_a_later_one_is_read(ana, ben, ch
     assert (receipt["delivered_at"], receipt["read_at"]) == (None, None)
 
 
+async def test_sender_learns_of_the_exclusion_from_receipts_as_an_update(ana, ben, chat, earlier):
+    withheld = await post_message(ben, chat)
+    await unblock_user(ana, ben)
+    later = await post_message(ben, chat)
+    socket = await ben.connect()
+
+    await send_receipt(await ana.connect(), "receipt:delivered", later)
+
+    [update] = await socket.drain("message:update")
+    assert (update["id"], update["receipts_excluded"]) == (withheld["id"], True)
+
+
+async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat, earlier):
+    await post_message(ben, chat)
+    await unblock_user(ana, ben)
+    later = await post_message(ben, chat)
+
+    await send_receipt(await ana.connect(), "receipt:read", later)
+
+    assert (await get_conversation(ben, chat))["read_sequence"] == later["sequence"]
+
+
+async def test_receipt_of_the_sender_does_not_exclude_their_withheld_message(ben, chat, earlier):
+    withheld = await post_message(ben, chat)
+
+    await send_receipt(await ben.connect(), "receipt:read", withheld)
+
+    assert await get_message(ben, withheld) == withheld
+
+
 async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, earlier):
     withheld = await post_message(ben, chat, "Withheld")
     await unblock_user(ana, ben)

@@ -3,13 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from kithline.search.highlights import build_snippet, find_match_ranges
-from kithline.search.tokens import extract_index_tokens, extract_query_prefixes
-
-
-def is_match(text, query):
-    tokens = extract_index_tokens(text)
-    prefixes = extract_query_prefixes(query)
-    return all(any(token.startswith(prefix) for token in tokens) for prefix in prefixes)
+from kithline.search.tokens import is_match
 
 
 @pytest.mark.parametrize(
