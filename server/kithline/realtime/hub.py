@@ -13,6 +13,8 @@ from kithline.realtime.packets import ModelPacket
 from kithline.realtime.redis_manager import BufferedRedisManager
 
 MAX_EVENT_BYTES = 128 * 1024
+# The app opens one. The others are those that a change of network left half-open.
+MAX_SOCKETS_PER_DEVICE = 5
 
 # Below this level, python-socketio logs the contents of packets.
 library_logger = logging.getLogger("socketio")
@@ -56,11 +58,15 @@ class RealtimeHub:
             await self._redis_manager.close()
 
     async def add_connection(self, connection: Connection) -> None:
+        """Also close the device's oldest sockets on this process, past MAX_SOCKETS_PER_DEVICE."""
         self.connections[connection.socket_id] = connection
         await self.server.enter_room(connection.socket_id, f"user:{connection.user_id}")
         await self.server.enter_room(connection.socket_id, f"device:{connection.device_id}")
+        socket_ids = self.list_local_socket_ids([connection.device_id])
+        await self.disconnect(socket_ids[:-MAX_SOCKETS_PER_DEVICE])
 
     def list_local_socket_ids(self, device_ids: Iterable[UUID]) -> list[str]:
+        """Each device's sockets are listed oldest first."""
         return [
             socket_id
             for device_id in device_ids
