@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from kithline import health
 from kithline.account.router import router as account_router
+from kithline.background import BackgroundTasks
 from kithline.body_limit import add_body_limit
 from kithline.clock import Clock, SystemClock
 from kithline.context import Context
@@ -97,11 +98,12 @@ def create_context(
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: Context = app.state.context
     jobs = JOBS if context.settings.run_background_jobs else []
-    tasks = [asyncio.create_task(run_periodically(job, context)) for job in jobs]
+    job_tasks, is_stopping = BackgroundTasks(), asyncio.Event()
+    for job in jobs:
+        job_tasks.start(run_periodically(job, context, is_stopping))
     yield
-    for task in tasks:
-        task.cancel()
-    await asyncio.gather(*tasks, return_exceptions=True)
+    is_stopping.set()
+    await job_tasks.close()
     await context.realtime.close()
     await asyncio.gather(context.push.close(), context.mail.close())
     await context.message_writer.release_connection()

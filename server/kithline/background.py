@@ -29,8 +29,10 @@ class BackgroundTasks:
     async def close(self) -> None:
         """Wait up to SHUTDOWN_TIMEOUT_SECONDS for the tasks, then cancel the rest."""
         try:
-            await asyncio.wait_for(self.join(), SHUTDOWN_TIMEOUT_SECONDS)
+            async with asyncio.timeout(SHUTDOWN_TIMEOUT_SECONDS):
+                await self.join()
         except TimeoutError:
+            logger.warning("Cancelled %d background tasks at shutdown", len(self._tasks))
             for task in self._tasks:
                 task.cancel()
             await self.join()

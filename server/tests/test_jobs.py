@@ -4,15 +4,16 @@ from kithline.jobs import Job, run_periodically
 
 
 async def test_job_runs_again_after_a_failure():
-    runs = asyncio.Queue()
+    is_stopping = asyncio.Event()
+    run_count = 0
 
-    async def fail(context):
-        runs.put_nowait(None)
+    async def raise_error(context):
+        nonlocal run_count
+        run_count += 1
+        if run_count == 2:
+            is_stopping.set()
         raise RuntimeError
 
-    task = asyncio.create_task(run_periodically(Job(fail, interval_seconds=0), context=None))
-    for _ in range(2):
-        await asyncio.wait_for(runs.get(), timeout=10)
+    await run_periodically(Job(raise_error, interval_seconds=0), None, is_stopping)
 
-    assert not task.done()
-    task.cancel()
+    assert run_count == 2
