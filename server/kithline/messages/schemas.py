@@ -15,6 +15,9 @@ MAX_BODY_LENGTH = 4000
 MAX_EMOJI_LENGTH = 12
 MAX_FORWARD_TARGET_COUNT = 5
 DEFAULT_PAGE_SIZE = 50
+# The only emoji that Unicode classifies as a letter.
+LETTER_EMOJI = "\N{INFORMATION SOURCE}"
+INVISIBLE_CATEGORIES = {"Cf", "Mn"}
 
 
 def reject_blank(text: str) -> str:
@@ -25,8 +28,9 @@ def reject_blank(text: str) -> str:
 
 def check_emoji(text: str) -> str:
     # A list of emoji would lag behind the phones' keyboards, so only ordinary text is refused.
-    categories = {unicodedata.category(character) for character in text}
-    if text.isascii() or any(category.startswith(("L", "Z", "Cc")) for category in categories):
+    categories = {unicodedata.category(character) for character in text.replace(LETTER_EMOJI, "#")}
+    is_text = text.isascii() or any(name.startswith(("L", "Z", "Cc")) for name in categories)
+    if is_text or categories <= INVISIBLE_CATEGORIES:
         raise ValueError("must be an emoji")
     return text
 

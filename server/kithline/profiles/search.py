@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.context import Context
-from kithline.profiles.identifiers import normalize_email, normalize_phone_number
+from kithline.profiles.identifiers import clean_identifier, normalize_email, normalize_phone_number
 from kithline.profiles.models import Profile, hash_phone_number
 from kithline.profiles.schemas import ProfileSearch
 from kithline.rate_limits.limiter import WindowLimit
@@ -24,7 +24,7 @@ async def count_lookup(context: Context, session: AsyncSession, user_id: UUID) -
 
 
 def parse_query(search: ProfileSearch) -> ColumnElement[bool] | None:
-    if "@" not in search.query:
+    if "@" not in clean_identifier(search.query):
         phone_e164 = normalize_phone_number(search.query, region=search.region)
         return col(Profile.phone_hash) == hash_phone_number(phone_e164) if phone_e164 else None
     try:

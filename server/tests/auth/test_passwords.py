@@ -28,6 +28,15 @@ async def test_log_in_ignores_case_and_spaces_around_the_email(auth, ana):
     assert response.json()["profile"]["id"] == str(ana.id)
 
 
+@pytest.mark.parametrize(
+    "email", [f"\u200e{EMAIL}", f"{EMAIL} \u200b", EMAIL.replace("@", "＠")], ids=ascii
+)
+async def test_log_in_ignores_invisible_and_full_width_characters(auth, ana, email):
+    response = await auth.log_in(email)
+
+    assert response.json()["profile"]["id"] == str(ana.id)
+
+
 async def test_wrong_password_and_unknown_email_get_the_same_refusal(auth, ana):
     wrong_password = await auth.log_in(password="wrong password")
     unknown_email = await auth.log_in("nobody@example.com")

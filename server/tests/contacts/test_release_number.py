@@ -30,6 +30,12 @@ async def test_released_number_matches_nobody(impostor, list_holder_ids):
     assert await list_holder_ids() == []
 
 
+async def test_number_may_contain_separators(impostor, list_holder_ids):
+    await run_command("+1 (202) 555-0143", None)
+
+    assert await list_holder_ids() == []
+
+
 async def test_assigned_number_matches_the_new_holder(impostor, create_account, list_holder_ids):
     daniel = await create_account("Daniel", email="daniel@example.com")
 

@@ -120,7 +120,7 @@ async def test_reactions_list_who_reacted(ana, ben, cleo, message, clock):
     ]
 
 
-@pytest.mark.parametrize("emoji", ["❤️", "👩🏽‍🚀", "🇮🇹", "1️⃣"])
+@pytest.mark.parametrize("emoji", ["❤️", "👩🏽‍🚀", "🇮🇹", "1️⃣", "ℹ️"])
 async def test_new_reaction_replaces_the_previous_one(ben, message, emoji):
     await set_reaction(ben, message, "👍")
 
@@ -137,7 +137,7 @@ async def test_reaction_can_be_removed(ben, message):
     assert get_json(response)["reactions"] == []
 
 
-@pytest.mark.parametrize("emoji", ["", "ok", "да", "👍 👍", "👍" * 13])
+@pytest.mark.parametrize("emoji", ["", "ok", "да", "👍 👍", "👍" * 13, "\u200b", "\ufe0f"])
 async def test_text_is_not_a_reaction(ben, message, emoji):
     response = await ben.http.put(f"/messages/{message['id']}/reaction", json={"emoji": emoji})
 

@@ -33,6 +33,8 @@ async def test_invalid_display_name_names_the_field(ana, display_name):
     ("text", "expected"),
     [
         ("+1 (202) 555-0123", PHONE_NUMBER),
+        ("+1 \u202d202 555 0123\u202c", PHONE_NUMBER),
+        ("+1\u00a0202\u202f555\u20090123", PHONE_NUMBER),
         ("+٤٤٢٠٧٩٤٦٠١٢٣", "+442079460123"),
         ("+44 (0)20 7946 0123", "+442079460123"),
         ("+33639980124", "+33639980124"),
