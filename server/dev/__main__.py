@@ -1,7 +1,7 @@
 """Runs the server for development, with stand-ins for mail and push: python -m dev"""
 
 import asyncio
-from argparse import ArgumentParser, Namespace
+from argparse import ArgumentParser, BooleanOptionalAction, Namespace
 from contextlib import suppress
 from pathlib import Path
 
@@ -25,8 +25,11 @@ def parse_arguments() -> Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--no-seed", action="store_true", help="leave a new database empty")
+    parser.add_argument("--reset", action="store_true", help="drop the database first")
     parser.add_argument(
-        "--reset", action="store_true", help="drop the database first, and log only warnings"
+        "--quiet",
+        action=BooleanOptionalAction,
+        help="log only warnings, and print no sign-in codes (the default with --reset)",
     )
     parser.add_argument("--preview-directory", type=Path, help="serve this directory at /")
     return parser.parse_args()
@@ -42,16 +45,15 @@ async def run_server(arguments: Namespace) -> None:
         reason = error.orig if isinstance(error, DBAPIError) else error
         url = make_url(settings.database_url).render_as_string(hide_password=True)
         raise SystemExit(UNREACHABLE_MESSAGE.format(url=url, reason=reason)) from None
-    app = create_dev_app(
-        settings, is_quiet=arguments.reset, preview_directory=arguments.preview_directory
-    )
+    is_quiet = arguments.reset if arguments.quiet is None else arguments.quiet
+    app = create_dev_app(settings, is_quiet=is_quiet, preview_directory=arguments.preview_directory)
     if not arguments.no_seed:
         await seed_empty_database(app.state.context)
     config = uvicorn.Config(
         app,
         host=arguments.host,
         port=arguments.port,
-        log_level="warning" if arguments.reset else "info",
+        log_level="warning" if is_quiet else "info",
         # The preview polls the stand-ins, which would scroll the sign-in codes out of view.
         access_log=False,
         timeout_graceful_shutdown=2,
