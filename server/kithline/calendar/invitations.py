@@ -75,10 +75,11 @@ async def respond_to_meeting(
     update: ResponseUpdate,
 ) -> None:
     meeting = await _lock_invited_meeting(session, meeting_id=meeting_id, user_id=user_id)
+    invitation = await session.get_one(Invitation, meeting_id)
     response = MeetingResponse(
         meeting_id=meeting_id,
         user_id=user_id,
-        conversation_id=meeting.conversation_id,
+        conversation_id=invitation.conversation_id,
         status=update.response,
         remind_minutes=update.remind_minutes,
     )
