@@ -64,8 +64,8 @@ class RateLimitedError(DomainError):
     status_code = 429
     code = "rate_limited"
 
-    def __init__(self, detail: str, *, retry_after: timedelta, code: str | None = None) -> None:
-        super().__init__(detail, code=code)
+    def __init__(self, detail: str, *, retry_after: timedelta) -> None:
+        super().__init__(detail)
         self.body.retry_after_seconds = max(1, math.ceil(retry_after.total_seconds()))
 
 

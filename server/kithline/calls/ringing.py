@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.blocks.queries import list_blocker_ids
+from kithline.calls.events import CALL_RING
 from kithline.calls.models import Call, CallMedia, CallParticipant, ParticipantState
 from kithline.calls.queries import list_busy_user_ids
 from kithline.calls.schemas import CallPublic, CallPushData
 from kithline.calls.serialization import serialize_call
-from kithline.calls.server_events import CALL_RING
 from kithline.calls.state_machine import PING_INTERVAL, CallStateMachine
 from kithline.calls.transition import list_user_ids, publish_change
 from kithline.context import Context

@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlmodel import col, select, update
 
 from kithline.calls.errors import NotInCallError
+from kithline.calls.events import CALL_SIGNAL
 from kithline.calls.models import Call, CallParticipant, ParticipantState
 from kithline.calls.schemas import CallSignal
-from kithline.calls.server_events import CALL_SIGNAL
 from kithline.context import Context
 from kithline.conversations.models import Membership
 

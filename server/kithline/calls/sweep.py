@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.calls.events import CALL_PING
 from kithline.calls.models import Call, CallParticipant, ParticipantState
 from kithline.calls.schemas import CallPing
-from kithline.calls.server_events import CALL_PING
 from kithline.calls.transition import change_call
 from kithline.context import Context
 from kithline.conversations.models import Conversation, Membership

@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.blocks.queries import list_blocker_ids
+from kithline.calls.events import CALL_STATE
 from kithline.calls.models import Call, CallState, ParticipantState
 from kithline.calls.queries import load_state_machine
 from kithline.calls.serialization import serialize_call
-from kithline.calls.server_events import CALL_STATE
 from kithline.calls.state_machine import CallStateMachine
 from kithline.context import Context
 from kithline.conversations.access import lock_conversation

@@ -4,9 +4,9 @@ from kithline.messages.events import events
 from kithline.messages.handlers import handlers
 from kithline.messages.router import router
 from kithline.messages.unread import get_unread_totals
+from kithline.receipts.events import events as receipt_events
 from kithline.receipts.handlers import handlers as receipt_handlers
 from kithline.receipts.router import router as receipt_router
-from kithline.receipts.service import events as receipt_events
 from kithline.search.router import router as search_router
 
 domain = Domain(

@@ -19,7 +19,6 @@ class WindowLimit:
     name: str
     max_count: int
     period: timedelta
-    error_code: str = RateLimitedError.code
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -30,7 +29,6 @@ class BucketLimit:
     capacity: int
     refill_count: int
     refill_period: timedelta
-    error_code: str = RateLimitedError.code
 
 
 class RateLimiter:
@@ -61,7 +59,6 @@ class RateLimiter:
             raise RateLimitedError(
                 f"{limit.name} exceeds max_count {limit.max_count} per {limit.period}",
                 retry_after=blocked_until - now,
-                code=limit.error_code,
             )
         hit = RateLimitHit(key=key, expires_at=now + limit.period)
         session.add(hit)
@@ -84,7 +81,6 @@ class RateLimiter:
             raise RateLimitedError(
                 f"{limit.name} has fewer tokens than cost {cost}",
                 retry_after=-headroom,
-                code=limit.error_code,
             )
         bucket.full_at = full_at
         session.add(bucket)

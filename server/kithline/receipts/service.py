@@ -2,15 +2,10 @@ from uuid import UUID
 
 from kithline.context import Context
 from kithline.conversations.access import ConversationNotFoundError
-from kithline.realtime.router import EventRouter
+from kithline.receipts.events import CONVERSATION_READ, RECEIPT_UPDATE
 from kithline.receipts.exclusion import exclude_withheld_messages
-from kithline.receipts.schemas import ConversationRead, ReceiptCreate, ReceiptUpdate
+from kithline.receipts.schemas import ReceiptCreate
 from kithline.receipts.writer import ReceiptDraft
-
-events = EventRouter()
-
-RECEIPT_UPDATE = events.declare("receipt:update", ReceiptUpdate)
-CONVERSATION_READ = events.declare("conversation:read", ConversationRead)
 
 
 async def record_receipt(

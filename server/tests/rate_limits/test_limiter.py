@@ -5,9 +5,9 @@ import pytest
 from sqlmodel import select
 
 from kithline.errors import RateLimitedError
+from kithline.rate_limits.jobs import delete_expired_rate_limits
 from kithline.rate_limits.limiter import BucketLimit, WindowLimit
 from kithline.rate_limits.models import RateLimitBucket, RateLimitHit
-from kithline.rate_limits.registration import delete_expired_rate_limits
 
 WINDOW = WindowLimit(name="window", max_count=2, period=timedelta(hours=1))
 BUCKET = BucketLimit(name="bucket", capacity=100, refill_count=10, refill_period=timedelta(hours=1))

@@ -40,7 +40,7 @@ async def test_invalid_payload_is_acknowledged_with_the_field(ana):
 async def test_failing_handler_is_acknowledged_with_a_status(ana, exception, expected_status):
     socket = await ana.connect()
 
-    with patch("kithline.auth.events.authenticate_access_token", side_effect=exception):
+    with patch("kithline.auth.handlers.authenticate_access_token", side_effect=exception):
         acknowledgement = await socket.call("connection:renew", {"token": ""})
 
     assert acknowledgement["error"]["status"] == expected_status

@@ -5,7 +5,7 @@ from kithline.realtime.connection import Connection
 from kithline.realtime.router import EventRouter
 from kithline.schemas import Schema
 
-events = EventRouter()
+handlers = EventRouter()
 
 
 class ConnectionPing(Schema):
@@ -16,12 +16,12 @@ class ConnectionRenewal(Schema):
     token: str
 
 
-@events.on("connection:ping", ConnectionPing)
+@handlers.on("connection:ping", ConnectionPing)
 async def acknowledge_ping(context: Context, connection: Connection, ping: ConnectionPing) -> None:
     """Lets a client that returns to the foreground detect a dead socket at once."""
 
 
-@events.on("connection:renew", ConnectionRenewal)
+@handlers.on("connection:renew", ConnectionRenewal)
 async def renew_connection(
     context: Context, connection: Connection, renewal: ConnectionRenewal
 ) -> None:
