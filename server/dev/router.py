@@ -13,7 +13,7 @@ from kithline.profiles.models import Profile
 from kithline.schemas import Page, Schema
 
 # A hash records its own cost, so these accounts sign in quickly through the real routes too.
-cheap_hasher = PasswordHasher.from_parameters(profiles.CHEAPEST)
+low_cost_hasher = PasswordHasher.from_parameters(profiles.CHEAPEST)
 
 
 class DevAccount(Schema):
@@ -40,7 +40,7 @@ def create_dev_router(mail_sender: DevMailSender, push_sender: DevPushSender) ->
     ) -> SignInResponse:
         profile = Profile(
             email=body.email,
-            password_hash=cheap_hasher.hash(body.password),
+            password_hash=low_cost_hasher.hash(body.password),
             display_name=body.display_name,
             created_at=context.clock.now(),
         )

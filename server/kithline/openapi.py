@@ -37,15 +37,15 @@ def build_openapi_document(app: FastAPI, routers: Sequence[EventRouter]) -> dict
     def exchange_events(events: BaseModel) -> None: ...
 
     exchange_events.__annotations__["events"] = create_event_map("ClientEvents", client_events)
-    carrier = APIRouter(responses=ERROR_RESPONSES)
-    carrier.add_api_route(
+    temporary_router = APIRouter(responses=ERROR_RESPONSES)
+    temporary_router.add_api_route(
         EVENTS_PATH,
         exchange_events,
         methods=["POST"],
         response_model=create_event_map("ServerEvents", server_events),
     )
     document = get_openapi(
-        title=app.title, version=app.version, routes=[*app.routes, *carrier.routes]
+        title=app.title, version=app.version, routes=[*app.routes, *temporary_router.routes]
     )
     del document["paths"][EVENTS_PATH]
     return document

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.seed.chat_builder import rewind
+from dev.seed.chat_builder import create_past_context
 from dev.seed.people import People
 from kithline.calendar.invitations import respond_to_meeting
 from kithline.calendar.meetings import create_meeting
@@ -31,8 +31,8 @@ async def seed_launch_review(context: Context, people: People, conversation_id: 
     )
     going = ResponseUpdate(response=ResponseStatus.GOING)
     async with context.database.open_session() as session:
-        earlier = rewind(context, timedelta(minutes=32))
-        await create_meeting(earlier, session, owner_id=people.ana.id, draft=draft)
+        past_context = create_past_context(context, timedelta(minutes=32))
+        await create_meeting(past_context, session, owner_id=people.ana.id, draft=draft)
         for person in (people.priya, people.daniel):
             await respond_to_meeting(
                 context, session, meeting_id=draft.id, user_id=person.id, update=going
@@ -48,7 +48,7 @@ async def seed_calendar(context: Context, people: People) -> None:
     # The zone of the development machine, which is also that of its preview.
     today = context.clock.now().astimezone().replace(hour=0, minute=0, second=0, microsecond=0)
     owner_id = people.ana.id
-    earlier = rewind(context, timedelta(days=14))
+    past_context = create_past_context(context, timedelta(days=14))
 
     def get_time(day_offset: int, hour: int) -> datetime:
         return today + timedelta(days=day_offset, hours=hour)
@@ -66,7 +66,7 @@ async def seed_calendar(context: Context, people: People) -> None:
                 location=location,
                 remind_minutes=60,
             )
-            await create_meeting(earlier, session, owner_id=owner_id, draft=meeting)
+            await create_meeting(past_context, session, owner_id=owner_id, draft=meeting)
 
         for title, day_offset, hour in (
             ("Call Mom about Saturday", 0, 18),
@@ -74,7 +74,7 @@ async def seed_calendar(context: Context, people: People) -> None:
             ("Pay the rent", 15, 9),
         ):
             reminder = ReminderCreate(title=title, remind_at=get_time(day_offset, hour))
-            await create_reminder(earlier, session, owner_id=owner_id, draft=reminder)
+            await create_reminder(past_context, session, owner_id=owner_id, draft=reminder)
 
         for todo in (
             TodoCreate(title="Renew passport", due_date=get_time(-4, 0).date()),
@@ -86,4 +86,4 @@ async def seed_calendar(context: Context, people: People) -> None:
             TodoCreate(title="Finish the book", due_date=get_time(9, 0).date()),
             TodoCreate(title="Find a birthday present for Daniel"),
         ):
-            await create_todo(earlier, session, owner_id=owner_id, draft=todo)
+            await create_todo(past_context, session, owner_id=owner_id, draft=todo)

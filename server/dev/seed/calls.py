@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from dev.seed.chat_builder import open_direct_chat, rewind
+from dev.seed.chat_builder import create_past_context, open_direct_chat
 from dev.seed.people import People
 from kithline.calls.models import Call, CallMedia, CallParticipant, CallState, ParticipantState
 from kithline.context import Context
@@ -70,7 +70,7 @@ async def add_read_missed_call(context: Context, caller: Profile, callee: Profil
 
 async def seed_calls(context: Context, people: People) -> None:
     ana = people.ana
-    await add_read_missed_call(rewind(context, timedelta(hours=24)), people.sofia, ana)
+    await add_read_missed_call(create_past_context(context, timedelta(hours=24)), people.sofia, ana)
     for hours_ago, caller, callee, media, state, minutes in (
         (3, ana, people.daniel, CallMedia.VIDEO, CallState.ENDED, 12),
         (50, people.carmen, ana, CallMedia.VIDEO, CallState.ENDED, 41),
@@ -78,5 +78,5 @@ async def seed_calls(context: Context, people: People) -> None:
         (98, people.daniel, ana, CallMedia.AUDIO, CallState.DECLINED, 0),
         (220, people.james, ana, CallMedia.AUDIO, CallState.ENDED, 3),
     ):
-        past = rewind(context, timedelta(hours=hours_ago))
-        await add_past_call(past, caller, callee, media, state, timedelta(minutes=minutes))
+        past_context = create_past_context(context, timedelta(hours=hours_ago))
+        await add_past_call(past_context, caller, callee, media, state, timedelta(minutes=minutes))

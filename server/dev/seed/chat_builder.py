@@ -24,7 +24,7 @@ class FixedClock:
         return self.instant
 
 
-def rewind(context: Context, age: timedelta) -> Context:
+def create_past_context(context: Context, age: timedelta) -> Context:
     return replace(context, clock=FixedClock(context.clock.now() - age))
 
 
@@ -46,7 +46,7 @@ class Chat:
             reply_to_id=reply_to.id if reply_to else None,
         )
         async with self.context.database.open_session() as session:
-            message = await add_message(rewind(self.context, age), session, draft)
+            message = await add_message(create_past_context(self.context, age), session, draft)
             await session.commit()
         await self.acknowledge(message, sender)
         return message
@@ -77,7 +77,10 @@ class Chat:
 async def open_direct_chat(context: Context, person: Profile, peer: Profile) -> Chat:
     async with context.database.open_session() as session:
         conversation_ids = await get_or_create_direct_conversations(
-            rewind(context, timedelta(days=60)), session, user_id=person.id, peer_ids=[peer.id]
+            create_past_context(context, timedelta(days=60)),
+            session,
+            user_id=person.id,
+            peer_ids=[peer.id],
         )
         await session.commit()
     return Chat(context, conversation_ids[peer.id])
@@ -86,7 +89,7 @@ async def open_direct_chat(context: Context, person: Profile, peer: Profile) -> 
 async def open_group_chat(context: Context, title: str, admin: Profile, *members: Profile) -> Chat:
     async with context.database.open_session() as session:
         conversation_id = await create_group(
-            rewind(context, timedelta(days=9)),
+            create_past_context(context, timedelta(days=9)),
             session,
             user_id=admin.id,
             title=title,

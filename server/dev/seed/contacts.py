@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from dev.seed.chat_builder import rewind
+from dev.seed.chat_builder import create_past_context
 from dev.seed.people import People
 from kithline.bulk.schemas import BulkBatchCreate
 from kithline.bulk.sending import send_batch
@@ -15,6 +15,6 @@ async def seed_contacts(context: Context, people: People) -> None:
         recipient_ids=[people.julia.id, people.priya.id],
         body="We have moved! Housewarming is on the first Saturday of next month.",
     )
-    past_context = rewind(context, timedelta(days=14))
+    past_context = create_past_context(context, timedelta(days=14))
     async with context.database.open_session() as session:
         await send_batch(past_context, session, sender_id=people.ana.id, request=request)

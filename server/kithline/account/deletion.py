@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.auth.authentication import explain_missing_device
+from kithline.auth.authentication import get_missing_device_error
 from kithline.auth.tokens import Identity
 from kithline.context import Context
 from kithline.devices.models import Device
@@ -17,7 +17,7 @@ async def erase_account(context: Context, session: AsyncSession, identity: Ident
     """Erase the user's data in one transaction."""
     profile = await lock_account(session, identity.user_id)
     if profile is None:
-        raise await explain_missing_device(context, identity)
+        raise await get_missing_device_error(context, identity)
     await revoke_devices(context, session, col(Device.user_id) == profile.id)
     for domain in DOMAINS:
         if domain.erase_user_data:

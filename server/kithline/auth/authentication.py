@@ -16,7 +16,7 @@ async def authenticate_access_token(context: Context, token: object) -> Identity
     async with context.database.connect_autocommit() as connection:
         device_id = await connection.scalar(SELECT_DEVICE_ID, {"device_id": identity.device_id})
     if device_id is None:
-        raise await explain_missing_device(context, identity)
+        raise await get_missing_device_error(context, identity)
     return identity
 
 
@@ -31,11 +31,11 @@ async def authenticate_socket(context: Context, token: object, *, socket_id: str
     async with context.database.connect_autocommit() as connection:
         result = await connection.execute(statement)
     if result.rowcount == 0:
-        raise await explain_missing_device(context, identity)
+        raise await get_missing_device_error(context, identity)
     return identity
 
 
-async def explain_missing_device(context: Context, identity: Identity) -> UnauthorizedError:
+async def get_missing_device_error(context: Context, identity: Identity) -> UnauthorizedError:
     """The app erases the account's local data on account_deleted and device_revoked only."""
     async with context.database.connect_autocommit() as connection:
         if not await connection.scalar(select(Profile.id).where(Profile.id == identity.user_id)):

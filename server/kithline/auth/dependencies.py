@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from kithline.auth.authentication import authenticate_access_token, explain_missing_device
+from kithline.auth.authentication import authenticate_access_token, get_missing_device_error
 from kithline.auth.tokens import Identity
 from kithline.dependencies import ContextDep, SessionDep
 from kithline.profiles.models import Profile
@@ -30,7 +30,7 @@ async def get_user_id(identity: CurrentIdentity) -> UUID:
 async def get_user(context: ContextDep, session: SessionDep, identity: CurrentIdentity) -> Profile:
     profile = await session.get(Profile, identity.user_id)
     if profile is None:
-        raise await explain_missing_device(context, identity)
+        raise await get_missing_device_error(context, identity)
     return profile
 
 

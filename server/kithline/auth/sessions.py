@@ -1,7 +1,7 @@
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kithline.auth.authentication import explain_missing_device
+from kithline.auth.authentication import get_missing_device_error
 from kithline.auth.schemas import SignInResponse
 from kithline.auth.tokens import decode_token, encode_token
 from kithline.context import Context
@@ -44,7 +44,7 @@ async def rotate_refresh_token(
     identity = decode_token(context, refresh_token, "refresh")
     device = await session.get(Device, identity.device_id, with_for_update=True)
     if device is None:
-        raise await explain_missing_device(context, identity)
+        raise await get_missing_device_error(context, identity)
     if identity.refresh_generation < device.refresh_generation - 1:
         await revoke_devices(context, session, col(Device.id) == device.id)
         await session.commit()

@@ -46,7 +46,7 @@ class CallStateMachine:
         return sorted(joined, key=lambda each: each.joined_revision)
 
     def has_video_slot(self, participant: CallParticipant) -> bool:
-        """The earliest joiners have the slots, so a freed one passes to the next in line."""
+        """The earliest joiners have the slots, so a freed one passes to the next joiner."""
         return participant in self.list_joined()[:MAX_VIDEO_PARTICIPANT_COUNT]
 
     def join(self, *, user_id: UUID, device_id: UUID) -> CallParticipant:
@@ -109,7 +109,7 @@ class CallStateMachine:
         self._advance_state()
 
     def start_ping(self) -> list[UUID]:
-        """When a ping is due, drop the participants who have vanished and return the others."""
+        """When a ping is due, drop the participants who do not answer, and return the others."""
         if not self.is_live or self.call.ping_due_at > self.now:
             return []
         self.call.ping_due_at = self.now + PING_INTERVAL

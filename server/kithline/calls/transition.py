@@ -19,7 +19,7 @@ from kithline.errors import NotFoundError
 from kithline.messages.system_lines import add_missed_call_line
 
 
-def take_snapshot(machine: CallStateMachine) -> dict[UUID | None, object]:
+def get_participant_snapshot(machine: CallStateMachine) -> dict[UUID | None, object]:
     return {
         each.user_id or each.id: (each.state, each.peer_id, each.is_muted, each.is_camera_on)
         for each in machine.participants
@@ -48,21 +48,23 @@ async def change_call(
     was_live, old_summary, old_snapshot = (
         machine.is_live,
         get_summary(machine),
-        take_snapshot(machine),
+        get_participant_snapshot(machine),
     )
     machine.expire()
 
     yield machine
 
     changed_ids = {
-        key for key, value in take_snapshot(machine).items() if old_snapshot.get(key) != value
+        key
+        for key, value in get_participant_snapshot(machine).items()
+        if old_snapshot.get(key) != value
     }
     if not changed_ids:
         return
     is_summary_changed = get_summary(machine) != old_summary
     # A mute or a decline in a group of 256 concerns only the participants and that member.
-    concerned_ids = changed_ids | list_user_ids(machine, ParticipantState.JOINED)
-    recipient_ids = machine.member_ids if is_summary_changed else machine.member_ids & concerned_ids
+    affected_ids = changed_ids | list_user_ids(machine, ParticipantState.JOINED)
+    recipient_ids = machine.member_ids if is_summary_changed else machine.member_ids & affected_ids
     await publish_change(context, session, machine, recipient_ids=recipient_ids, was_live=was_live)
 
 

@@ -17,7 +17,9 @@ async def list_push_devices(session: AsyncSession, user_ids: Collection[UUID]) -
     return (await session.exec(statement)).all()
 
 
-async def detach_phone(session: AsyncSession, tokens: Collection[str], *, device_id: UUID) -> None:
+async def clear_previous_device_tokens(
+    session: AsyncSession, tokens: Collection[str], *, device_id: UUID
+) -> None:
     """A token identifies a phone, so that phone's earlier sign-ins lose both of their tokens."""
     await session.exec(
         update(Device)

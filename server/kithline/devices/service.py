@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from kithline.auth.tokens import Identity
 from kithline.context import Context
 from kithline.devices.models import Device, RemoteSignOut
-from kithline.devices.push_tokens import detach_phone
+from kithline.devices.push_tokens import clear_previous_device_tokens
 from kithline.devices.revocation import revoke_devices
 from kithline.devices.schemas import DevicePublic, DeviceUpdate
 from kithline.errors import NotFoundError
@@ -26,7 +26,7 @@ async def list_devices(session: AsyncSession, identity: Identity) -> list[Device
 async def update_device(session: AsyncSession, device_id: UUID, change: DeviceUpdate) -> None:
     tokens = [token for token in (change.push_token, change.voip_token) if token]
     if tokens:
-        await detach_phone(session, tokens, device_id=device_id)
+        await clear_previous_device_tokens(session, tokens, device_id=device_id)
     values = change.model_dump(exclude_unset=True)
     await session.exec(update(Device).where(col(Device.id) == device_id).values(values))
     await session.commit()

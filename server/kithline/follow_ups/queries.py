@@ -31,7 +31,7 @@ def create_title(body: str) -> str:
 async def list_follow_ups(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[FollowUpPublic]:
-    """Omit follow-ups whose messages are all deleted, or out of their owner's reach."""
+    """Omit follow-ups whose messages are all deleted, or not visible to their owner."""
     statement = (
         select(FollowUp, Message, Membership, HAS_REPLY)
         .select_from(FollowUp)

@@ -12,7 +12,7 @@ from kithline.profiles.schemas import ProfileSearch
 from kithline.rate_limits.limiter import WindowLimit
 
 
-async def count_lookup(context: Context, session: AsyncSession, user_id: UUID) -> None:
+async def consume_lookup_quota(context: Context, session: AsyncSession, user_id: UUID) -> None:
     """Commit one use of the limit that keeps accounts from being enumerated."""
     limit = WindowLimit(
         name="profile_searches",
@@ -40,6 +40,6 @@ async def find_profiles(
     condition = parse_query(search)
     if condition is None:
         return []
-    await count_lookup(context, session, user_id)
+    await consume_lookup_quota(context, session, user_id)
     statement = select(Profile).where(condition, Profile.id != user_id, Profile.display_name != "")
     return list(await session.exec(statement))

@@ -11,7 +11,7 @@ from kithline.profiles.events import PROFILE_UPDATED
 from kithline.profiles.identifiers import normalize_phone_number
 from kithline.profiles.models import Profile
 from kithline.profiles.schemas import ProfilePublic, ProfileUpdate
-from kithline.profiles.search import count_lookup
+from kithline.profiles.search import consume_lookup_quota
 
 
 async def update_profile(
@@ -36,7 +36,7 @@ async def change_phone_number(
         )
     if phone_e164 and phone_e164 != profile.phone_e164:
         # The answer reveals whether the number has an account, as a search does.
-        await count_lookup(context, session, profile.id)
+        await consume_lookup_quota(context, session, profile.id)
     profile.set_phone_number(phone_e164)
     try:
         await session.flush()

@@ -34,16 +34,16 @@ async def find_tables_containing(context, text):
         ]
 
 
-async def test_no_table_keeps_a_trace_of_the_account(zelda, context, create_account, auth, clock):
+async def test_no_table_retains_data_of_the_account(zelda, context, create_account, auth, clock):
     await create_activity(zelda, create_account, text=TEXT, now=clock.now())
     await auth.request_code(EMAIL)
-    traces = [NAME, EMAIL, PHONE_NUMBER, hash_phone_number(PHONE_NUMBER), TEXT, str(zelda.id)]
-    assert all([await find_tables_containing(context, trace) for trace in traces])
+    values = [NAME, EMAIL, PHONE_NUMBER, hash_phone_number(PHONE_NUMBER), TEXT, str(zelda.id)]
+    assert all([await find_tables_containing(context, value) for value in values])
 
     (await zelda.http.delete("/account")).raise_for_status()
 
-    tables_by_trace = {trace: await find_tables_containing(context, trace) for trace in traces}
-    assert tables_by_trace == {trace: [] for trace in traces}
+    tables_by_value = {value: await find_tables_containing(context, value) for value in values}
+    assert tables_by_value == {value: [] for value in values}
 
 
 async def test_avatar_and_photos_are_deleted(zelda, context, create_account, clock, tmp_path):
@@ -108,7 +108,7 @@ async def test_messages_sent_during_the_deletion_do_not_survive(zelda, context, 
     assert await find_tables_containing(context, TEXT) == []
 
 
-async def test_repeated_deletion_is_told_that_the_account_is_gone(zelda):
+async def test_concurrent_deletions_succeed_once(zelda):
     responses = await asyncio.gather(*(zelda.http.delete("/account") for _ in range(3)))
 
     assert sorted(response.status_code for response in responses) == [204, 401, 401]

@@ -21,7 +21,7 @@ from tests.support.responses import get_error, get_json
 
 
 @pytest.fixture
-async def earlier(ana, ben, chat):
+async def earlier_message(ana, ben, chat):
     """Ben's message from before Ana blocked him."""
     message = await post_message(ben, chat, "Earlier")
     await block_user(ana, ben)
@@ -42,14 +42,14 @@ async def test_blocking_oneself_is_refused(ana):
     assert get_error(await ana.http.put(f"/blocks/{ana.id}")) == (422, "invalid_input")
 
 
-async def test_blocked_person_cannot_lift_the_block(ana, ben, chat, earlier):
+async def test_blocked_person_cannot_remove_the_block(ana, ben, chat, earlier_message):
     await unblock_user(ben, ana)
 
     assert (await get_conversation(ana, chat))["blocked"]
 
 
 async def test_blocked_person_is_not_told(ana, ben, chat):
-    earlier = await post_message(ben, chat)
+    earlier_message = await post_message(ben, chat)
     conversation = await get_conversation(ben, chat)
     socket = await ben.connect()
 
@@ -58,11 +58,15 @@ async def test_blocked_person_is_not_told(ana, ben, chat):
     assert await socket.drain("conversation:changed") == []
     assert await get_conversation(ben, chat) == conversation
     withheld = await post_message(ben, chat)
-    differing_fields = {field for field in earlier if earlier[field] != withheld[field]}
+    differing_fields = {
+        field for field in earlier_message if earlier_message[field] != withheld[field]
+    }
     assert differing_fields == {"id", "client_id", "sequence", "revision"}
 
 
-async def test_withheld_message_causes_no_event_or_push(ana, ben, chat, earlier, get_pushes):
+async def test_withheld_message_causes_no_event_or_push(
+    ana, ben, chat, earlier_message, get_pushes
+):
     token = await ana.enable_push()
     socket = await ana.connect()
 
@@ -72,29 +76,33 @@ async def test_withheld_message_causes_no_event_or_push(ana, ben, chat, earlier,
     assert await get_pushes(token) == []
 
 
-async def test_withheld_message_stays_hidden_after_unblocking(ana, ben, chat, earlier, clock):
+async def test_withheld_message_stays_hidden_after_unblocking(
+    ana, ben, chat, earlier_message, clock
+):
     clock.advance(minutes=1)
     await post_message(ben, chat, "Withheld")
 
     await unblock_user(ana, ben)
 
     conversation = await get_conversation(ana, chat)
-    assert (conversation["unread_count"], conversation["last_message"]["body"]) == (1, "Earlier")
-    assert conversation["last_message_at"] == earlier["created_at"]
+    assert (conversation["unread_count"], conversation["last_message"]) == (1, earlier_message)
+    assert conversation["last_message_at"] == earlier_message["created_at"]
     assert await list_bodies(ana, chat) == ["Earlier"]
     assert await search_bodies(ana, "withheld") == []
     assert await list_bodies(ben, chat) == ["Earlier", "Withheld"]
 
 
-async def test_receipt_stops_before_a_withheld_message(ana, ben, chat, earlier):
+async def test_receipt_stops_before_a_withheld_message(ana, ben, chat, earlier_message):
     withheld = await post_message(ben, chat)
 
     await send_receipt(await ana.connect(), "receipt:read", withheld)
 
-    assert (await get_conversation(ben, chat))["delivered_sequence"] == earlier["sequence"]
+    assert (await get_conversation(ben, chat))["delivered_sequence"] == earlier_message["sequence"]
 
 
-async def test_withheld_message_stays_sent_when_a_later_one_is_read(ana, ben, chat, earlier):
+async def test_withheld_message_stays_sent_when_a_later_one_is_read(
+    ana, ben, chat, earlier_message
+):
     withheld = await post_message(ben, chat)
     await unblock_user(ana, ben)
 
@@ -105,7 +113,9 @@ async def test_withheld_message_stays_sent_when_a_later_one_is_read(ana, ben, ch
     assert (receipt["delivered_at"], receipt["read_at"]) == (None, None)
 
 
-async def test_sender_learns_of_the_exclusion_from_receipts_as_an_update(ana, ben, chat, earlier):
+async def test_sender_learns_of_the_exclusion_from_receipts_as_an_update(
+    ana, ben, chat, earlier_message
+):
     withheld = await post_message(ben, chat)
     await unblock_user(ana, ben)
     later = await post_message(ben, chat)
@@ -117,7 +127,7 @@ async def test_sender_learns_of_the_exclusion_from_receipts_as_an_update(ana, be
     assert (update["id"], update["receipts_excluded"]) == (withheld["id"], True)
 
 
-async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat, earlier):
+async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat, earlier_message):
     await post_message(ben, chat)
     await unblock_user(ana, ben)
     later = await post_message(ben, chat)
@@ -127,7 +137,9 @@ async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat
     assert (await get_conversation(ben, chat))["read_sequence"] == later["sequence"]
 
 
-async def test_receipt_of_the_sender_does_not_exclude_their_withheld_message(ben, chat, earlier):
+async def test_receipt_of_the_sender_does_not_exclude_their_withheld_message(
+    ben, chat, earlier_message
+):
     withheld = await post_message(ben, chat)
 
     await send_receipt(await ben.connect(), "receipt:read", withheld)
@@ -135,7 +147,7 @@ async def test_receipt_of_the_sender_does_not_exclude_their_withheld_message(ben
     assert await get_message(ben, withheld) == withheld
 
 
-async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, earlier):
+async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, earlier_message):
     withheld = await post_message(ben, chat, "Withheld")
     await unblock_user(ana, ben)
 
@@ -144,22 +156,22 @@ async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, earlier)
     assert (await get_message(ana, reply))["quote"] is None
 
 
-async def test_edit_by_a_blocked_person_is_shown_to_them_only(ana, ben, earlier):
-    edited = await edit_message(ben, earlier, "Edited")
+async def test_edit_by_a_blocked_person_is_shown_to_them_only(ana, ben, earlier_message):
+    edited = await edit_message(ben, earlier_message, "Edited")
 
-    seen = await get_message(ana, earlier)
+    seen = await get_message(ana, earlier_message)
     assert edited["body"] == "Edited"
     assert (seen["body"], seen["edited_at"]) == ("Earlier", None)
 
 
-async def test_reaction_by_a_blocked_person_is_shown_to_them_only(ana, ben, earlier):
-    reacted = await set_reaction(ben, earlier, "👍")
+async def test_reaction_by_a_blocked_person_is_shown_to_them_only(ana, ben, earlier_message):
+    reacted = await set_reaction(ben, earlier_message, "👍")
 
     assert len(reacted["reactions"]) == 1
-    assert (await get_message(ana, earlier))["reactions"] == []
+    assert (await get_message(ana, earlier_message))["reactions"] == []
 
 
-async def test_blocker_must_unblock_to_write(ana, chat, earlier):
+async def test_blocker_must_unblock_to_write(ana, chat, earlier_message):
     response = await ana.http.post("/messages", json=build_message(chat))
 
     assert get_error(response) == (409, "recipient_blocked")
@@ -202,7 +214,7 @@ async def test_presence_is_hidden_in_both_directions(ana, ben, group):
     assert get_json(await ben.http.get("/presence"))["items"] == []
 
 
-async def test_typing_of_a_blocked_person_is_accepted_and_dropped(ana, ben, chat, earlier):
+async def test_typing_of_a_blocked_person_is_accepted_and_dropped(ana, ben, chat, earlier_message):
     blocker, blocked = await ana.connect(), await ben.connect()
 
     assert await blocked.call("typing:start", {"conversation_id": chat["id"]}) == {}

@@ -189,7 +189,7 @@ async def test_alert_follows_a_move(ana, ben, meeting, context, clock, get_bodie
 
 
 @pytest.mark.parametrize("event", ["cancelled", "declined", "left", "started"])
-async def test_no_alert_is_pushed_after(
+async def test_no_alert_is_pushed_after_the_event(
     ana, ben, group, meeting, context, clock, get_bodies, event
 ):
     match event:

@@ -22,7 +22,7 @@ async def test_declined_call_is_not_marked_missed(ben, ringing_call):
     assert await list_outcomes(ben) == [("declined", None)]
 
 
-async def test_group_call_that_others_answered_is_missed_for_the_absent(ana, ben, cleo, group_call):
+async def test_group_call_is_missed_for_a_member_who_did_not_answer(ana, ben, cleo, group_call):
     await leave_call(ana, group_call)
     await leave_call(ben, group_call)
 

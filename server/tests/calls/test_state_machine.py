@@ -16,7 +16,7 @@ NEXT_STATES = {
 }
 
 
-def join(machine, index):
+def join_call(machine, index):
     """Member `index` uses that number as both user id and device id."""
     machine.call.revision += 1
     return machine.join(user_id=UUID(int=index), device_id=UUID(int=index))
@@ -41,14 +41,14 @@ def create_machine(*, member_count):
         is_group=member_count > 2,
         now=NOW,
     )
-    join(machine, 0)
+    join_call(machine, 0)
     return machine
 
 
 def create_full_machine(*, member_count):
     machine = create_machine(member_count=member_count)
     for index in range(1, member_count):
-        join(machine, index)
+        join_call(machine, index)
     return machine
 
 
@@ -88,7 +88,7 @@ def apply_step(machine, action, index):
         machine.leave(device_id=UUID(int=index))
     else:
         with suppress(DomainError):
-            join(machine, index)
+            join_call(machine, index)
 
 
 @settings(derandomize=True, deadline=None, max_examples=200)

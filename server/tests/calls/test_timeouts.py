@@ -87,7 +87,7 @@ async def test_participant_who_answers_no_pings_is_removed(ana, group_call, adva
     assert await list_joined_ids(ana, group_call) == [str(ana.id)]
 
 
-async def test_call_ends_when_everybody_vanishes(ana, group_call, advance_and_sweep):
+async def test_call_ends_when_nobody_answers_pings(ana, group_call, advance_and_sweep):
     for _ in range(5):
         await advance_and_sweep(seconds=10)
 

@@ -7,7 +7,7 @@ NUMBER = "+12025550143"
 
 
 @pytest.fixture
-async def impostor(create_account, database_url, monkeypatch):
+async def previous_holder(create_account, database_url, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", database_url)
     return await create_account("Impostor", phone_e164=NUMBER)
 
@@ -24,19 +24,21 @@ async def list_holder_ids(create_account):
     return list_holder_ids
 
 
-async def test_released_number_matches_nobody(impostor, list_holder_ids):
+async def test_released_number_matches_nobody(previous_holder, list_holder_ids):
     await run_command(NUMBER, None)
 
     assert await list_holder_ids() == []
 
 
-async def test_number_may_contain_separators(impostor, list_holder_ids):
+async def test_number_may_contain_separators(previous_holder, list_holder_ids):
     await run_command("+1 (202) 555-0143", None)
 
     assert await list_holder_ids() == []
 
 
-async def test_assigned_number_matches_the_new_holder(impostor, create_account, list_holder_ids):
+async def test_assigned_number_matches_the_new_holder(
+    previous_holder, create_account, list_holder_ids
+):
     daniel = await create_account("Daniel", email="daniel@example.com")
 
     await run_command(NUMBER, " Daniel@Example.com")
@@ -44,13 +46,13 @@ async def test_assigned_number_matches_the_new_holder(impostor, create_account, 
     assert await list_holder_ids() == [str(daniel.id)]
 
 
-async def test_unknown_new_holder_changes_nothing(impostor, list_holder_ids):
+async def test_unknown_new_holder_changes_nothing(previous_holder, list_holder_ids):
     with pytest.raises(SystemExit, match="no account has email"):
         await run_command(NUMBER, "nobody@example.com")
 
-    assert await list_holder_ids() == [str(impostor.id)]
+    assert await list_holder_ids() == [str(previous_holder.id)]
 
 
-async def test_number_without_a_holder_is_reported(impostor):
+async def test_number_without_a_holder_is_reported(previous_holder):
     with pytest.raises(SystemExit, match="no account holds"):
         await run_command("+12025550177", None)

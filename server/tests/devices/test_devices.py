@@ -47,7 +47,9 @@ async def test_null_removes_the_token(ana, session):
     assert (await session.get(Device, ana.device_id)).push_token is None
 
 
-async def test_phone_that_changes_hands_leaves_the_previous_account(ana, create_account, session):
+async def test_registering_a_token_clears_the_tokens_of_the_previous_account(
+    ana, create_account, session
+):
     await update_device(ana, push_token="push", voip_token="voip")
 
     await update_device(await create_account(), push_token="push")
@@ -66,12 +68,12 @@ async def test_only_known_time_zones_are_stored(ana, session, time_zone, expecte
 
 
 async def test_remote_sign_out_has_its_own_code(ana, auth):
-    lost_phone = await ana.add_device()
+    revoked_device = await ana.add_device()
 
-    await ana.http.delete(f"/devices/{lost_phone.device_id}")
+    await ana.http.delete(f"/devices/{revoked_device.device_id}")
 
-    assert get_error(await lost_phone.http.get("/profile")) == (401, "device_revoked")
-    assert get_error(await auth.refresh(lost_phone.refresh_token)) == (401, "device_revoked")
+    assert get_error(await revoked_device.http.get("/profile")) == (401, "device_revoked")
+    assert get_error(await auth.refresh(revoked_device.refresh_token)) == (401, "device_revoked")
 
 
 async def test_device_of_another_user_cannot_be_signed_out(ana, create_account):

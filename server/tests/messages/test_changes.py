@@ -30,13 +30,13 @@ async def message(ana, group):
 
 
 @pytest.mark.parametrize(("method", "path", "body"), MESSAGE_REQUESTS)
-async def test_outsider_cannot_reach_a_message(message, outsider, method, path, body):
+async def test_outsider_cannot_access_a_message(message, outsider, method, path, body):
     response = await outsider.http.request(method, f"/messages/{message['id']}{path}", json=body)
 
     assert (response.status_code, response.json()["field"]) == (404, "message_id")
 
 
-async def test_later_member_cannot_reach_an_earlier_message(ana, group, message, outsider):
+async def test_later_member_cannot_access_an_earlier_message(ana, group, message, outsider):
     await add_member(ana, group, outsider)
 
     assert get_error(await outsider.http.get(f"/messages/{message['id']}")) == (404, "not_found")

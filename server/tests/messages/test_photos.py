@@ -25,7 +25,7 @@ async def test_photo_is_scaled_down_and_reports_its_size(ana, ben, chat):
     assert image.size == (message["photo"]["width"], message["photo"]["height"]) == (2048, 512)
 
 
-async def test_photo_loses_its_metadata(ana, ben, chat):
+async def test_photo_metadata_is_removed(ana, ben, chat):
     upload = build_image_upload(comment="Taken at home")
 
     message = await post_photo(ana, chat, files=upload)

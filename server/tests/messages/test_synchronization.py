@@ -67,7 +67,9 @@ async def test_cached_page_plus_catch_up_equals_a_fresh_page(ana, ben, cleo, out
 
 
 @pytest.mark.parametrize("seed", range(3))
-async def test_events_of_concurrent_changes_add_up_to_a_fresh_page(ana, ben, cleo, outsider, seed):
+async def test_merged_events_of_concurrent_changes_equal_a_fresh_page(
+    ana, ben, cleo, outsider, seed
+):
     generator = random.Random(seed)
     socket = await cleo.connect()
     group = await create_group_chat(ana, ben, cleo)

@@ -14,7 +14,7 @@ NOTIFICATION = create_notification()
 
 
 @pytest.fixture(autouse=True)
-def retry_without_delay(monkeypatch):
+def remove_retry_delays(monkeypatch):
     monkeypatch.setattr(dispatcher, "RETRY_DELAYS_SECONDS", (0, 0))
 
 
@@ -96,14 +96,14 @@ async def test_failed_batch_is_retried_a_bounded_number_of_times(
     assert push_sender.send.await_count == expected_attempts
 
 
-async def test_stalled_batch_does_not_hold_back_the_next(context, ana, push_sender):
+async def test_stalled_batch_does_not_block_the_next(context, ana, push_sender):
     started_batches, is_released = asyncio.Queue(), asyncio.Event()
 
-    async def stall(pushes):
+    async def wait_for_release(pushes):
         started_batches.put_nowait(pushes)
         await is_released.wait()
 
-    push_sender.send = stall
+    push_sender.send = wait_for_release
     context.push.enqueue([ana.id], NOTIFICATION)
     await started_batches.get()
 

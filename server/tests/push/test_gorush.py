@@ -21,8 +21,8 @@ def relay():
 
 
 @pytest.fixture
-async def send(relay, clock):
-    async def send(*pushes):
+async def send_pushes(relay, clock):
+    async def send_pushes(*pushes):
         url = str(server.make_url("/"))
         sender = gorush.GorushSender(
             relay_url=url, relay_token=RELAY_TOKEN, ios_bundle_id="app.kithline", clock=clock
@@ -33,7 +33,7 @@ async def send(relay, clock):
             await sender.close()
 
     async with RelayServer(relay.app, host="127.0.0.1") as server:
-        yield send
+        yield send_pushes
         relay.is_responding.set()
 
 
@@ -42,8 +42,8 @@ def create_push(platform=Platform.IOS, *, token="token", **fields):
     return render_push(create_notification(**fields), device, badge=3)
 
 
-async def test_ios_message_is_an_alert_with_a_badge(relay, send):
-    await send(create_push(thread_id="chat"))
+async def test_ios_message_is_an_alert_with_a_badge(relay, send_pushes):
+    await send_pushes(create_push(thread_id="chat"))
 
     assert relay.notifications == [
         {
@@ -63,10 +63,10 @@ async def test_ios_message_is_an_alert_with_a_badge(relay, send):
     ]
 
 
-async def test_ios_call_is_a_voip_push_that_expires(relay, send, clock):
+async def test_ios_call_is_a_voip_push_that_expires(relay, send_pushes, clock):
     expires_at = clock.now() + timedelta(seconds=45)
 
-    await send(create_push(is_incoming_call=True, expires_at=expires_at))
+    await send_pushes(create_push(is_incoming_call=True, expires_at=expires_at))
 
     assert relay.notifications == [
         {
@@ -82,8 +82,8 @@ async def test_ios_call_is_a_voip_push_that_expires(relay, send, clock):
     ]
 
 
-async def test_android_message_is_data_that_expo_displays(relay, send):
-    await send(create_push(Platform.ANDROID))
+async def test_android_message_is_data_that_expo_displays(relay, send_pushes):
+    await send_pushes(create_push(Platform.ANDROID))
 
     # gorush would treat a "topic" as an FCM broadcast.
     assert relay.notifications == [
@@ -103,17 +103,17 @@ async def test_android_message_is_data_that_expo_displays(relay, send):
     ]
 
 
-async def test_android_call_has_no_text_and_a_time_to_live(relay, send, clock):
+async def test_android_call_has_no_text_and_a_time_to_live(relay, send_pushes, clock):
     expires_at = clock.now() + timedelta(seconds=45)
 
-    await send(create_push(Platform.ANDROID, is_incoming_call=True, expires_at=expires_at))
+    await send_pushes(create_push(Platform.ANDROID, is_incoming_call=True, expires_at=expires_at))
 
     [notification] = relay.notifications
     assert (notification["data"], notification["android"]) == (DATA, {"ttl": "45s"})
 
 
-async def test_longest_message_fits_in_a_push_payload(relay, send):
-    await send(create_push(title="😀" * 100, body="😀" * 4000))
+async def test_longest_message_fits_in_a_push_payload(relay, send_pushes):
+    await send_pushes(create_push(title="😀" * 100, body="😀" * 4000))
 
     assert len(json.dumps(relay.notifications[0], ensure_ascii=False).encode()) < 4096
 
@@ -128,23 +128,23 @@ async def test_longest_message_fits_in_a_push_payload(relay, send):
         ("BadCertificate", set()),
     ],
 )
-async def test_only_unregistered_tokens_are_reported_dead(relay, send, error, expected):
+async def test_only_unregistered_tokens_are_reported_dead(relay, send_pushes, error, expected):
     relay.errors_by_token["failing"] = error
 
-    assert await send(create_push(token="working"), create_push(token="failing")) == expected
+    assert await send_pushes(create_push(token="working"), create_push(token="failing")) == expected
 
 
 @pytest.mark.parametrize(("status", "text"), [(502, ""), (200, "<html>")])
-async def test_unexpected_response_is_a_push_error(relay, send, status, text):
+async def test_unexpected_response_is_a_push_error(relay, send_pushes, status, text):
     relay.override_response = web.Response(status=status, text=text)
 
     with pytest.raises(PushError):
-        await send(create_push())
+        await send_pushes(create_push())
 
 
-async def test_relay_that_does_not_answer_times_out(relay, send, monkeypatch):
+async def test_relay_that_does_not_answer_times_out(relay, send_pushes, monkeypatch):
     monkeypatch.setattr(gorush, "TIMEOUT_SECONDS", 0.05)
     relay.is_responding.clear()
 
     with pytest.raises(PushError, match="Timeout"):
-        await send(create_push())
+        await send_pushes(create_push())

@@ -73,7 +73,7 @@ async def test_bucket_refills_up_to_its_capacity(context, clock, elapsed_hours, 
     assert await consume_bucket(context, 1) == expected_remaining
 
 
-async def test_bucket_says_when_the_cost_is_affordable(context):
+async def test_bucket_refusal_reports_when_enough_tokens_are_available(context):
     await consume_bucket(context, 95)
 
     with pytest.raises(RateLimitedError) as refusal:

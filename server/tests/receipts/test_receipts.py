@@ -62,7 +62,7 @@ async def test_simultaneous_last_receipts_complete_the_ticks(ana, ben, cleo, gro
     assert (await sender.receive("receipt:update"))["read_sequence"] == message["sequence"]
 
 
-async def test_later_member_does_not_hold_back_earlier_ticks(ana, ben, cleo, group, outsider):
+async def test_later_member_does_not_lower_the_read_watermark(ana, ben, cleo, group, outsider):
     message = await post_message(ana, group)
     for reader in (ben, cleo):
         await send_receipt(await reader.connect(), "receipt:read", message)

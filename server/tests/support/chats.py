@@ -132,12 +132,12 @@ async def record_statements(context):
     await context.push.flush()
     statements = []
 
-    def record(connection, cursor, statement, *arguments):
+    def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
     engines = [context.database.engine.sync_engine, context.database.autocommit_engine.sync_engine]
     for engine in engines:
-        event.listen(engine, "before_cursor_execute", record)
+        event.listen(engine, "before_cursor_execute", record_statement)
     yield statements
     for engine in engines:
-        event.remove(engine, "before_cursor_execute", record)
+        event.remove(engine, "before_cursor_execute", record_statement)
