@@ -28,14 +28,23 @@ async def earlier_message(ana, ben, chat):
     return message
 
 
+async def list_blocked_ids(account):
+    return [item["id"] for item in get_json(await account.http.get("/blocks"))["items"]]
+
+
 async def test_blocked_people_are_listed_for_the_blocker_only(ana, ben):
     await block_user(ana, ben)
+
+    assert await list_blocked_ids(ana) == [str(ben.id)]
+    assert await list_blocked_ids(ben) == []
+
+
+async def test_repeated_block_is_listed_once(ana, ben):
     await block_user(ana, ben)
 
-    assert [item["id"] for item in get_json(await ana.http.get("/blocks"))["items"]] == [
-        str(ben.id)
-    ]
-    assert get_json(await ben.http.get("/blocks"))["items"] == []
+    await block_user(ana, ben)
+
+    assert await list_blocked_ids(ana) == [str(ben.id)]
 
 
 async def test_blocking_oneself_is_refused(ana):
@@ -48,19 +57,26 @@ async def test_blocked_person_cannot_remove_the_block(ana, ben, chat, earlier_me
     assert (await get_conversation(ana, chat))["blocked"]
 
 
-async def test_blocked_person_is_not_told(ana, ben, chat):
-    earlier_message = await post_message(ben, chat)
-    conversation = await get_conversation(ben, chat)
+async def test_blocked_person_gets_no_event(ana, ben, chat):
     socket = await ben.connect()
 
     await block_user(ana, ben)
 
     assert await socket.drain("conversation:changed") == []
-    assert await get_conversation(ben, chat) == conversation
-    withheld = await post_message(ben, chat)
-    differing_fields = {
-        field for field in earlier_message if earlier_message[field] != withheld[field]
-    }
+
+
+async def test_conversation_is_unchanged_for_the_blocked_person(ana, ben, chat):
+    expected = await get_conversation(ben, chat)
+
+    await block_user(ana, ben)
+
+    assert await get_conversation(ben, chat) == expected
+
+
+async def test_withheld_message_has_the_fields_of_an_ordinary_one(ben, chat, earlier_message):
+    withheld = await post_message(ben, chat, earlier_message["body"])
+
+    differing_fields = {field for field in withheld if earlier_message[field] != withheld[field]}
     assert differing_fields == {"id", "client_id", "sequence", "revision"}
 
 
@@ -76,20 +92,33 @@ async def test_withheld_message_causes_no_event_or_push(
     assert await get_pushes(token) == []
 
 
-async def test_withheld_message_stays_hidden_after_unblocking(
-    ana, ben, chat, earlier_message, clock
-):
+@pytest.fixture
+async def withheld_message(ana, ben, chat, earlier_message, clock):
+    """Ben's message from during a block that has since ended."""
     clock.advance(minutes=1)
-    await post_message(ben, chat, "Withheld")
-
+    message = await post_message(ben, chat, "Withheld")
     await unblock_user(ana, ben)
+    return message
 
+
+async def test_withheld_message_is_not_in_the_preview(ana, chat, earlier_message, withheld_message):
     conversation = await get_conversation(ana, chat)
-    assert (conversation["unread_count"], conversation["last_message"]) == (1, earlier_message)
+
+    assert conversation["last_message"] == earlier_message
     assert conversation["last_message_at"] == earlier_message["created_at"]
+
+
+async def test_withheld_message_is_not_counted_as_unread(ana, chat, withheld_message):
+    assert (await get_conversation(ana, chat))["unread_count"] == 1
+
+
+async def test_withheld_message_is_in_the_senders_history_only(ana, ben, chat, withheld_message):
     assert await list_bodies(ana, chat) == ["Earlier"]
-    assert await search_bodies(ana, "withheld") == []
     assert await list_bodies(ben, chat) == ["Earlier", "Withheld"]
+
+
+async def test_withheld_message_is_not_in_search_results(ana, withheld_message):
+    assert await search_bodies(ana, "withheld") == []
 
 
 async def test_receipt_stops_before_a_withheld_message(ana, ben, chat, earlier_message):
@@ -101,57 +130,47 @@ async def test_receipt_stops_before_a_withheld_message(ana, ben, chat, earlier_m
 
 
 async def test_withheld_message_stays_sent_when_a_later_one_is_read(
-    ana, ben, chat, earlier_message
+    ana, ben, chat, withheld_message
 ):
-    withheld = await post_message(ben, chat)
-    await unblock_user(ana, ben)
-
     await send_receipt(await ana.connect(), "receipt:read", await post_message(ben, chat))
 
-    [receipt] = get_json(await ben.http.get(f"/messages/{withheld['id']}/receipts"))["items"]
-    assert (await get_message(ben, withheld))["receipts_excluded"]
+    assert (await get_message(ben, withheld_message))["receipts_excluded"]
+
+
+async def test_info_of_a_withheld_message_has_no_times(ana, ben, chat, withheld_message):
+    await send_receipt(await ana.connect(), "receipt:read", await post_message(ben, chat))
+
+    response = await ben.http.get(f"/messages/{withheld_message['id']}/receipts")
+
+    [receipt] = get_json(response)["items"]
     assert (receipt["delivered_at"], receipt["read_at"]) == (None, None)
 
 
-async def test_sender_learns_of_the_exclusion_from_receipts_as_an_update(
-    ana, ben, chat, earlier_message
-):
-    withheld = await post_message(ben, chat)
-    await unblock_user(ana, ben)
-    later = await post_message(ben, chat)
+async def test_exclusion_from_receipts_is_emitted_to_the_sender(ana, ben, chat, withheld_message):
     socket = await ben.connect()
 
-    await send_receipt(await ana.connect(), "receipt:delivered", later)
+    await send_receipt(await ana.connect(), "receipt:delivered", await post_message(ben, chat))
 
     [update] = await socket.drain("message:update")
-    assert (update["id"], update["receipts_excluded"]) == (withheld["id"], True)
+    assert (update["id"], update["receipts_excluded"]) == (withheld_message["id"], True)
 
 
-async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat, earlier_message):
-    await post_message(ben, chat)
-    await unblock_user(ana, ben)
-    later = await post_message(ben, chat)
+async def test_receipt_passes_a_withheld_message_after_unblocking(ana, ben, chat, withheld_message):
+    later_message = await post_message(ben, chat)
 
-    await send_receipt(await ana.connect(), "receipt:read", later)
+    await send_receipt(await ana.connect(), "receipt:read", later_message)
 
-    assert (await get_conversation(ben, chat))["read_sequence"] == later["sequence"]
+    assert (await get_conversation(ben, chat))["read_sequence"] == later_message["sequence"]
 
 
-async def test_receipt_of_the_sender_does_not_exclude_their_withheld_message(
-    ben, chat, earlier_message
-):
-    withheld = await post_message(ben, chat)
+async def test_own_receipt_does_not_exclude_a_withheld_message(ben, chat, withheld_message):
+    await send_receipt(await ben.connect(), "receipt:read", await post_message(ben, chat))
 
-    await send_receipt(await ben.connect(), "receipt:read", withheld)
-
-    assert await get_message(ben, withheld) == withheld
+    assert await get_message(ben, withheld_message) == withheld_message
 
 
-async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, earlier_message):
-    withheld = await post_message(ben, chat, "Withheld")
-    await unblock_user(ana, ben)
-
-    reply = await post_message(ben, chat, reply_to_id=withheld["id"])
+async def test_quote_does_not_reveal_a_withheld_message(ana, ben, chat, withheld_message):
+    reply = await post_message(ben, chat, reply_to_id=withheld_message["id"])
 
     assert (await get_message(ana, reply))["quote"] is None
 

@@ -182,13 +182,20 @@ async def test_removed_member_leaves_the_attendees(ana, ben, group, meeting):
     assert await get_responses(ana, meeting) == {"Ana": "going", "Cleo": None}
 
 
-async def test_meeting_turns_private_when_its_owner_leaves(ana, ben, group):
+async def test_departure_of_the_owner_ends_access(ana, ben, group):
     meeting = await share_meeting(ben, group)
     await send_response(ana, meeting)
 
     await leave_group(ben, group)
 
     await assert_no_access(ana, meeting)
+
+
+async def test_meeting_turns_private_when_its_owner_leaves(ben, group):
+    meeting = await share_meeting(ben, group)
+
+    await leave_group(ben, group)
+
     assert await list_march_items(ben) == [meeting | {"shared": False}]
     assert await get_responses(ben, meeting) == {}
 

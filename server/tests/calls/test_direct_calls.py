@@ -122,12 +122,22 @@ async def test_rejoin_from_the_same_phone_gets_a_new_peer_id(ana, ben, active_ca
 
 
 async def test_call_to_a_busy_callee_is_missed_at_once(ben, cleo, active_call):
-    socket = await ben.connect()
-
     call = await start_call(cleo, await create_direct_chat(cleo, ben))
 
     assert (call["state"], call["is_callee_busy"]) == ("missed", True)
+
+
+async def test_busy_callee_is_not_rung(ben, cleo, active_call):
+    socket = await ben.connect()
+
+    await start_call(cleo, await create_direct_chat(cleo, ben))
+
     assert await socket.drain("call:ring") == []
+
+
+async def test_history_of_a_busy_callee_has_the_missed_call(ben, cleo, active_call):
+    await start_call(cleo, await create_direct_chat(cleo, ben))
+
     assert [entry["outcome"] for entry in await list_history(ben)] == ["missed"]
 
 

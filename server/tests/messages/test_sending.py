@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from kithline.messages.router import SEND_LIMIT
@@ -37,15 +35,21 @@ async def test_pipelined_messages_keep_their_order(ana, ben, chat):
     assert await list_bodies(ben, chat) == bodies
 
 
-async def test_resent_client_id_stores_one_row_and_pushes_once(ana, ben, chat, get_pushes):
-    token = await ben.enable_push()
-    client_id = str(uuid4())
-    first = await post_message(ana, chat, client_id=client_id)
+async def test_repeated_client_id_returns_the_stored_message(ana, ben, chat):
+    first = await post_message(ana, chat)
 
-    second = await post_message(ana, chat, client_id=client_id)
+    second = await post_message(ana, chat, client_id=first["client_id"])
 
     assert second == first
     assert await list_bodies(ben, chat) == ["Hello"]
+
+
+async def test_repeated_client_id_is_pushed_once(ana, ben, chat, get_pushes):
+    token = await ben.enable_push()
+    first = await post_message(ana, chat)
+
+    await post_message(ana, chat, client_id=first["client_id"])
+
     assert len(await get_pushes(token)) == 1
 
 

@@ -3,12 +3,12 @@ from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
-from sqlalchemy import event
 
 from kithline.devices.models import Device
 from kithline.push import dispatcher
 from kithline.push.sender import PushError
 from tests.push.factories import create_notification
+from tests.support.chats import record_statements
 
 NOTIFICATION = create_notification()
 
@@ -68,18 +68,11 @@ async def test_notifications_are_sent_in_batches_of_the_relays_limit(context, an
     assert [len(call.args[0]) for call in push_sender.send.await_args_list] == [100, 50]
 
 
-async def test_recipients_without_tokens_cost_one_query_per_batch(context, create_account):
-    user_id = (await create_account()).id
-    statements = []
-    event.listen(
-        context.database.engine.sync_engine,
-        "before_cursor_execute",
-        lambda *arguments: statements.append(arguments),
-    )
-
-    for _ in range(50):
-        context.push.enqueue([user_id], NOTIFICATION)
-    await context.push.flush()
+async def test_recipients_without_tokens_cost_one_query_per_batch(context, ben):
+    async with record_statements(context) as statements:
+        for _ in range(50):
+            context.push.enqueue([ben.id], NOTIFICATION)
+        await context.push.flush()
 
     assert len(statements) == 1
 

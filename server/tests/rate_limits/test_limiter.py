@@ -28,7 +28,9 @@ async def consume_bucket(context, cost):
 
 async def count_successes(coroutines):
     results = await asyncio.gather(*coroutines, return_exceptions=True)
-    return sum(not isinstance(result, RateLimitedError) for result in results)
+    errors = [result for result in results if isinstance(result, Exception)]
+    assert all(isinstance(error, RateLimitedError) for error in errors)
+    return len(results) - len(errors)
 
 
 async def test_window_is_exact_under_concurrent_use(context):

@@ -49,6 +49,13 @@ async def test_result_highlights_the_match(ana, ben, chat):
     page = get_json(await ben.http.get("/search/messages?q=eri"))
 
     assert page["items"][0]["highlights"] == [{"start": 12, "end": 15}]
+
+
+async def test_results_include_the_profile_of_the_sender(ana, ben, chat):
+    await post_message(ana, chat, "Dinner")
+
+    page = get_json(await ben.http.get("/search/messages?q=dinner"))
+
     assert [profile["display_name"] for profile in page["profiles"]] == ["Ana"]
 
 
