@@ -3,11 +3,6 @@ import { createChatStore } from "testing/fake-chat";
 import { createReadChat, settleThread, THREAD_NOW } from "testing/thread";
 import { App } from "./App";
 
-// Jest resolves the compiled build, whose gesture callbacks Babel cannot turn into worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable")
-);
-
 beforeEach(() => jest.useFakeTimers({ now: THREAD_NOW }));
 
 const renderSignedInApp = async () => {

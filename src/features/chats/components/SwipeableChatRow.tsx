@@ -1,9 +1,8 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { memo, useRef } from "react";
-import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer";
-import { COMPACT_FONT_SCALE, createThemedStyles, spacing } from "core/theme";
+import { COMPACT_FONT_SCALE, spacing } from "core/theme";
 import { Icon } from "shared/components/Icon";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
@@ -11,6 +10,7 @@ import { selectConversationTitle } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { useChatActions, type ChatAction } from "../hooks/use-chat-actions";
 import { ChatRow } from "./ChatRow";
+import { SwipeActions } from "./SwipeActions";
 
 const ACTION_WIDTH = 80;
 
@@ -19,22 +19,17 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({
 }: {
   conversationId: string;
 }) {
-  const styles = useStyles();
   const { showMenu } = useDrawer();
   const title = useAppSelector((state) => selectConversationTitle(state, conversationId));
   const { pin, mute, archive } = useChatActions(conversationId);
-  const swipeable = useRef<SwipeableMethods>(null);
-  // The buttons exist only while the row is open, so a closed row costs and announces nothing.
-  const [isOpen, setIsOpen] = useRecyclingState(false, [conversationId], () =>
-    swipeable.current?.reset()
-  );
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [conversationId]);
 
   const renderButton = ({ label, icon, onPress }: ChatAction) => (
     <Touchable
       key={label}
       style={styles.action}
       onPress={() => {
-        swipeable.current?.close();
+        setIsRevealed(false);
         onPress();
       }}
     >
@@ -51,27 +46,21 @@ export const SwipeableChatRow = memo(function SwipeableChatRow({
   );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
-      renderRightActions={() => (
-        <View style={styles.actions}>{isOpen && [pin, archive].map(renderButton)}</View>
-      )}
+    <SwipeActions
+      actions={isRevealed && [pin, archive].map(renderButton)}
+      actionsWidth={2 * ACTION_WIDTH}
+      isRevealed={isRevealed}
+      onChangeRevealed={setIsRevealed}
     >
       <ChatRow
         conversationId={conversationId}
-        disabled={isOpen}
+        disabled={isRevealed}
         onLongPress={() => showMenu({ title, actions: [pin, mute, archive] })}
       />
-    </Swipeable>
+    </SwipeActions>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { backgroundColor: colors.background },
-  actions: { flexDirection: "row", width: 2 * ACTION_WIDTH, backgroundColor: colors.accentSurface },
+const styles = StyleSheet.create({
   action: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs }
-}));
+});
