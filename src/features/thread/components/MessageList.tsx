@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "store/hooks";
 import { loadNewer, loadOlder } from "store/messages/paging";
 import type { Timeline } from "store/messages/selectors";
+import { useFollowLastRow } from "../hooks/use-follow-last-row";
 import { useHighlightedSequence } from "../hooks/use-highlighted-sequence";
 import { BOTTOM_THRESHOLD, useListPosition } from "../hooks/use-list-position";
 import { useMarkRead } from "../hooks/use-mark-read";
@@ -49,6 +50,7 @@ export const MessageList = (props: Props) => {
     staging.onLoad();
     updateIsAtBottom();
   };
+  const followLastRow = useFollowLastRow(listRef, items, isAtNewest);
 
   const anchoring = useMemo(
     () => ({
@@ -97,7 +99,8 @@ export const MessageList = (props: Props) => {
         getItemType={getItemType}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={anchoring}
-        {...staging}
+        drawDistance={staging.drawDistance}
+        onCommitLayoutEffect={staging.onCommitLayoutEffect ?? followLastRow}
         onLoad={handleLoad}
         onScroll={updateIsAtBottom}
         onStartReached={hasOlder ? older.loadPage : undefined}

@@ -9,13 +9,14 @@ import { selectOnlineMemberCount } from "../utils/thread-selectors";
 /** The line under the thread's title. */
 export const useThreadStatus = (conversationId: string): string => {
   const dateFormat = useDateFormat();
-  const isConnected = useAppSelector(selectIsConnected);
-  const conversation = useAppSelector((state) => selectConversation(state, conversationId));
-  const presence = useAppSelector((state) => selectPresence(state, conversation?.peer_id ?? null));
-  const onlineCount = useAppSelector((state) => selectOnlineMemberCount(state, conversationId));
-
-  if (!isConnected) return "Connecting…";
-  return conversation?.kind === "group"
-    ? getGroupStatusText(conversation.member_count, onlineCount)
-    : getPresenceText(presence, dateFormat);
+  return useAppSelector((state) => {
+    if (!selectIsConnected(state)) return "Connecting…";
+    const conversation = selectConversation(state, conversationId);
+    return conversation?.kind === "group"
+      ? getGroupStatusText(
+          conversation.member_count,
+          selectOnlineMemberCount(state, conversationId)
+        )
+      : getPresenceText(selectPresence(state, conversation?.peer_id ?? null), dateFormat);
+  });
 };

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { Message } from "shared/api/models";
 import type { Timeline } from "store/messages/selectors";
 import type { MessageEntry } from "store/outbox/types";
@@ -47,6 +48,16 @@ const getHeading = (message: ThreadMessage, accountId: string | null) =>
       }
     : { key: message.id, senderId: accountId, epochMs: Date.parse(message.createdAt) };
 
+// The list renders a cell again when its item is another object.
+const getMessageItem = weakMapMemoize(
+  (message: ThreadMessage, key: string, isGroupStart: boolean): ThreadItem => ({
+    type: "message",
+    key,
+    message,
+    isGroupStart
+  })
+);
+
 /** Returns the rows of the thread from oldest to newest, with separators and grouping. */
 export const buildThreadItems = (options: Options): ThreadItem[] => {
   const { timeline, entries, accountId, unreadMarker } = options;
@@ -75,7 +86,7 @@ export const buildThreadItems = (options: Options): ThreadItem[] => {
       senderId !== null &&
       senderId === previous?.senderId &&
       Math.abs(epochMs - previous.epochMs) <= GROUPING_INTERVAL_MS;
-    items.push({ type: "message", key, message, isGroupStart: !isContinuation });
+    items.push(getMessageItem(message, key, !isContinuation));
     previous = heading;
   }
   // While older messages exist, the first row's day may have begun earlier.
