@@ -63,15 +63,15 @@ test("group thread and its drawers", async ({ openPhone }) => {
   await captureScreen(page, "thread-menu", { allLayouts: true });
   await pressDrawerButton(page, "Message info");
   await expect(page.getByRole("group", { name: "Read by" })).toBeVisible();
-  await captureScreen(page, "thread-message-info");
+  await captureScreen(page, "thread-message-info", { allLayouts: true });
   await page.getByRole("button", { name: "Close drawer" }).click({ position: { x: 9, y: 9 } });
 
   await pressLong(page.getByRole("button", { name: "🎉 1 reaction" }));
-  await captureScreen(page, "thread-reactions");
+  await captureScreen(page, "thread-reactions", { allLayouts: true });
   await page.getByRole("button", { name: "Close drawer" }).click({ position: { x: 9, y: 9 } });
 
   await chooseMessageAction(getMessage(page, "Final screens"), "More reactions");
-  await captureScreen(page, "thread-all-reactions");
+  await captureScreen(page, "thread-all-reactions", { allLayouts: true });
 });
 
 test("composer", async ({ openPhone }) => {
@@ -80,7 +80,7 @@ test("composer", async ({ openPhone }) => {
   const page = await openThread(openPhone(ana), "Launch team");
 
   await chooseMessageAction(getMessage(page, "Can we go through it"), "Edit");
-  await captureScreen(page, "thread-edit");
+  await captureScreen(page, "thread-edit", { allLayouts: true });
   await pressButton(page, "Cancel edit");
 
   await chooseMessageAction(getMessage(page, "Final screens"), "Reply");
@@ -99,7 +99,7 @@ test("photos", async ({ openPhone }) => {
   const page = await openThread(openPhone(ana), ben.name);
   await pressButton(page, "Take a photo");
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
-  await captureScreen(page, "thread-attachment");
+  await captureScreen(page, "thread-attachment", { allLayouts: true });
 
   await page.context().setOffline(true);
   await sendText(page, "The view from the trailhead");
@@ -111,7 +111,7 @@ test("photos", async ({ openPhone }) => {
   await captureScreen(page, "thread-photo", { allLayouts: true });
 
   await pressButton(page, "Photo");
-  await captureScreen(page, "thread-photo-viewer");
+  await captureScreen(page, "thread-photo-viewer", { allLayouts: true });
 });
 
 test("a photo that fails to load", async ({ openPhone }) => {
@@ -205,7 +205,7 @@ test("stranger, blocked and deleted account", async ({ openPhone }) => {
   await pressButton(page, "Block");
   await pressDrawerButton(page, "Block");
   await expect(page.getByRole("button", { name: "Unblock" })).toBeVisible();
-  await captureScreen(page, "thread-blocked");
+  await captureScreen(page, "thread-blocked", { allLayouts: true });
 
   await sam.api.delete("/account");
   await expect(page.getByText("This account was deleted")).toBeVisible();
