@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 from kithline.context import Context
 from kithline.conversations.direct import get_or_create_direct_conversations
 from kithline.conversations.groups import create_group
+from kithline.conversations.preferences import update_preferences
 from kithline.conversations.schemas import ConversationPreferencesUpdate
-from kithline.conversations.service import update_preferences
 from kithline.messages.changes import set_reaction
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.schemas import MessagePublic

@@ -9,7 +9,7 @@ from kithline.context import Context
 from kithline.conversations.access import lock_conversation
 from kithline.conversations.direct import find_direct_conversation_id
 from kithline.conversations.events import CONVERSATION_CHANGED, emit_after_commit
-from kithline.conversations.people import require_users
+from kithline.conversations.users import require_users
 from kithline.errors import InvalidInputError
 from kithline.profiles.models import Profile
 from kithline.profiles.schemas import ProfilePublic

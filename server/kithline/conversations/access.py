@@ -11,7 +11,7 @@ from kithline.sql import is_any_of
 
 
 class ConversationNotFoundError(NotFoundError):
-    """Also raised for a conversation of other people, so that its existence stays private."""
+    """Also raised for a conversation of other users, so that its existence stays private."""
 
     def __init__(self, conversation_id: UUID) -> None:
         super().__init__(f"conversation {conversation_id} does not exist", field="conversation_id")

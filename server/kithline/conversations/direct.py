@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.context import Context
 from kithline.conversations.models import Conversation, ConversationKind, Membership
-from kithline.conversations.people import require_users
+from kithline.conversations.users import require_users
 from kithline.errors import InvalidInputError
 
 

@@ -5,8 +5,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.context import Context
 from kithline.conversations.access import LockedConversation, lock_conversation
+from kithline.conversations.deletion import delete_conversation
 from kithline.conversations.events import CONVERSATION_CHANGED, emit_after_commit
-from kithline.conversations.groups import delete_conversation, record_group_change
+from kithline.conversations.group_changes import record_group_change
 from kithline.conversations.members import has_admin_besides
 from kithline.conversations.models import ConversationKind, MemberRole, Membership
 from kithline.messages.erasure import DELETED_USER_ID
@@ -16,7 +17,7 @@ from kithline.messages.system_lines import append_system_line
 
 
 async def erase_memberships(context: Context, session: AsyncSession, user_id: UUID) -> None:
-    """Take a deleted account out of its conversations. The caller commits."""
+    """Remove a deleted account from its conversations. The caller commits."""
     conversation_ids = await session.exec(
         select(Membership.conversation_id)
         .where(Membership.user_id == user_id)
@@ -28,13 +29,13 @@ async def erase_memberships(context: Context, session: AsyncSession, user_id: UU
         if not locked.memberships:
             await delete_conversation(context, session, locked.conversation)
         elif locked.conversation.kind is ConversationKind.GROUP:
-            _continue_group(context, session, locked, user_id)
+            _record_departure(context, session, locked, user_id)
         else:
             _close_direct_conversation(context, session, locked)
     await session.flush()
 
 
-def _continue_group(
+def _record_departure(
     context: Context, session: AsyncSession, group: LockedConversation, user_id: UUID
 ) -> None:
     event = SystemEvent(type=SystemEventType.MEMBER_LEFT, actor_id=DELETED_USER_ID)

@@ -1,23 +1,52 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kithline.blocks.queries import list_blocker_ids
 from kithline.calendar.announcements import announce_owner_departure
 from kithline.context import Context
 from kithline.conversations.access import LockedConversation
+from kithline.conversations.deletion import delete_conversation
 from kithline.conversations.events import CONVERSATION_REMOVED, emit_after_commit
-from kithline.conversations.groups import (
-    admit_members,
-    delete_conversation,
+from kithline.conversations.group_changes import (
     lock_group,
     lock_group_as_admin,
     record_group_change,
 )
 from kithline.conversations.models import MemberRole, Membership
 from kithline.conversations.schemas import MAX_GROUP_SIZE
+from kithline.conversations.users import require_users
 from kithline.errors import ConflictError, NotFoundError
 from kithline.messages.models import SystemEventType
 from kithline.messages.schemas import SystemEvent
+
+
+async def create_memberships(
+    context: Context,
+    session: AsyncSession,
+    group: LockedConversation,
+    *,
+    actor_id: UUID,
+    user_ids: Iterable[UUID],
+) -> list[UUID]:
+    """Add the users who are not members and have not blocked actor_id, and return their ids."""
+    new_ids = [user_id for user_id in dict.fromkeys(user_ids) if user_id not in group.memberships]
+    await require_users(session, new_ids, field="member_ids")
+    blocker_ids = await list_blocker_ids(session, blocked_id=actor_id, among=new_ids)
+    added_ids = [user_id for user_id in new_ids if user_id not in blocker_ids]
+    last_sequence = group.conversation.last_sequence
+    for user_id in added_ids:
+        group.memberships[user_id] = Membership(
+            conversation_id=group.conversation.id,
+            user_id=user_id,
+            joined_at=context.clock.now(),
+            joined_sequence=last_sequence,
+            last_delivered_sequence=last_sequence,
+            last_read_sequence=last_sequence,
+        )
+    session.add_all(group.memberships.values())
+    return added_ids
 
 
 async def add_members(
@@ -33,7 +62,9 @@ async def add_members(
     if member_count > MAX_GROUP_SIZE:
         detail = f"member_count {member_count} exceeds MAX_GROUP_SIZE {MAX_GROUP_SIZE}"
         raise ConflictError(detail, code="group_full", field="member_ids")
-    added_ids = await admit_members(context, session, group, actor_id=user_id, user_ids=member_ids)
+    added_ids = await create_memberships(
+        context, session, group, actor_id=user_id, user_ids=member_ids
+    )
     if added_ids:
         event = SystemEvent(
             type=SystemEventType.MEMBERS_ADDED, actor_id=user_id, user_ids=added_ids

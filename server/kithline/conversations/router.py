@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response, UploadFile
 
 from kithline.auth.dependencies import CurrentUserId
-from kithline.conversations import groups, members, service, views
+from kithline.conversations import creation, groups, members, preferences, views
 from kithline.conversations.changes import find_changes
 from kithline.conversations.encoding import create_response
 from kithline.conversations.schemas import (
@@ -43,7 +43,7 @@ async def list_conversation_changes(
 async def create_conversation(
     context: ContextDep, session: SessionDep, caller_id: CurrentUserId, body: ConversationCreate
 ) -> ConversationDetail:
-    conversation_id = await service.create_conversation(
+    conversation_id = await creation.create_conversation(
         context, session, user_id=caller_id, request=body
     )
     return await get_conversation(session, caller_id, conversation_id)
@@ -78,7 +78,7 @@ async def update_conversation_preferences(
     conversation_id: UUID,
     body: ConversationPreferencesUpdate,
 ) -> ConversationDetail:
-    await service.update_preferences(
+    await preferences.update_preferences(
         context, session, conversation_id=conversation_id, user_id=caller_id, update=body
     )
     return await get_conversation(session, caller_id, conversation_id)

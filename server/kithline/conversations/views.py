@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.conversations.access import ConversationNotFoundError, list_memberships
-from kithline.conversations.people import load_profile_fields, load_profiles
 from kithline.conversations.schemas import ConversationDetail, MemberPublic
+from kithline.conversations.users import load_profile_fields, load_profiles
 from kithline.conversations.view_statement import (
     CONVERSATION_COLUMNS,
     LAST_MESSAGE_COLUMNS,

@@ -9,7 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from kithline.conversations.access import ConversationNotFoundError, get_membership
 from kithline.conversations.models import Conversation, Membership
-from kithline.conversations.people import load_profiles
+from kithline.conversations.users import load_profiles
 from kithline.messages.models import Message
 from kithline.messages.queries import get_visible_message, load_details, select_visible_messages
 from kithline.messages.rendering import get_referenced_user_ids

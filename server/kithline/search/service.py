@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kithline.conversations.access import ConversationNotFoundError
 from kithline.conversations.models import Conversation, Membership
-from kithline.conversations.people import load_profiles
+from kithline.conversations.users import load_profiles
 from kithline.messages.queries import load_details_by_id
 from kithline.messages.rendering import Fields, Viewer, get_referenced_user_ids
 from kithline.messages.schemas import MessagePublic

@@ -64,7 +64,7 @@ async def test_lists_require_sign_in(http, path):
     assert (await http.get(path)).status_code == 401
 
 
-async def test_list_omits_conversations_of_other_people(group, chat, outsider):
+async def test_list_omits_conversations_of_other_users(group, chat, outsider):
     assert await list_conversations(outsider) == []
 
 

@@ -26,13 +26,19 @@ async def test_direct_chat_becomes_read_only(ana, ben, chat):
     await delete_account(ana)
 
     conversation = await get_conversation(ben, chat)
-    response = await ben.http.post("/messages", json=build_message(chat))
 
     assert (conversation["read_only"], conversation["peer_id"]) == (True, None)
+
+
+async def test_message_to_a_deleted_account_is_refused(ana, ben, chat):
+    await delete_account(ana)
+
+    response = await ben.http.post("/messages", json=build_message(chat))
+
     assert get_error(response) == (409, "conversation_read_only")
 
 
-async def test_offline_phone_catches_up_on_every_erased_trace(ana, ben, chat):
+async def test_changed_after_returns_every_message_that_the_erasure_changed(ana, ben, chat):
     original = await post_message(ana, chat, "Private")
     await post_message(ben, chat, "Reply", reply_to_id=original["id"])
     reacted = await set_reaction(ana, await post_message(ben, chat, "Reacted"), "👍")
@@ -63,7 +69,7 @@ async def test_system_lines_no_longer_name_the_account(ana, ben, group):
     assert page["items"][0]["system_event"]["actor_id"] == str(DELETED_USER_ID)
 
 
-async def test_longest_standing_member_succeeds_the_last_admin(
+async def test_earliest_member_is_promoted_when_the_last_admin_is_deleted(
     ana, ben, cleo, group, outsider, clock
 ):
     await remove_member(ana, group, ben)

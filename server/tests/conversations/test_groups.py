@@ -52,7 +52,14 @@ async def test_new_member_sees_messages_from_joining_onward(ana, group, outsider
     await post_message(ana, group, "After")
 
     assert await list_bodies(outsider, group) == ["After"]
-    assert (await get_conversation(outsider, group))["unread_count"] == 1
+
+
+async def test_new_member_has_no_unread_messages_from_before_joining(ana, group, outsider):
+    await post_message(ana, group)
+
+    await add_member(ana, group, outsider)
+
+    assert (await get_conversation(outsider, group))["unread_count"] == 0
 
 
 async def test_system_line_stores_user_ids(ana, group, outsider):
@@ -74,17 +81,38 @@ async def test_readded_member_does_not_see_earlier_messages(ana, ben, group):
     assert await list_bodies(ben, group) == []
 
 
-async def test_removed_member_gets_no_further_events_history_or_pushes(ana, ben, group, get_pushes):
-    token = await ben.enable_push()
+async def test_removed_member_gets_the_removal_event(ana, ben, group):
     socket = await ben.connect()
 
     await remove_member(ana, group, ben)
-    await post_message(ana, group)
 
     assert await socket.drain("conversation:removed") == [{"conversation_id": group["id"]}]
+
+
+async def test_removed_member_gets_no_further_messages(ana, ben, group):
+    socket = await ben.connect()
+    await remove_member(ana, group, ben)
+
+    await post_message(ana, group)
+
     assert await socket.drain("message:new") == []
-    assert (await ben.http.get(f"/conversations/{group['id']}/messages")).status_code == 404
+
+
+async def test_removed_member_gets_no_further_pushes(ana, ben, group, get_pushes):
+    token = await ben.enable_push()
+    await remove_member(ana, group, ben)
+
+    await post_message(ana, group)
+
     assert await get_pushes(token) == []
+
+
+async def test_removed_member_cannot_read_the_history(ana, ben, group):
+    await remove_member(ana, group, ben)
+
+    response = await ben.http.get(f"/conversations/{group['id']}/messages")
+
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_last_admin_cannot_leave(ana, group):
@@ -94,7 +122,7 @@ async def test_last_admin_cannot_leave(ana, group):
     assert (await get_conversation(ana, group))["member_count"] == 3
 
 
-async def test_last_admin_cannot_step_down(ana, group):
+async def test_last_admin_cannot_demote_themselves(ana, group):
     url = f"/conversations/{group['id']}/members/{ana.id}"
 
     assert get_error(await ana.http.patch(url, json={"role": "member"})) == (409, "last_admin")

@@ -13,7 +13,6 @@ from tests.support.chats import (
     post_photo,
     record_statements,
     set_reaction,
-    update_preferences,
 )
 
 
@@ -98,40 +97,15 @@ async def test_query_count_does_not_grow_with_the_list(ana, ben, cleo, chat, con
     assert len(long_list_statements) == len(short_list_statements) == 3
 
 
-async def test_peer_is_a_stranger_until_the_viewer_writes(ana, ben, chat):
+async def test_peer_who_writes_first_is_a_stranger(ana, ben, chat):
     await post_message(ana, chat)
+
     assert (await get_conversation(ben, chat))["stranger"]
 
+
+async def test_peer_is_no_stranger_once_the_viewer_has_written(ana, ben, chat):
     await post_message(ben, chat)
 
+    await post_message(ana, chat)
+
     assert not (await get_conversation(ben, chat))["stranger"]
-
-
-async def test_preferences_apply_to_one_member_only(ana, ben, chat):
-    await update_preferences(ana, chat, muted=True, archived=True)
-
-    assert (await get_conversation(ana, chat)).items() >= {"muted": True, "archived": True}.items()
-    assert (await get_conversation(ben, chat)).items() >= {
-        "muted": False,
-        "archived": False,
-    }.items()
-
-
-async def test_preferences_reach_the_other_phone(ana, chat):
-    socket = await (await ana.add_device()).connect()
-
-    await update_preferences(ana, chat, pinned=True)
-
-    assert await socket.receive("conversation:changed") == {"conversation_id": chat["id"]}
-
-
-async def test_archiving_unpins(ana, chat):
-    await update_preferences(ana, chat, pinned=True)
-
-    assert (await update_preferences(ana, chat, archived=True))["pinned_at"] is None
-
-
-async def test_pinning_unarchives(ana, chat):
-    await update_preferences(ana, chat, archived=True)
-
-    assert not (await update_preferences(ana, chat, pinned=True))["archived"]

@@ -1,6 +1,6 @@
 import asyncio
 
-from kithline.conversations.people import require_users
+from kithline.conversations.users import require_users
 from tests.bulk.batches import post_batch
 from tests.support.locks import wait_for_lock_waiter
 
