@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useDrawer } from "core/drawer";
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from "core/theme";
 import type { Message } from "shared/api/models";
@@ -58,9 +58,11 @@ const AllReactions = ({ message }: Props) => {
 export const ReactionPicker = ({ message }: Props) => {
   const styles = useStyles();
   const { openDrawer } = useDrawer();
+  const { width } = useWindowDimensions();
+  const buttonCount = Math.floor((width - 2 * spacing.gutter) / (MIN_TOUCH_SIZE + spacing.xxs));
   return (
     <View style={styles.row}>
-      {QUICK_REACTIONS.map((emoji) => (
+      {QUICK_REACTIONS.slice(0, buttonCount - 1).map((emoji) => (
         <EmojiButton key={emoji} message={message} emoji={emoji} />
       ))}
       <Touchable
@@ -77,7 +79,8 @@ export const ReactionPicker = ({ message }: Props) => {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
-    justifyContent: "space-evenly",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg
   },
   grid: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: spacing.md },
