@@ -38,7 +38,10 @@ export const useMessageCommands = (): MessageCommands => {
     deleteForEveryone: async (message) => {
       const isConfirmed = await confirm({
         title: "Delete this message?",
-        message: "It will be removed for everyone in this chat.",
+        message:
+          message.kind === "meeting"
+            ? "The meeting will be cancelled for everyone you invited. It stays in your calendar."
+            : "It will be removed for everyone in this chat.",
         confirmLabel: "Delete for everyone",
         isDestructive: true
       });

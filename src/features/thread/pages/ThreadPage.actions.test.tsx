@@ -64,6 +64,15 @@ it("deletes nothing when the confirmation is cancelled", async () => {
   expect(http.getRequests("DELETE /messages/chat-message-1")).toEqual([]);
 });
 
+it("warns that deleting a meeting card cancels the meeting", async () => {
+  await renderMessage({ sender_id: "ana", kind: "meeting", body: "Launch review" });
+
+  await act(async () => fireEvent(screen.getByLabelText("Message options"), "accessibilityTap"));
+  await pressButton("Delete for everyone");
+
+  expect(screen.getByText(/The meeting will be cancelled/)).toBeOnTheScreen();
+});
+
 it("removes the user's own reaction by a tap on its chip", async () => {
   const { http } = await renderMessage({ reactions: [{ emoji: "👍", user_ids: ["ana", "ben"] }] });
 
