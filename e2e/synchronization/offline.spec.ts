@@ -14,21 +14,21 @@ const fetchBodies = async (account: Account, chatId: string): Promise<string[]> 
 };
 
 /** An installed app starts without the server; the preview needs it for its own files. */
-const createServerSwitch = () => {
-  const server = {
-    isReachable: true,
-    prepare: async (page: Page) => {
+const createNetworkStub = () => {
+  const network = {
+    isServerReachable: true,
+    installRoutes: async (page: Page) => {
       await page.routeWebSocket(/socket\.io/, (socket) =>
-        server.isReachable ? void socket.connectToServer() : socket.close()
+        network.isServerReachable ? void socket.connectToServer() : socket.close()
       );
       await page.route("**/*", (route) =>
-        !server.isReachable && route.request().resourceType() === "xhr"
+        !network.isServerReachable && route.request().resourceType() === "xhr"
           ? route.abort()
           : route.continue()
       );
     }
   };
-  return server;
+  return network;
 };
 
 test("two messages sent offline arrive once each and in order", async ({ openPhone }) => {
@@ -50,10 +50,10 @@ test("two messages sent offline arrive once each and in order", async ({ openPho
 
 test("cached chats and the outbox survive a restart without the server", async ({ openPhone }) => {
   const { ana, ben, chatId } = await createAcquaintances();
-  const server = createServerSwitch();
-  const page = await openThread(openPhone(ana, { prepare: server.prepare }), ben.name);
+  const network = createNetworkStub();
+  const page = await openThread(openPhone(ana, { prepare: network.installRoutes }), ben.name);
   await expect(getMessage(page, "After six, yes")).toBeVisible();
-  server.isReachable = false;
+  network.isServerReachable = false;
   await page.reload();
   await expect(page.getByText("Connecting…")).toBeVisible();
   await openChat(page, ben.name);
@@ -64,7 +64,7 @@ test("cached chats and the outbox survive a restart without the server", async (
   await expect(getMessage(page, "After six, yes")).toBeVisible();
   await expect(getTick(getMessage(page, "Seven, then"), "Sending")).toBeVisible();
 
-  server.isReachable = true;
+  network.isServerReachable = true;
   await expect(getTick(getMessage(page, "Seven, then"), "Sent")).toBeVisible();
   expect((await fetchBodies(ben, chatId)).slice(2)).toEqual(["Seven, then"]);
 });

@@ -9,11 +9,12 @@ import { createProcess, findFreePort, LOOPBACK } from "./processes";
 import { startProxy } from "./proxy";
 
 const SERVER_DIRECTORY = resolve(__dirname, "../../../server");
+const HEALTH_TIMEOUT_MS = 10_000;
 
-const run = promisify(execFile);
+const runCommand = promisify(execFile);
 
 const getOutput = async (command: string, ...commandArguments: string[]) =>
-  (await run(command, commandArguments, { cwd: SERVER_DIRECTORY })).stdout.trim();
+  (await runCommand(command, commandArguments, { cwd: SERVER_DIRECTORY })).stdout.trim();
 
 /** PostgreSQL refuses to run as root. */
 const getUnprivilegedUser = async () =>
@@ -25,25 +26,25 @@ const getUnprivilegedUser = async () =>
     : undefined;
 
 const createPostgres = async (directory: string) => {
-  const [binaries, port, user] = await Promise.all([
+  const [binaryDirectory, port, user] = await Promise.all([
     getOutput("pg_config", "--bindir"),
     findFreePort(),
     getUnprivilegedUser()
   ]);
   if (user) await chown(directory, user.uid, user.gid);
   const options = { ...user, cwd: directory };
-  const initialization = ["-D", "postgres", "-U", "kithline", "-A", "trust", "--no-sync"];
-  await run(join(binaries, "initdb"), initialization, options);
+  const initdbArguments = ["-D", "postgres", "-U", "kithline", "-A", "trust", "--no-sync"];
+  await runCommand(join(binaryDirectory, "initdb"), initdbArguments, options);
 
   const address = ["-h", LOOPBACK, "-p", String(port)];
   const postgres = createProcess(
-    join(binaries, "postgres"),
+    join(binaryDirectory, "postgres"),
     ["-D", "postgres", "-k", "", ...address],
     {
       ...options,
       // An immediate shutdown: the next start recovers from the write-ahead log, as after a crash.
       killSignal: "SIGQUIT",
-      isReady: () => run(join(binaries, "pg_isready"), address)
+      isReady: () => runCommand(join(binaryDirectory, "pg_isready"), address)
     }
   );
   return { ...postgres, url: `postgresql://kithline@${LOOPBACK}:${port}/kithline` };
@@ -53,7 +54,7 @@ const createRedis = async (directory: string) => {
   const port = String(await findFreePort());
   const redis = createProcess("redis-server", ["--bind", LOOPBACK, "--port", port, "--save", ""], {
     cwd: directory,
-    isReady: () => run("redis-cli", ["-h", LOOPBACK, "-p", port, "ping"])
+    isReady: () => runCommand("redis-cli", ["-h", LOOPBACK, "-p", port, "ping"])
   });
   return { ...redis, url: `redis://${LOOPBACK}:${port}` };
 };
@@ -64,7 +65,7 @@ const createServer = async (python: string, settings: Record<string, string>) =>
   const server = createProcess(python, ["-m", "dev", "--no-seed", "--port", String(port)], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...settings },
-    isReady: () => axios.get(`${url}/health`)
+    isReady: () => axios.get(`${url}/health`, { timeout: HEALTH_TIMEOUT_MS })
   });
   return { ...server, url, proxy: await startProxy(port) };
 };

@@ -47,7 +47,7 @@ export class Phone {
   }
 
   /** The body holds the message's index among this phone's messages. */
-  send(index: number): Promise<void> {
+  sendNumberedMessage(index: number): Promise<void> {
     const conversationId = this.conversationIds[index % this.conversationIds.length] ?? "";
     return this.store.dispatch(sendMessage({ conversationId, body: String(index) }));
   }

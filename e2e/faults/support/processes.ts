@@ -1,20 +1,26 @@
 import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
-import { expect } from "@playwright/test";
+import { createServer } from "node:net";
+import { waitUntil } from "./waiting";
 
 export const LOOPBACK = "127.0.0.1";
 
+// Below the ephemeral range, so that no other socket is given the port of a killed process.
+let nextPort = randomInt(20_000, 30_000);
+
 export const findFreePort = async (): Promise<number> => {
-  const server = createServer().listen(0, LOOPBACK);
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
+  const port = nextPort++;
+  const server = createServer().listen(port, LOOPBACK);
+  try {
+    await once(server, "listening");
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") throw error;
+    return findFreePort();
+  }
   await once(server.close(), "close");
   return port;
 };
-
-export const waitUntil = (message: string, isTrue: () => boolean | Promise<boolean>) =>
-  expect.poll(isTrue, { message, intervals: [100], timeout: 60_000 }).toBe(true);
 
 export type ManagedProcess = {
   /** Resolves when the process answers. */

@@ -4,10 +4,10 @@ import { LOOPBACK } from "./processes";
 
 export type TcpProxy = { url: string; dropConnections(): void; close(): void };
 
-/** Stands between phones and a server process, so that the test can cut their connections. */
+/** A TCP proxy in front of a server process, so that the test can drop its connections. */
 export const startProxy = async (targetPort: number): Promise<TcpProxy> => {
   const sockets = new Set<Socket>();
-  const forward = (source: Socket, target: Socket) => {
+  const forwardData = (source: Socket, target: Socket) => {
     sockets.add(source);
     source.setNoDelay().pipe(target);
     source.on("error", () => target.destroy());
@@ -18,8 +18,8 @@ export const startProxy = async (targetPort: number): Promise<TcpProxy> => {
   };
   const server = createServer((phone) => {
     const upstream = connect(targetPort, LOOPBACK);
-    forward(phone, upstream);
-    forward(upstream, phone);
+    forwardData(phone, upstream);
+    forwardData(upstream, phone);
   }).listen(0, LOOPBACK);
   await once(server, "listening");
 
