@@ -115,7 +115,7 @@ export class FakeChat {
 
 type Options = {
   services?: ReturnType<typeof createFakeServices>;
-  /** Receives each response after it is computed, and may hold it back. */
+  /** Receives each response after it is computed, and may delay it. */
   deliver?: <Response>(response: Response) => Response | Promise<Response>;
 };
 

@@ -1,3 +1,4 @@
+import { registerAppLockListeners } from "./app-lock/listeners";
 import { calendarPersistence, calendarQueryKeys, registerCalendarListeners } from "./calendar";
 import { callPersistence, registerCallListeners } from "./calls";
 import { registerConnectionListeners } from "./connection/listeners";
@@ -14,7 +15,7 @@ import { registerPresenceListeners } from "./presence/listeners";
 import { profilesPersistence } from "./profiles/slice";
 import { registerSessionListeners } from "./session/listeners";
 import { sessionPersistence } from "./session/slice";
-import { registerSettingsListeners, settingsPersistence } from "./settings";
+import { settingsPersistence } from "./settings/slice";
 import { registerSynchronizationListeners } from "./synchronization/listeners";
 import type { PersistedSlice, RegisterListeners } from "./types";
 
@@ -26,10 +27,10 @@ export const PERSISTED_SLICES: readonly PersistedSlice[] = [
   outboxPersistence,
   profilesPersistence,
   sessionPersistence,
+  settingsPersistence,
   ...calendarPersistence,
   ...callPersistence,
-  ...contactPersistence,
-  ...settingsPersistence
+  ...contactPersistence
 ];
 
 export const PERSISTED_QUERY_KEYS: readonly string[] = calendarQueryKeys;
@@ -45,5 +46,5 @@ export const LISTENERS: readonly RegisterListeners[] = [
   registerCalendarListeners,
   registerCallListeners,
   registerContactListeners,
-  registerSettingsListeners
+  registerAppLockListeners
 ];

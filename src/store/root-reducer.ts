@@ -1,4 +1,5 @@
 import { combineReducers, type Reducer } from "@reduxjs/toolkit";
+import { appLockReducer } from "./app-lock/slice";
 import { calendarReducers } from "./calendar";
 import { callReducers } from "./calls";
 import { connectionReducer } from "./connection/slice";
@@ -13,9 +14,10 @@ import { presenceReducer } from "./presence/slice";
 import { profilesReducer } from "./profiles/slice";
 import { signedOut } from "./session/actions";
 import { sessionReducer } from "./session/slice";
-import { settingsReducers } from "./settings";
+import { settingsReducer } from "./settings/slice";
 
 const combinedReducer = combineReducers({
+  appLock: appLockReducer,
   connection: connectionReducer,
   conversations: conversationsReducer,
   drafts: draftsReducer,
@@ -25,10 +27,10 @@ const combinedReducer = combineReducers({
   presence: presenceReducer,
   profiles: profilesReducer,
   session: sessionReducer,
+  settings: settingsReducer,
   ...calendarReducers,
   ...callReducers,
-  ...contactReducers,
-  ...settingsReducers
+  ...contactReducers
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -73,16 +73,16 @@ export const createRealtime = (options: RealtimeOptions): Realtime => {
       });
       if (!socket.isConnected()) return reject(disconnectedError);
 
-      const settle = (error: ApiError | null, response?: unknown) => {
+      const settleRequest = (error: ApiError | null, response?: unknown) => {
         clearTimeout(timer);
         unsubscribe();
         if (error) reject(error);
         else resolve(response as Response);
       };
-      const unsubscribe = disconnections.subscribe(() => settle(disconnectedError));
+      const unsubscribe = disconnections.subscribe(() => settleRequest(disconnectedError));
       const timer = setTimeout(() => {
         const detail = `"${name}" was not acknowledged in ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`;
-        settle(new ApiError({ code: "timeout", detail }));
+        settleRequest(new ApiError({ code: "timeout", detail }));
         // After a change of network the connection looks open until its ping times out.
         socket.disconnect();
         socket.connect();
@@ -90,7 +90,7 @@ export const createRealtime = (options: RealtimeOptions): Realtime => {
 
       socket.emit(name, payload, (response) => {
         const error = (response as { error?: ErrorBody } | undefined)?.error;
-        settle(error ? new ApiError(error) : null, response);
+        settleRequest(error ? new ApiError(error) : null, response);
       });
     });
 

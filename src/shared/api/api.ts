@@ -5,7 +5,7 @@ import { refreshTokens, type SignInResponse } from "./generated";
 import { createClient, type Client } from "./generated/client";
 import { REQUEST_TIMEOUT_MS } from "./timeouts";
 
-/** The share of an access token's lifetime after which it is replaced. */
+/** The fraction of an access token's lifetime after which it is replaced. */
 const RENEWAL_RATIO = 0.8;
 
 export type Credentials = {

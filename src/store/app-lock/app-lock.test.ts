@@ -12,7 +12,7 @@ const HOUR_MS = 3_600_000;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const createLockedStore = async (timeoutMinutes: LockTimeoutMinutes = 1) => {
+const createStoreWithLock = async (timeoutMinutes: LockTimeoutMinutes = 1) => {
   const context = await createTestStore();
   context.store.dispatch(lockTimeoutChanged(timeoutMinutes));
   await Promise.all([context.store.dispatch(enableLock(PIN)), jest.advanceTimersByTimeAsync(10)]);
@@ -51,29 +51,29 @@ describe("the timeout", () => {
     [5, 299, false],
     [5, 300, true]
   ])("of %i minutes, after %i s away, leaves isLocked %s", async (minutes, seconds, expected) => {
-    const context = await createLockedStore(minutes);
+    const context = await createStoreWithLock(minutes);
     leaveApp(context, seconds * SECOND_MS);
     expect(isLocked(context)).toBe(expected);
   });
 
   it("does not apply to a launch", async () => {
-    expect(isLocked(await restartApp(await createLockedStore(5)))).toBe(true);
+    expect(isLocked(await restartApp(await createStoreWithLock(5)))).toBe(true);
   });
 
   it("counts a clock that was set back as elapsed", async () => {
-    const context = await createLockedStore(5);
+    const context = await createStoreWithLock(5);
     leaveApp(context, 20 * SECOND_MS, -HOUR_MS);
     expect(isLocked(context)).toBe(true);
   });
 
   it("counts the time that the phone slept", async () => {
-    const context = await createLockedStore(5);
+    const context = await createStoreWithLock(5);
     leaveApp(context, SECOND_MS, HOUR_MS);
     expect(isLocked(context)).toBe(true);
   });
 
   it("does not unlock an app that was left while locked", async () => {
-    const context = await restartApp(await createLockedStore(1));
+    const context = await restartApp(await createStoreWithLock(1));
     await context.store.dispatch(unlockWithBiometrics());
     leaveApp(context, SECOND_MS);
     expect(isLocked(context)).toBe(true);
@@ -83,7 +83,7 @@ describe("the timeout", () => {
     [20, false],
     [60, true]
   ])("of 0 minutes, after %i s in a picker, leaves isLocked %s", async (seconds, expected) => {
-    const context = await createLockedStore(0);
+    const context = await createStoreWithLock(0);
     context.services.systemDialogs.isOpen.mockReturnValue(true);
     leaveApp(context, seconds * SECOND_MS);
     expect(isLocked(context)).toBe(expected);
@@ -92,35 +92,35 @@ describe("the timeout", () => {
 
 describe("the block", () => {
   it("refuses even the correct PIN after five wrong ones", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 5);
     await jest.advanceTimersByTimeAsync(29 * SECOND_MS);
     expect(await isPinAccepted(context)).toBe(false);
   });
 
   it("counts down", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 5);
     await jest.advanceTimersByTimeAsync(12 * SECOND_MS);
     expect(selectBlockSecondsRemaining(context.store.getState())).toBe(18);
   });
 
   it("ends after 30 s", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 5);
     await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
     expect(await isPinAccepted(context)).toBe(true);
   });
 
   it("survives a restart", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 5);
     const { store } = await restartApp(context);
     expect(selectBlockSecondsRemaining(store.getState())).toBe(30);
   });
 
   it("counts wrong PINs from before a restart", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 4);
     const restarted = await restartApp(context);
     await enterWrongPins(restarted, 1);
@@ -128,7 +128,7 @@ describe("the block", () => {
   });
 
   it("is not shortened by setting the clock forward", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 5);
     jest.setSystemTime(Date.now() + HOUR_MS);
     await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
@@ -136,7 +136,7 @@ describe("the block", () => {
   });
 
   it("starts counting again after a correct PIN", async () => {
-    const context = await createLockedStore();
+    const context = await createStoreWithLock();
     await enterWrongPins(context, 4);
     await context.store.dispatch(checkPin(PIN));
     await enterWrongPins(context, 4);
@@ -144,7 +144,7 @@ describe("the block", () => {
   });
 
   it("applies to biometrics too", async () => {
-    const context = await restartApp(await createLockedStore());
+    const context = await restartApp(await createStoreWithLock());
     context.services.biometrics.authenticate.mockResolvedValue(true);
     await enterWrongPins(context, 5);
     await context.store.dispatch(unlockWithBiometrics());
@@ -154,13 +154,13 @@ describe("the block", () => {
 
 describe("the stored PIN", () => {
   it("appears in neither storage", async () => {
-    const { services } = await createLockedStore();
+    const { services } = await createStoreWithLock();
     const values = [...services.storage.items.values(), ...services.secureStorage.items.values()];
     expect(values.join()).not.toContain(PIN);
   });
 
   it("has a different hash each time that it is set", async () => {
-    const hashes = [await createLockedStore(), await createLockedStore()].map(
+    const hashes = [await createStoreWithLock(), await createStoreWithLock()].map(
       ({ services }) => JSON.parse(services.secureStorage.items.get("pin-hash") ?? "").hash
     );
     expect(hashes[0]).not.toBe(hashes[1]);
@@ -170,7 +170,7 @@ describe("the stored PIN", () => {
     ["turning the lock off", disableLock],
     ["signing out", signOut]
   ])("is erased with the setting by %s", async (_name, createThunk) => {
-    const { store, services } = await createLockedStore();
+    const { store, services } = await createStoreWithLock();
     await Promise.all([store.dispatch(createThunk()), jest.advanceTimersByTimeAsync(SECOND_MS)]);
     expect(selectIsLockEnabled(store.getState())).toBe(false);
     expect(services.secureStorage.items.has("pin-hash")).toBe(false);
@@ -179,7 +179,7 @@ describe("the stored PIN", () => {
 
 describe("the app switcher", () => {
   it("hides the content without locking", async () => {
-    const context = await createLockedStore(0);
+    const context = await createStoreWithLock(0);
     context.services.appState.setStatus("inactive");
     expect(selectIsContentHidden(context.store.getState())).toBe(true);
     expect(isLocked(context)).toBe(false);

@@ -17,7 +17,7 @@ const SYSTEM_DIALOG_TIMEOUT_MS = MINUTE_MS;
 
 const registerTimeoutListener: RegisterListeners = (startListening) => {
   /** Set only when the app was unlocked as it left the foreground. */
-  let departure: { clocks: ClockReading; timeoutMs: number } | undefined;
+  let backgroundStart: { clocks: ClockReading; timeoutMs: number } | undefined;
 
   startListening({
     actionCreator: appStatusChanged,
@@ -28,10 +28,10 @@ const registerTimeoutListener: RegisterListeners = (startListening) => {
           selectLockTimeoutMinutes(previous) * MINUTE_MS,
           extra.systemDialogs.isOpen() ? SYSTEM_DIALOG_TIMEOUT_MS : 0
         );
-        departure = { clocks: readClocks(), timeoutMs };
-      } else if (status === "active" && departure) {
-        const { clocks, timeoutMs } = departure;
-        departure = undefined;
+        backgroundStart = { clocks: readClocks(), timeoutMs };
+      } else if (status === "active" && backgroundStart) {
+        const { clocks, timeoutMs } = backgroundStart;
+        backgroundStart = undefined;
         if (!hasTimeoutElapsed(clocks, readClocks(), timeoutMs)) dispatch(appUnlocked());
       }
     }
@@ -39,7 +39,7 @@ const registerTimeoutListener: RegisterListeners = (startListening) => {
 };
 
 const registerBlockListeners: RegisterListeners = (startListening) => {
-  // The wall clock cannot prove that a block has ended, so a launch serves it again in full.
+  // The wall clock cannot prove that a block has ended, so a launch restarts it.
   startListening({
     actionCreator: signedIn,
     effect: async (_action, { dispatch, getState, extra }) => {

@@ -57,7 +57,7 @@ it("does not count a message from the account's other phone", async () => {
   expect(getUnreadCount()).toBe(1);
 });
 
-it("never moves a tick back", async () => {
+it("never lowers read_sequence", async () => {
   const { store, services } = await startChat(2);
   for (const sequence of [2, 1]) {
     const watermarks = { delivered_sequence: sequence, read_sequence: sequence };

@@ -93,7 +93,7 @@ export const selectMembers = (state: RootState, id: string): Member[] | undefine
   state.conversations.members[id];
 
 /** Maps a user's id to the id of the direct conversation with them. */
-export const selectDirectConversationIds = createSelector(
+const selectDirectConversationIds = createSelector(
   [selectAllConversations],
   (conversations): Record<string, string> =>
     Object.fromEntries(
@@ -105,7 +105,7 @@ export const selectDirectConversationIds = createSelector(
 export const selectDirectConversationId = (state: RootState, userId: string): string | undefined =>
   selectDirectConversationIds(state)[userId];
 
-/** The profiles of the people with whom the user has a direct chat, most recent first. */
+/** The profiles of the users with whom the user has a direct chat, most recent first. */
 export const selectChatPartners = createSelector(
   [selectListedConversations, (state: RootState) => state.profiles.entities],
   (conversations, profiles) =>

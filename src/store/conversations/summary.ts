@@ -75,7 +75,7 @@ export const applyMessage = (
   };
 };
 
-/** Combines a response with the events and local reads that overtook it. */
+/** Combines a response with the events and local reads that are newer than it. */
 export const applySnapshot = (
   cached: CachedConversation | undefined,
   { profiles: _profiles, ...snapshot }: Conversation

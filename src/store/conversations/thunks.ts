@@ -20,7 +20,7 @@ export const openDirectConversation =
     return data.id;
   };
 
-/** Shows the change at once, and takes it back on failure. */
+/** Shows the change at once, and reverts it on failure. */
 export const updatePreferences =
   ({ conversationId: id, ...preferences }: Preferences & { conversationId: string }): AppThunk =>
   async (dispatch, getState, { client }) => {

@@ -90,7 +90,7 @@ describe("a reaction", () => {
     expect(getTimeline().messages[0]?.reactions).toEqual([{ emoji: "👍", user_ids: ["ana"] }]);
   });
 
-  it("is taken back when the server refuses it", async () => {
+  it("is reverted when the server refuses it", async () => {
     const { store, http, getTimeline } = await startChat(1);
     http.on(ROUTE, failWith(409, "message_deleted"));
 

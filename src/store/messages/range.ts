@@ -19,7 +19,7 @@ export const getLastSequence = (range: MessageRange): number =>
   range.messages.at(-1)?.sequence ?? range.joinedSequence;
 
 /** Returns the index of the first message whose sequence is at least `sequence`. */
-const findIndex = (messages: readonly Message[], sequence: number): number => {
+const findLowerBound = (messages: readonly Message[], sequence: number): number => {
   let [low, high] = [0, messages.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -33,7 +33,7 @@ const findIndex = (messages: readonly Message[], sequence: number): number => {
 const upsertMessages = (messages: Message[], incoming: readonly Message[]): Message[] => {
   let result = messages;
   for (const message of incoming) {
-    const index = findIndex(result, message.sequence);
+    const index = findLowerBound(result, message.sequence);
     const existing = result[index]?.sequence === message.sequence ? result[index] : undefined;
     if (existing && existing.revision >= message.revision) continue;
     if (result === messages) result = [...messages];
@@ -81,7 +81,7 @@ export const createRange = (page: MessagePage): MessageRange => ({
   joinedSequence: page.joined_sequence
 });
 
-/** Starts over from the newest page, keeping what arrived while it was in flight. */
+/** Replaces the range with the newest page, keeping what arrived while it was in flight. */
 export const replaceRange = (range: MessageRange | undefined, page: MessagePage): MessageRange => {
   const newerMessages = range?.messages.filter(({ revision }) => revision > page.revision);
   return applyChanges(createRange(page), newerMessages ?? []);

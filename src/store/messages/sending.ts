@@ -64,7 +64,7 @@ export const sendMessage =
     );
   };
 
-/** Each copy waits in its own conversation's queue, so it keeps its order among typed messages. */
+/** Each copy waits in its own conversation's queue, so it keeps its order among other messages. */
 export const forwardMessage =
   ({ message, conversationIds }: { message: Message; conversationIds: string[] }): AppThunk =>
   async (dispatch) => {

@@ -1,5 +1,4 @@
 import type { SystemEvent } from "shared/api/models";
-import { getMessageStatus } from "./status";
 import { getMessageSummary, getSystemLineText } from "./text";
 
 const VIEWER = { accountId: "Ana", getName: (userId: string | null) => userId ?? "" };
@@ -38,15 +37,4 @@ it.each([
   [{ kind: "text", body: `a${"😀".repeat(300)}` }, `a${"😀".repeat(199)}`]
 ] as const)("summarizes message %# on one line", (message, expectedText) => {
   expect(getMessageSummary(message)).toBe(expectedText);
-});
-
-it.each([
-  [1, false, "read"],
-  [2, false, "delivered"],
-  [3, false, "sent"],
-  [1, true, "sent"]
-])("marks sequence %d with receipts_excluded %s as %s", (sequence, receipts_excluded, status) => {
-  const watermarks = { read_sequence: 1, delivered_sequence: 2 };
-
-  expect(getMessageStatus(watermarks, { sequence, receipts_excluded })).toBe(status);
 });

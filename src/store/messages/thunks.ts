@@ -21,7 +21,7 @@ export const deleteMessage =
     dispatch(messageAcknowledged(data));
   };
 
-/** Shows the reaction at once, and takes it back on failure. A null `emoji` removes it. */
+/** Shows the reaction at once, and reverts it on failure. A null `emoji` removes it. */
 export const setReaction =
   (reaction: { messageId: string; emoji: string | null }): AppThunk =>
   async (dispatch, _getState, { client }) => {

@@ -7,7 +7,7 @@ export type MessageNotificationData = {
   sequence: number;
 };
 
-export type CalendarNotificationData = {
+type CalendarNotificationData = {
   type: "calendar";
   item_kind: "meeting" | "reminder" | "follow_up";
   item_id: string;

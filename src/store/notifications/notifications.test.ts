@@ -48,14 +48,23 @@ describe("the device row", () => {
     });
   });
 
-  it("gets a token only once the user grants permission", async () => {
+  const startWithoutPermission = () => {
     const services = createFakeServices();
     services.push.state.permission = "undetermined";
-    const { store, getDevice } = await startChat(services);
-    expect(getDevice().push_token).toBeNull();
+    return startChat(services);
+  };
 
+  it("gets no token without permission", async () => {
+    const { getDevice } = await startWithoutPermission();
+
+    expect(getDevice().push_token).toBeNull();
+  });
+
+  it("gets the token when the user grants permission", async () => {
+    const { store, getDevice } = await startWithoutPermission();
     await store.dispatch(requestNotificationPermission());
     await settleStore();
+
     expect(getDevice().push_token).toBe("push-token");
   });
 

@@ -13,7 +13,7 @@ const MAX_REMEMBERED_ID_COUNT = 200;
 
 export const pushTokenChanged = createAction("notifications/pushTokenChanged");
 
-/** Shows the system's prompt, unless the user has refused it for good. */
+/** Shows the system's prompt, unless the user has denied it permanently. */
 export const requestNotificationPermission =
   (): AppThunk<Promise<NotificationPermission>> =>
   async (dispatch, _getState, { push }) => {

@@ -13,8 +13,9 @@ export type FailureKind = "interrupted" | "transient" | "permanent";
 export const classifyFailure = (error: ApiError, isConnected: boolean): FailureKind => {
   const { code, status } = error;
   if (code === "disconnected" || code === "session_ended" || status === 429) return "interrupted";
-  if (status === null)
+  if (status === null) {
     return code === "network_error" && !isConnected ? "interrupted" : "transient";
+  }
   return status >= 500 || status === 401 ? "transient" : "permanent";
 };
 

@@ -5,7 +5,7 @@ import { signOutStarted } from "../session/actions";
 import type { PersistedSlice } from "../types";
 import type { OutboxEntry, OutboxWrite } from "./types";
 
-export const MAX_FAILURE_COUNT = 3;
+const MAX_FAILURE_COUNT = 3;
 
 type OutboxState = {
   /** Oldest first. */

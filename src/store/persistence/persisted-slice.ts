@@ -5,7 +5,7 @@ import type { RootState } from "../root-reducer";
  * - `account`: one copy per account, kept at sign-out and erased with the account.
  * - `cache`: one copy per account, cleared at every sign-out.
  */
-export type PersistenceScope = "device" | "account" | "cache";
+type PersistenceScope = "device" | "account" | "cache";
 
 type PersistedSliceOf<Name extends keyof RootState> = {
   name: Name;

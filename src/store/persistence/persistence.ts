@@ -38,7 +38,7 @@ export const createPersistence = (options: PersistenceOptions): Persistence => {
   let device: Scope | undefined;
   let account: Scope | undefined;
 
-  const open = async (slices: PersistedSlice[], accountId: string | null): Promise<Scope> => {
+  const openSlices = async (slices: PersistedSlice[], accountId: string | null): Promise<Scope> => {
     const scopeStorage = createClosableStorage(storage);
     const queryKey = getStorageKey(QUERY_CACHE_NAME, accountId);
     const queries = accountId
@@ -59,9 +59,9 @@ export const createPersistence = (options: PersistenceOptions): Persistence => {
   };
 
   return {
-    openDevice: async () => (device = await open(deviceSlices, null)),
+    openDevice: async () => (device = await openSlices(deviceSlices, null)),
     openAccount: async (accountId) => {
-      account = await open(accountSlices, accountId);
+      account = await openSlices(accountSlices, accountId);
     },
     closeAccount: async () => {
       const lastWrite = account?.flush();

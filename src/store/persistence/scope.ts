@@ -4,7 +4,7 @@ import type { RootState } from "../root-reducer";
 import { toastRequested } from "../toast";
 import { stateRestored } from "./actions";
 import type { PersistedSlice } from "./persisted-slice";
-import { createRefusingWriter, createSliceWriter, getStorageKey, readSlice } from "./slice-storage";
+import { createReadOnlyWriter, createSliceWriter, getStorageKey, readSlice } from "./slice-storage";
 
 const WRITE_ERROR_MESSAGE = "Couldn’t save to this phone. Free up some storage and try again.";
 const READ_ERROR_MESSAGE =
@@ -20,7 +20,7 @@ export type Scope = {
   close(): void;
 };
 
-/** A throttled write that fired after sign-out would put the cleared cache back. */
+/** A throttled write that fired after sign-out would restore the cleared cache. */
 export const createClosableStorage = (
   storage: KeyValueStorage
 ): KeyValueStorage & { close(): void } => {
@@ -54,7 +54,7 @@ export const openScope = async (
     name: slice.name,
     lastState: store.getState()[slice.name] as object,
     ...(failure === "unavailable"
-      ? createRefusingWriter(() => reportError(READ_ERROR_MESSAGE))
+      ? createReadOnlyWriter(() => reportError(READ_ERROR_MESSAGE))
       : createSliceWriter(storage, key, slice, () => reportError(WRITE_ERROR_MESSAGE)))
   }));
   const unsubscribe = store.subscribe(() => {

@@ -39,7 +39,7 @@ const createManifest = ({ migrations = {} }: PersistedSlice): MigrationManifest 
   );
 
 /**
- * - `corrupt`: the record is not JSON. A copy is set aside, and the slice starts over.
+ * - `corrupt`: the record is not JSON. It is copied to another key, and the slice is reset.
  * - `unavailable`: a later launch or release may read the record, so it must not be overwritten.
  */
 export type ReadResult = { state?: object; failure?: "corrupt" | "unavailable" };
@@ -59,7 +59,7 @@ const readRecord = async (
   return { state: (migrated as StoredRecord).state };
 };
 
-const setAsideCorruptRecord = async (storage: KeyValueStorage, key: string): Promise<void> => {
+const backUpCorruptRecord = async (storage: KeyValueStorage, key: string): Promise<void> => {
   await storage.setItem(getCorruptCopyKey(key), (await storage.getItem(key)) ?? "");
   await storage.removeItem(key);
 };
@@ -74,7 +74,7 @@ export const readSlice = (
     .catch(async (error: unknown): Promise<ReadResult> => {
       if (slice.scope === "cache") return {};
       if (!(error instanceof SyntaxError)) throw error;
-      await setAsideCorruptRecord(storage, key);
+      await backUpCorruptRecord(storage, key);
       return { failure: "corrupt" };
     })
     .catch(() => ({ failure: "unavailable" }));
@@ -113,8 +113,8 @@ export const createSliceWriter = (
   };
 };
 
-/** Leaves the stored record alone, and reports the first change that is therefore not saved. */
-export const createRefusingWriter = (onFirstChange: () => void): SliceWriter => {
+/** Never writes the stored record, and reports the first change that is therefore not saved. */
+export const createReadOnlyWriter = (onFirstChange: () => void): SliceWriter => {
   let hasChanged = false;
   return {
     update: () => {

@@ -7,7 +7,7 @@ import { notifyTyping, typingExpired, typingReported } from "./slice";
 export const TYPING_THROTTLE_MS = 3_000;
 export const TYPING_EXPIRY_MS = 6_000;
 
-const selectIsInUse = (state: RootState) => selectAppStatus(state) !== "background";
+const selectIsUserActive = (state: RootState) => selectAppStatus(state) !== "background";
 
 export const registerPresenceListeners: RegisterListeners = (startListening) => {
   const throttledIds = new Set<string>();
@@ -16,10 +16,10 @@ export const registerPresenceListeners: RegisterListeners = (startListening) => 
   startListening({
     predicate: (action, state, previous) =>
       socketConnected.match(action)
-        ? !selectIsInUse(state)
-        : selectIsInUse(state) !== selectIsInUse(previous),
+        ? !selectIsUserActive(state)
+        : selectIsUserActive(state) !== selectIsUserActive(previous),
     effect: (_action, { getState, extra }) => {
-      extra.realtime.emit("presence:update", { is_active: selectIsInUse(getState()) });
+      extra.realtime.emit("presence:update", { is_active: selectIsUserActive(getState()) });
     }
   });
 

@@ -58,12 +58,20 @@ it("ends a typing indicator when the message arrives", async () => {
   expect(getTypingIds()).toEqual([]);
 });
 
+const BEN_ONLINE = { user_id: "ben", online: true, last_seen_at: null };
+
+it("applies a presence event", async () => {
+  const { store, services } = await startChat();
+  services.socketServer.emit("presence", BEN_ONLINE);
+
+  expect(selectIsUserOnline(store.getState(), "ben")).toBe(true);
+});
+
 it("shows nobody as online without a connection", async () => {
   const { store, services } = await startChat();
-  services.socketServer.emit("presence", { user_id: "ben", online: true, last_seen_at: null });
-  expect(selectIsUserOnline(store.getState(), "ben")).toBe(true);
-
+  services.socketServer.emit("presence", BEN_ONLINE);
   services.network.setOnline(false);
+
   expect(selectIsUserOnline(store.getState(), "ben")).toBe(false);
 });
 

@@ -13,13 +13,13 @@ type PresenceState = {
 
 const initialState: PresenceState = { entities: {}, typingUserIds: {} };
 
-export const presenceChanged = defineServerEvent("presence");
+const presenceChanged = defineServerEvent("presence");
 export const typingReported = defineServerEvent("typing");
 
 /** Dispatch this on every keystroke, with the conversation's id. It is throttled. */
 export const notifyTyping = createAction<string>("presence/notifyTyping");
 
-const removeTypist = (state: PresenceState, conversationId: string, userId: string | null) => {
+const removeTypingUser = (state: PresenceState, conversationId: string, userId: string | null) => {
   const userIds = state.typingUserIds[conversationId] ?? [];
   const index = userIds.findIndex((id) => id === userId);
   if (index >= 0) userIds.splice(index, 1);
@@ -34,7 +34,7 @@ const slice = createSlice({
       state.entities = replaceEqualDeep(original(state)?.entities, entities);
     },
     typingExpired: (state, { payload }: PayloadAction<TypingPublic>) =>
-      removeTypist(state, payload.conversation_id, payload.user_id)
+      removeTypingUser(state, payload.conversation_id, payload.user_id)
   },
   extraReducers: (builder) =>
     builder
@@ -47,7 +47,7 @@ const slice = createSlice({
         if (!userIds?.includes(payload.user_id)) userIds?.push(payload.user_id);
       })
       .addCase(messageCreated, (state, { payload }) =>
-        removeTypist(state, payload.conversation_id, payload.sender_id)
+        removeTypingUser(state, payload.conversation_id, payload.sender_id)
       )
       // Without a connection the app cannot know who is online.
       .addCase(socketDisconnected, () => initialState)

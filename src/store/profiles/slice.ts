@@ -83,7 +83,7 @@ export const profilesPersistence: PersistedSlice = {
   scope: "cache",
   version: 1,
   throttleMs: CACHE_THROTTLE_MS,
-  // The chat list's people arrive first, so the members of large groups are the ones left out.
+  // The chat list's profiles arrive first, so the members of large groups are the ones left out.
   getStoredState: ({ entities }) => ({
     entities: Object.fromEntries(
       takeWithinBudget(

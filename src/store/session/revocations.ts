@@ -7,7 +7,7 @@ import { logOut } from "shared/api/generated";
 type RevocationOptions = { baseUrl: string; adapter?: AxiosAdapter; secureStorage: SecureStorage };
 
 /**
- * A sign-out works offline, but the server pushes to the phone until it hears of it. The ended
+ * A sign-out works offline, but the server pushes to the phone until it is notified. The ended
  * session's tokens are therefore kept, for this purpose only, until the server has revoked them.
  */
 export type Revocations = {
@@ -21,15 +21,15 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
   const { baseUrl, adapter, secureStorage } = options;
   let activeFlush: Promise<void> | undefined;
 
-  const load = async (): Promise<Credentials[]> =>
+  const loadPending = async (): Promise<Credentials[]> =>
     JSON.parse((await secureStorage.getItem("pending-revocations").catch(() => null)) ?? "[]");
-  const update = async (change: (pending: Credentials[]) => Credentials[]) =>
-    secureStorage.setItem("pending-revocations", JSON.stringify(change(await load())));
+  const updatePending = async (change: (pending: Credentials[]) => Credentials[]) =>
+    secureStorage.setItem("pending-revocations", JSON.stringify(change(await loadPending())));
 
-  const revoke = async (credentials: Credentials): Promise<void> => {
+  const revokeSession = async (credentials: Credentials): Promise<void> => {
     let { refreshToken } = credentials;
-    const replace = (replacements: Credentials[]) =>
-      update((pending) =>
+    const replaceCredentials = (replacements: Credentials[]) =>
+      updatePending((pending) =>
         pending.flatMap((item) => (item.refreshToken === refreshToken ? replacements : item))
       );
     const api = createApi({
@@ -37,7 +37,7 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
       adapter,
       onRevoke: () => {},
       onRefresh: async (rotated) => {
-        await replace([rotated]);
+        await replaceCredentials([rotated]);
         refreshToken = rotated.refreshToken;
       }
     });
@@ -47,22 +47,22 @@ export const createRevocations = (options: RevocationOptions): Revocations => {
     } catch (error) {
       if (getErrorCode(error) !== "session_ended") throw error;
     }
-    await replace([]);
+    await replaceCredentials([]);
   };
 
   const revokeAll = async (): Promise<void> => {
     let credentials: Credentials | undefined;
-    while (([credentials] = await load()) && credentials) await revoke(credentials);
+    while ((credentials = (await loadPending())[0])) await revokeSession(credentials);
   };
 
   return {
     add: (credentials) =>
-      update((pending) => [
+      updatePending((pending) => [
         ...pending.filter((item) => item.refreshToken !== credentials.refreshToken),
         credentials
       ]),
     has: async ({ refreshToken }) =>
-      (await load()).some((pending) => pending.refreshToken === refreshToken),
+      (await loadPending()).some((pending) => pending.refreshToken === refreshToken),
     flush: () =>
       (activeFlush ??= revokeAll()
         .catch(() => {})

@@ -1,12 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { ThemePreference } from "core/services/device";
 import { sessionNotFound, signedOut } from "../session/actions";
+import type { PersistedSlice } from "../types";
 
 export const LOCK_TIMEOUTS_MINUTES = [0, 1, 5] as const;
 
 export type LockTimeoutMinutes = (typeof LOCK_TIMEOUTS_MINUTES)[number];
 
-export type SettingsState = {
+type SettingsState = {
   theme: ThemePreference;
   areNotificationsEnabled: boolean;
   isLockEnabled: boolean;
@@ -52,3 +53,9 @@ const slice = createSlice({
 export const settingsReducer = slice.reducer;
 export const { themeChanged, notificationsToggled, lockEnabled, lockDisabled, lockTimeoutChanged } =
   slice.actions;
+
+export const settingsPersistence: PersistedSlice = {
+  name: "settings",
+  scope: "device",
+  version: 1
+};

@@ -39,46 +39,58 @@ const createScenario = async () => {
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-const take = (queue: (() => void)[], seed: number) => queue.splice(seed % queue.length, 1)[0];
+const removeAnyItem = (queue: (() => void)[], seed: number) =>
+  queue.splice(seed % queue.length, 1)[0];
 const pickSequence = ({ messages }: FakeChat, seed: number) =>
   messages.length - (seed % Math.min(messages.length, seed % 2 ? 4 : INITIAL_MESSAGE_COUNT));
 
 const STEPS = {
-  receive: ({ chat }) => chat.addMessage(),
+  receiveMessage: ({ chat }) => chat.addMessage(),
   receiveBurst: ({ chat, events }, seed) => {
     chat.addMessages(seed % 2 ? 60 : 210);
     events.length = 0;
   },
-  send: ({ store }, seed) =>
+  sendMessage: ({ store }, seed) =>
     store.dispatch(sendMessage({ conversationId: "chat", body: `${seed}` })),
-  edit: ({ chat }, seed) => chat.changeMessage(pickSequence(chat, seed), { body: `Edit ${seed}` }),
-  react: ({ chat }, seed) =>
+  editMessage: ({ chat }, seed) =>
+    chat.changeMessage(pickSequence(chat, seed), { body: `Edit ${seed}` }),
+  addReaction: ({ chat }, seed) =>
     chat.changeMessage(pickSequence(chat, seed), {
       reactions: [{ emoji: seed % 3 ? "👍" : "🎉", user_ids: ["ben"] }]
     }),
-  delete: ({ chat }, seed) =>
+  deleteMessage: ({ chat }, seed) =>
     chat.changeMessage(pickSequence(chat, seed), { deleted: true, body: "" }),
-  read: ({ store }, seed) => {
+  markRead: ({ store }, seed) => {
     const last = selectConversation(store.getState(), "chat")?.last_sequence ?? 0;
     store.dispatch(markRead({ conversationId: "chat", sequence: last - (seed % 3) }));
   },
-  readElsewhere: ({ chat }, seed) => chat.markRead(pickSequence(chat, seed)),
+  markReadOnOtherDevice: ({ chat }, seed) => chat.markRead(pickSequence(chat, seed)),
+  toggleMuted: ({ chat }) => {
+    chat.fields = { muted: !chat.fields.muted };
+    chat.publish("conversation:changed", { conversation_id: "chat" });
+  },
   loadOlder: ({ store }) => store.dispatch(loadOlder("chat")),
   loadNewer: ({ store }) => store.dispatch(loadNewer("chat")),
-  jump: ({ chat, store }, seed) =>
+  openWindow: ({ chat, store }, seed) =>
     store.dispatch(openWindow({ conversationId: "chat", sequence: pickSequence(chat, seed) })),
   deliverEventsInOrder: ({ events }) => events.splice(0).forEach((deliver) => deliver()),
-  deliverAnyEvent: ({ events }, seed) => take(events, seed)?.(),
+  deliverAnyEvent: ({ events }, seed) => removeAnyItem(events, seed)?.(),
   repeatEvent: ({ eventLog }, seed) => eventLog.at(-1 - (seed % 6))?.(),
-  dropEvent: ({ events }, seed) => take(events, seed),
-  deliverResponse: ({ responses }, seed) => take(responses, seed)?.(),
+  dropEvent: ({ events }, seed) => removeAnyItem(events, seed),
+  deliverResponse: ({ responses }, seed) => removeAnyItem(responses, seed)?.(),
   reconnect: ({ services }) => [false, true].forEach(services.network.setOnline)
 } satisfies Record<string, (scenario: Scenario, seed: number) => unknown>;
 
 const stepArbitrary = fc.record({
   name: fc.oneof(
     fc.constantFrom(...(Object.keys(STEPS) as (keyof typeof STEPS)[])),
-    fc.constantFrom("edit", "repeatEvent", "loadOlder", "deliverEventsInOrder", "deliverResponse")
+    fc.constantFrom(
+      "editMessage",
+      "repeatEvent",
+      "loadOlder",
+      "deliverEventsInOrder",
+      "deliverResponse"
+    )
   ),
   seed: fc.nat(1_000),
   elapsedMs: fc.constantFrom(0, 300)

@@ -63,7 +63,7 @@ export const registerSynchronizationListeners: RegisterListeners = (startListeni
         failureCount = 0;
       } catch {
         invalidateList(listener.getState());
-        // Without a connection, the next connect or poll starts over.
+        // Without a connection, the next connect or poll retries.
         if (!selectIsConnected(listener.getState())) break;
         failureCount += 1;
       }

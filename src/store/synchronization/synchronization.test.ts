@@ -27,7 +27,7 @@ const startChat = async (messageCount: number) => {
 const getBodies = (store: AppStore) =>
   selectTimeline(store.getState(), "chat").messages.map(({ body }) => body);
 
-const withoutEvents = (chat: FakeChat, change: () => void) => {
+const runWithoutEvents = (chat: FakeChat, change: () => void) => {
   const { publish } = chat;
   chat.publish = () => {};
   change();
@@ -47,7 +47,7 @@ it("applies consecutive events without a request", async () => {
 
 it("fetches the missed changes after a gap in revision", async () => {
   const { chat, store } = await startChat(1);
-  withoutEvents(chat, () => chat.addMessage());
+  runWithoutEvents(chat, () => chat.addMessage());
   chat.addMessage();
   await settleStore();
 
@@ -57,7 +57,7 @@ it("fetches the missed changes after a gap in revision", async () => {
 
 it("finds a dropped last event at the next poll", async () => {
   const { chat, store } = await startChat(1);
-  withoutEvents(chat, () => chat.addMessage());
+  runWithoutEvents(chat, () => chat.addMessage());
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS + 5_000);
 
   expect(getBodies(store)).toEqual(["Message 1", "Message 2"]);
@@ -74,7 +74,7 @@ it("does not poll in the background", async () => {
 it("catches up on return to the foreground", async () => {
   const { chat, store, services } = await startChat(1);
   services.appState.setStatus("background");
-  withoutEvents(chat, () => chat.changeMessage(1, { body: "Edited" }));
+  runWithoutEvents(chat, () => chat.changeMessage(1, { body: "Edited" }));
   services.appState.setStatus("active");
   await settleStore();
 
@@ -103,7 +103,7 @@ it("drops the earlier messages of a member who was removed and added again", asy
   expect(getBodies(store)).toEqual(["Message 3"]);
 });
 
-it("follows a server that was restored from a backup", async () => {
+it("resets the cache when the server was restored from a backup", async () => {
   const { chat, store, services } = await startChat(3);
   services.network.setOnline(false);
   Object.assign(chat, { messages: chat.messages.slice(0, 1), revision: 1 });
@@ -114,12 +114,18 @@ it("follows a server that was restored from a backup", async () => {
   expect(getBodies(store)).toEqual(["Message 1", "After the restore"]);
 });
 
-it("lowers the badge and hides the text when the sender deletes the last unread message", async () => {
+it("lowers the unread count when the sender deletes an unread message", async () => {
   const { chat, store } = await startChat(2);
   chat.changeMessage(2, { deleted: true, body: "" });
   await settleStore();
 
   expect(selectConversation(store.getState(), "chat")?.unread_count).toBe(1);
+});
+
+it("hides the preview's text when the sender deletes the last message", async () => {
+  const { chat, store } = await startChat(2);
+  chat.changeMessage(2, { deleted: true, body: "" });
+
   expect(selectConversationPreview(store.getState(), "chat").text).toBe("Message deleted");
 });
 
@@ -134,7 +140,7 @@ it("fetches a conversation that an event names for the first time", async () => 
   expect(getBodies(store)).toEqual(["Message 1"]);
 });
 
-it("forgets a conversation that the user was removed from while offline", async () => {
+it("removes a conversation that the user was removed from while offline", async () => {
   const { chat, store, services } = await startChat(1);
   services.network.setOnline(false);
   chat.isMember = false;
@@ -160,7 +166,7 @@ it("stops naming a peer who deleted their account while the phone was offline", 
 it("retries a failed synchronization while connected", async () => {
   const { chat, store, services, http } = await startChat(1);
   http.on("GET /conversations/chat", failWith(503, "unavailable"));
-  withoutEvents(chat, () => chat.addMessage());
+  runWithoutEvents(chat, () => chat.addMessage());
   services.socketServer.emit("conversation:changed", { conversation_id: "chat" });
   await settleStore();
 
