@@ -1,11 +1,17 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { pressButton } from "testing/interactions";
 import { renderWithProviders } from "testing/render";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { Text } from "./Text";
 
-it("mounts a tree that threw again after Try again", async () => {
-  // React reports every caught render error to the console.
-  const consoleError = jest.spyOn(console, "error").mockImplementation();
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
+
+// React reports every caught render error to the console.
+beforeEach(() => jest.spyOn(console, "error").mockImplementation());
+afterEach(() => jest.restoreAllMocks());
+
+const renderFailingPage = async () => {
   const getLabel = jest.fn((): string => {
     throw new Error("render failed");
   });
@@ -15,10 +21,20 @@ it("mounts a tree that threw again after Try again", async () => {
       <Page />
     </ErrorBoundary>
   );
+  return getLabel;
+};
 
+it("hides the splash screen when the first render throws", async () => {
+  await renderFailingPage();
+
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+it("mounts the tree again after Try again", async () => {
+  const getLabel = await renderFailingPage();
   getLabel.mockReturnValue("Recovered");
-  fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+
+  await pressButton("Try again");
 
   expect(screen.getByText("Recovered")).toBeOnTheScreen();
-  consoleError.mockRestore();
 });

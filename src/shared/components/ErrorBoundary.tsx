@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type PropsWithChildren } from "react";
 import { EmptyState } from "./EmptyState";
@@ -11,6 +12,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
 
   static getDerivedStateFromError(): State {
     return { hasError: true };
+  }
+
+  // An error in the first render precedes the effect that hides the splash screen.
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {
