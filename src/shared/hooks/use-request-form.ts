@@ -1,5 +1,6 @@
 import { useFormik, type FormikContextType, type FormikValues } from "formik";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import type { AnyObjectSchema } from "yup";
 import { getErrorMessage } from "shared/api";
 
@@ -52,9 +53,12 @@ export const useRequestForm = <Values extends FormikValues>({
   return {
     formik,
     formError,
-    // The keyboard's return key stays active while the button is busy.
     submit: () => {
-      if (!formik.isSubmitting) void formik.submitForm();
+      // The keyboard's return key stays active while the button is busy.
+      if (formik.isSubmitting) return;
+      // On a small phone the keyboard would cover the errors of the other fields.
+      Keyboard.dismiss();
+      void formik.submitForm();
     },
     runRequest: (request) => reportFailure(request, formik.setFieldError)
   };

@@ -33,6 +33,7 @@ type CodeEntry = {
   submitCode: (code: string) => void;
   isSubmitting: boolean;
   error: Error | null;
+  /** Replaces Confirm, which would fail again. */
   alternativeAction?: { label: string; onPress: () => void };
   resendCode: () => void;
   isResending: boolean;
@@ -89,7 +90,7 @@ export const useCodeEntry = (request: CodeRequest): CodeEntry => {
     isSubmitting: submission.isPending,
     error,
     alternativeAction: alternative && {
-      label: alternative.purpose === "signIn" ? "Sign in to it" : "Create one",
+      label: alternative.purpose === "signIn" ? "Sign in to this account" : "Create an account",
       onPress: () => submission.mutate(alternative)
     },
     resendCode: () => resend.mutate(),

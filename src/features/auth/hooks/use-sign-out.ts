@@ -10,7 +10,10 @@ const describeUnsentItems = (count: number) =>
   "You can retry after you sign in on this phone again.";
 
 /** Signs out after a confirmation, which also warns about anything still in the outbox. */
-export const useSignOut = (question: { title: string; message: string }): (() => Promise<void>) => {
+export const useSignOut = (confirmation: {
+  title: string;
+  message: string;
+}): (() => Promise<void>) => {
   const dispatch = useAppDispatch();
   const { confirm } = useDrawer();
   const unsentCount = useAppSelector(selectUnsentCount);
@@ -18,8 +21,8 @@ export const useSignOut = (question: { title: string; message: string }): (() =>
   return async () => {
     const warning = unsentCount > 0 ? `\n\n${describeUnsentItems(unsentCount)}` : "";
     const isConfirmed = await confirm({
-      title: question.title,
-      message: question.message + warning,
+      title: confirmation.title,
+      message: confirmation.message + warning,
       confirmLabel: "Sign out",
       isDestructive: true
     });

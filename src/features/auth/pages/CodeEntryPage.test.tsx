@@ -5,12 +5,11 @@ import { failWith } from "testing/fake-http";
 import { fillField, pressButton } from "testing/interactions";
 import { createPageProps } from "testing/page-props";
 import { renderWithProviders } from "testing/render";
-import { createTestStore, OWN_PROFILE } from "testing/store";
+import { createSignInResponse, createTestStore } from "testing/store";
 import { CodeEntryPage } from "./CodeEntryPage";
 
 const email = "ana@example.com";
 const password = "correct horse";
-const createSession = () => ({ access_token: "a", refresh_token: "r", profile: OWN_PROFILE });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -54,9 +53,9 @@ it("keeps the code when the server is unreachable", async () => {
 it("signs in with the same code when a sign-up finds an account", async () => {
   const { http, store } = await renderPage({ purpose: "signUp", email, password });
   http.on("POST /auth/signup", failWith(409, "email_taken"));
-  http.on("POST /auth/code/verify", createSession);
+  http.on("POST /auth/code/verify", () => createSignInResponse());
   await enterCode("123456");
-  await pressButton("Sign in to it");
+  await pressButton("Sign in to this account");
   expect(selectSessionStatus(store.getState())).toBe("signedIn");
 });
 
@@ -64,7 +63,7 @@ it("signs up with the same code when a password reset finds no account", async (
   const { http } = await renderPage({ purpose: "resetPassword", email, password });
   http.on("POST /auth/password/reset", failWith(404, "account_not_found"));
   await enterCode("123456");
-  await pressButton("Create one");
+  await pressButton("Create an account");
   expect(http.getRequests("POST /auth/signup")[0]?.body).toEqual({
     email,
     password,

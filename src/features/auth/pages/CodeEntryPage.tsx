@@ -4,8 +4,6 @@ import type { PageProps } from "core/navigation/routes";
 import { getErrorCode } from "shared/api";
 import { Button } from "shared/components/Button";
 import { CODE_LENGTH, CodeField } from "shared/components/CodeField";
-import { DetailHeader } from "shared/components/DetailHeader";
-import { IconCircle } from "shared/components/IconCircle";
 import { Notice } from "shared/components/Notice";
 import { Text } from "shared/components/Text";
 import { TextButton } from "shared/components/TextButton";
@@ -16,14 +14,13 @@ import { describeAccountError } from "../utils/account-errors";
 
 export const CodeEntryPage = ({ route }: PageProps<"CodeEntry">) => {
   const entry = useCodeEntry(route.params);
-  const errorCode = entry.error && getErrorCode(entry.error);
+  const isCodeWrong = entry.error !== null && getErrorCode(entry.error) === "invalid_code";
   const errorMessage = entry.error ? describeAccountError(entry.error).message : undefined;
-  const isWaiting = entry.resendDelaySeconds > 0;
+  const isResendDelayed = entry.resendDelaySeconds > 0;
 
   return (
     <AuthScreen
-      header={<DetailHeader hasDivider={false} />}
-      emblem={<IconCircle icon={Mail} size={56} />}
+      icon={Mail}
       title="Check your email"
       subtitle={
         <>
@@ -36,28 +33,25 @@ export const CodeEntryPage = ({ route }: PageProps<"CodeEntry">) => {
         value={entry.code}
         onChange={entry.changeCode}
         onComplete={entry.submitCode}
-        error={errorCode === "invalid_code" ? errorMessage : undefined}
+        error={isCodeWrong ? errorMessage : undefined}
       />
-      <Notice
-        tone="error"
-        message={errorCode === "invalid_code" ? undefined : errorMessage}
-        action={entry.alternativeAction}
-      />
+      <Notice tone="error" message={isCodeWrong ? undefined : errorMessage} />
       <Button
         label="Confirm"
+        onPress={() => entry.submitCode(entry.code)}
+        {...entry.alternativeAction}
         disabled={entry.code.length < CODE_LENGTH}
         isBusy={entry.isSubmitting}
-        onPress={() => entry.submitCode(entry.code)}
       />
       <View>
         <TextButton
           size="small"
           label={
-            isWaiting
+            isResendDelayed
               ? `Send a new code in ${formatDuration(entry.resendDelaySeconds)}`
               : "Send a new code"
           }
-          disabled={isWaiting || entry.isResending}
+          disabled={isResendDelayed || entry.isResending}
           onPress={entry.resendCode}
         />
         <Text variant="caption" color="textMuted" align="center">

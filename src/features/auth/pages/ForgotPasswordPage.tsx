@@ -1,14 +1,11 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import type { PageProps } from "core/navigation/routes";
-import { DetailHeader } from "shared/components/DetailHeader";
-import { IconCircle } from "shared/components/IconCircle";
 import { AuthScreen } from "../components/AuthScreen";
 import { NewCredentialsForm } from "../components/NewCredentialsForm";
 
 export const ForgotPasswordPage = ({ route }: PageProps<"ForgotPassword">) => (
   <AuthScreen
-    header={<DetailHeader hasDivider={false} />}
-    emblem={<IconCircle icon={KeyRound} size={56} />}
+    icon={KeyRound}
     title="Reset your password"
     subtitle="Choose a new one and confirm it with a code. Your other phones will be signed out."
   >

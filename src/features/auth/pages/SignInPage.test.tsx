@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { selectSessionStatus } from "store/session/selectors";
 import { failWith } from "testing/fake-http";
 import { fillField, pressButton } from "testing/interactions";
 import { createPageProps } from "testing/page-props";
 import { renderWithProviders } from "testing/render";
-import { createTestStore, OWN_PROFILE } from "testing/store";
+import { createSignInResponse, createTestStore } from "testing/store";
 import { SignInPage } from "./SignInPage";
 
 const renderPage = async () =>
@@ -21,11 +22,7 @@ const submitCredentials = async (email = "ana@example.com", password = "correct 
 
 it("starts a session", async () => {
   const { http, store } = await renderPage();
-  http.on("POST /auth/login", () => ({
-    access_token: "a",
-    refresh_token: "r",
-    profile: OWN_PROFILE
-  }));
+  http.on("POST /auth/login", () => createSignInResponse());
   await submitCredentials();
   expect(selectSessionStatus(store.getState())).toBe("signedIn");
 });
@@ -51,6 +48,15 @@ it("shows wrong credentials inline", async () => {
   http.on("POST /auth/login", failWith(400, "invalid_credentials"));
   await submitCredentials();
   expect(screen.getByRole("alert")).toHaveTextContent("Wrong email or password.");
+});
+
+it("dismisses the keyboard on submit", async () => {
+  await renderPage();
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await submitCredentials("ana@example");
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it("keeps the form when the server is unreachable", async () => {

@@ -25,7 +25,7 @@ export const SignInPage = ({ navigation }: PageProps<"SignIn">) => {
   return (
     <AuthScreen
       header={<GridBackground />}
-      emblem={
+      logo={
         <View style={isCompact ? styles.compactMark : styles.mark}>
           <BrandMark />
         </View>

@@ -5,7 +5,7 @@ it.each([
   [12, "12 seconds"],
   [60, "1 minute"],
   [541, "10 minutes"]
-])("words a rate limit of %i s as %s", (seconds, expected) => {
+])("formats a rate limit of %i s as %s", (seconds, expected) => {
   const error = new ApiError({ code: "rate_limited", detail: "", retry_after_seconds: seconds });
   expect(describeAccountError(error).message).toBe(`Too many attempts. Try again in ${expected}.`);
 });

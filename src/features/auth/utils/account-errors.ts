@@ -27,7 +27,7 @@ const FIELD_ERRORS: Record<string, FormError> = {
   display_name: { field: "name", message: "Use letters, numbers or emoji in your name." }
 };
 
-const formatWait = (seconds: number) =>
+const formatRetryDelay = (seconds: number) =>
   seconds < 60
     ? formatCount(Math.ceil(seconds), "second")
     : formatCount(Math.ceil(seconds / 60), "minute");
@@ -35,7 +35,7 @@ const formatWait = (seconds: number) =>
 export const describeAccountError = (error: unknown): FormError => {
   const { code, field, retryAfterSeconds } = toApiError(error);
   if (code === "rate_limited" && retryAfterSeconds) {
-    return { message: `Too many attempts. Try again in ${formatWait(retryAfterSeconds)}.` };
+    return { message: `Too many attempts. Try again in ${formatRetryDelay(retryAfterSeconds)}.` };
   }
   const key = code === "invalid_input" && field ? field : code;
   return FIELD_ERRORS[key] ?? { message: getErrorMessage(error, MESSAGES) };

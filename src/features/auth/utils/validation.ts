@@ -10,12 +10,12 @@ export const INVALID_EMAIL_MESSAGE = "Enter a valid email address.";
 export const PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
 // yup's `email()` refuses internationalized addresses, which the server accepts.
-const EMAIL_SHAPE = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
 export const emailSchema = string()
   .trim()
   .required("Enter your email.")
-  .matches(EMAIL_SHAPE, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true });
+  .matches(EMAIL_PATTERN, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true });
 
 export const newPasswordSchema = string()
   .test(
