@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { spacing } from "core/theme";
+import { View } from "react-native";
+import { createThemedStyles, radius, spacing } from "core/theme";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -10,6 +10,8 @@ export type ListRowProps = Omit<TouchableProps, "children" | "feedback" | "onPre
   title: string;
   subtitle?: string;
   icon?: IconComponent;
+  /** Draws `icon` on a tile of an avatar's size, which aligns the row with a list of people. */
+  hasIconTile?: boolean;
   /** The current setting, shown at the end of the row. */
   value?: string;
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export const ListRow = ({
   title,
   subtitle,
   icon,
+  hasIconTile,
   value,
   trailing,
   hasChevron,
@@ -30,9 +33,14 @@ export const ListRow = ({
   style,
   ...props
 }: ListRowProps) => {
+  const styles = useStyles();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />}
+      {icon && (
+        <View style={hasIconTile && styles.iconTile}>
+          <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />
+        </View>
+      )}
       <View style={styles.titles}>
         <Text align="left" color={isDestructive ? "error" : "text"}>
           {title}
@@ -66,7 +74,7 @@ export const ListRow = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -75,7 +83,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md
   },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceStrong
+  },
   titles: { flex: 1 },
   value: { maxWidth: "50%" },
   disabled: { opacity: 0.5 }
-});
+}));

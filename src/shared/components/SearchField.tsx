@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import {
+  COMPACT_FONT_SCALE,
   createThemedStyles,
   fontFamily,
   MIN_TOUCH_SIZE,
@@ -32,10 +33,12 @@ export const SearchField = ({ style, ...props }: Props) => {
         role="searchbox"
         aria-label={props.placeholder}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         {...props}
         style={styles.input}
       />

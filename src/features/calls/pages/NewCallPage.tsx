@@ -7,8 +7,8 @@ import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
 import { DetailHeader } from "shared/components/DetailHeader";
 import { EmptyState } from "shared/components/EmptyState";
+import { KeyboardAvoidingScreen } from "shared/components/KeyboardAvoidingScreen";
 import { PersonRow } from "shared/components/PersonRow";
-import { Screen } from "shared/components/Screen";
 import { SearchField } from "shared/components/SearchField";
 import { CallButtons } from "../components/CallButtons";
 import { useCallees } from "../hooks/use-callees";
@@ -20,7 +20,7 @@ export const NewCallPage = () => {
   const isSearching = query.trim() !== "";
 
   return (
-    <Screen>
+    <KeyboardAvoidingScreen>
       <DetailHeader title="New call" />
       <SearchField
         value={query}
@@ -50,7 +50,7 @@ export const NewCallPage = () => {
           />
         }
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 };
 

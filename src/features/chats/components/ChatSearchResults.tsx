@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { ScrollView, StyleSheet } from "react-native";
@@ -10,6 +11,7 @@ import { EmptyState } from "shared/components/EmptyState";
 import { Notice } from "shared/components/Notice";
 import { SectionHeader } from "shared/components/SectionHeader";
 import { SkeletonRows } from "shared/components/SkeletonRows";
+import { useBackHandler } from "shared/hooks/use-back-handler";
 import { selectConversationTitle, selectListedConversations } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import type { RootState } from "store/types";
@@ -29,9 +31,12 @@ const selectMatchingIds = (state: RootState, query: string): string[] =>
 const createSection = (id: "Chats" | "Messages", items: Item[]): Item[] =>
   items.length > 0 ? [{ type: "header", id }, ...items] : [];
 
-export const ChatSearchResults = ({ query }: { query: string }) => {
+type Props = { query: string; onClose: () => void };
+
+export const ChatSearchResults = ({ query, onClose }: Props) => {
   const conversationIds = useAppSelector((state) => selectMatchingIds(state, query), shallowEqual);
   const search = useMessageSearch({ query });
+  useBackHandler(useIsFocused(), onClose);
 
   const items = [
     ...createSection(

@@ -49,8 +49,10 @@ export const GroupDetailsForm = ({
         <FormTextField
           name="title"
           label="Group name"
-          placeholder="What’s this group about?"
+          placeholder="Family, Book club, Work…"
           characterLimit={MAX_GROUP_TITLE_LENGTH}
+          autoCapitalize="words"
+          autoComplete="off"
           enterKeyHint="done"
           onSubmitEditing={form.submit}
         />

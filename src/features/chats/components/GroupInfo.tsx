@@ -47,6 +47,7 @@ export const GroupInfo = ({ conversation }: { conversation: CachedConversation }
           {isAdmin && memberCount < MAX_GROUP_SIZE && (
             <ListRow
               icon={UserRoundPlus}
+              hasIconTile
               title="Add members"
               hasChevron
               onPress={() => navigation.navigate("AddMembers", { conversationId })}
@@ -58,6 +59,7 @@ export const GroupInfo = ({ conversation }: { conversation: CachedConversation }
       ListFooterComponent={
         <ListRow
           icon={LogOut}
+          hasIconTile
           title="Leave group"
           isDestructive
           disabled={!members}

@@ -6,6 +6,7 @@ import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import { useDrawer } from "core/drawer";
 import { PersonRow } from "shared/components/PersonRow";
 import { Tag } from "shared/components/Tag";
+import { isolateBidirectionalText } from "shared/utils/text";
 import { showErrorToast } from "shared/utils/toast";
 import { removeMember, setMemberRole } from "store/conversations/group-thunks";
 import type { Member } from "store/conversations/selectors";
@@ -38,9 +39,9 @@ export const MemberRow = ({ conversationId, member: { userId, role }, canManage 
   const toggleRole = () =>
     dispatch(setMemberRole({ conversationId, userId, role: isAdmin ? "member" : "admin" }));
 
-  const remove = async () => {
+  const confirmRemoval = async () => {
     const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
+      title: `Remove ${isolateBidirectionalText(name)}?`,
       message: "They’ll lose this group’s messages and won’t get new ones.",
       confirmLabel: "Remove",
       isDestructive: true
@@ -62,7 +63,7 @@ export const MemberRow = ({ conversationId, member: { userId, role }, canManage 
           label: "Remove from group",
           icon: UserRoundMinus,
           isDestructive: true,
-          onPress: () => remove().catch(showChatError)
+          onPress: () => confirmRemoval().catch(showChatError)
         }
       ]
     });

@@ -1,33 +1,37 @@
-import X from "lucide-react-native/icons/x";
-import { useRef } from "react";
-import { ScrollView, View } from "react-native";
-import { createThemedStyles, spacing } from "core/theme";
-import { Button, type ButtonProps } from "shared/components/Button";
-import { Chip } from "shared/components/Chip";
-import { DetailHeader } from "shared/components/DetailHeader";
-import { showToast } from "shared/utils/toast";
 import { getMessageForCode } from "shared/api";
+import type { ButtonProps } from "shared/components/Button";
+import { DetailHeader } from "shared/components/DetailHeader";
+import { KeyboardAvoidingScreen } from "shared/components/KeyboardAvoidingScreen";
+import { formatCount } from "shared/utils/text";
+import { showToast } from "shared/utils/toast";
 import { CHAT_ERROR_MESSAGES } from "store/messages/error-messages";
 import { MAX_GROUP_SIZE } from "../utils/group-rules";
 import type { Person } from "../utils/people";
 import { PeoplePicker } from "./PeoplePicker";
-import { PickerScreen } from "./PickerScreen";
+import { SelectedPeopleBar } from "./SelectedPeopleBar";
 
 type Props = {
   title: string;
   /** Everyone who is in the group whatever the selection, including the user. */
   memberIds: string[];
   selected: Person[];
+  minSelectedCount: number;
   onChange: (selected: Person[]) => void;
   submitButton: ButtonProps;
 };
 
-export const MemberSelection = ({ title, memberIds, selected, onChange, submitButton }: Props) => {
-  const styles = useStyles();
-  const chipStrip = useRef<ScrollView>(null);
+export const MemberSelection = ({
+  title,
+  memberIds,
+  selected,
+  minSelectedCount,
+  onChange,
+  submitButton
+}: Props) => {
   const selectedIds = selected.map(({ id }) => id);
+  const missingCount = minSelectedCount - selected.length;
 
-  const toggle = (person: Person) => {
+  const togglePerson = (person: Person) => {
     if (selectedIds.includes(person.id)) {
       onChange(selected.filter(({ id }) => id !== person.id));
     } else if (memberIds.length + selected.length < MAX_GROUP_SIZE) {
@@ -38,38 +42,19 @@ export const MemberSelection = ({ title, memberIds, selected, onChange, submitBu
   };
 
   return (
-    <PickerScreen>
+    <KeyboardAvoidingScreen>
       <DetailHeader title={title} />
-      <PeoplePicker selectedIds={selectedIds} memberIds={memberIds} onPick={toggle} />
-      <View style={styles.footer}>
-        {selected.length > 0 && (
-          <ScrollView
-            ref={chipStrip}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            onContentSizeChange={() => chipStrip.current?.scrollToEnd()}
-            contentContainerStyle={styles.chips}
-          >
-            {selected.map((person) => (
-              <Chip
-                key={person.id}
-                label={person.name}
-                aria-label={`Remove ${person.name}`}
-                trailingIcon={X}
-                onPress={() => toggle(person)}
-              />
-            ))}
-          </ScrollView>
-        )}
-        <Button {...submitButton} style={styles.button} />
-      </View>
-    </PickerScreen>
+      <PeoplePicker selectedIds={selectedIds} memberIds={memberIds} onPick={togglePerson} />
+      <SelectedPeopleBar
+        people={selected}
+        hint={
+          selected.length > 0
+            ? `Choose ${missingCount} more`
+            : `Choose at least ${formatCount(missingCount, "person", "people")}`
+        }
+        submitButton={{ ...submitButton, disabled: missingCount > 0 }}
+        onRemove={togglePerson}
+      />
+    </KeyboardAvoidingScreen>
   );
 };
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: { paddingTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.divider },
-  chips: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  button: { marginHorizontal: spacing.gutter, marginVertical: spacing.md }
-}));

@@ -25,7 +25,7 @@ export const PeoplePicker = ({ selectedIds, memberIds = [], shortcuts, onPick }:
   const query = searchText.trim();
   const search = usePeopleSearch(query);
 
-  const pick = (person: Person) => {
+  const pickPerson = (person: Person) => {
     onPick(person);
     if (selectedIds) setSearchText("");
   };
@@ -38,7 +38,7 @@ export const PeoplePicker = ({ selectedIds, memberIds = [], shortcuts, onPick }:
         subtitle={isMember ? "Already in the group" : person.subtitle}
         isSelected={selectedIds && (isMember || selectedIds.includes(person.id))}
         disabled={isMember}
-        onPress={() => pick(person)}
+        onPress={() => pickPerson(person)}
       />
     );
   };
@@ -60,7 +60,11 @@ export const PeoplePicker = ({ selectedIds, memberIds = [], shortcuts, onPick }:
         style={styles.search}
       />
       {search.people.length === 0 ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.empty}
+        >
           {header}
           <NoPeopleFound query={query} search={search} />
         </ScrollView>
@@ -70,10 +74,12 @@ export const PeoplePicker = ({ selectedIds, memberIds = [], shortcuts, onPick }:
           keyExtractor={({ id }) => id}
           renderItem={renderPerson}
           ListHeaderComponent={
-            <>
-              {header}
-              <SectionHeader title="On Kithline" />
-            </>
+            query ? null : (
+              <>
+                {header}
+                <SectionHeader title="On Kithline" />
+              </>
+            )
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"

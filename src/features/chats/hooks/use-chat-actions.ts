@@ -27,25 +27,36 @@ export const useChatActions = (
     (state) => !!selectConversation(state, conversationId)?.archived
   );
 
-  const update = (preferences: Preferences) =>
+  const savePreferences = (preferences: Preferences) =>
     void dispatch(updatePreferences({ conversationId, ...preferences })).catch(showErrorToast);
 
-  const archive = () => {
+  const archiveChat = () => {
     showToast("Chat archived", {
-      action: { label: "Undo", onPress: () => update({ archived: false, pinned: isPinned }) }
+      action: {
+        label: "Undo",
+        onPress: () => savePreferences({ archived: false, pinned: isPinned })
+      }
     });
-    update({ archived: true, pinned: false });
+    savePreferences({ archived: true, pinned: false });
   };
 
   return {
     pin: isPinned
-      ? { label: "Unpin", icon: PinOff, onPress: () => update({ pinned: false }) }
-      : { label: "Pin", icon: Pin, onPress: () => update({ pinned: true, archived: false }) },
+      ? { label: "Unpin", icon: PinOff, onPress: () => savePreferences({ pinned: false }) }
+      : {
+          label: "Pin",
+          icon: Pin,
+          onPress: () => savePreferences({ pinned: true, archived: false })
+        },
     mute: isMuted
-      ? { label: "Unmute", icon: Bell, onPress: () => update({ muted: false }) }
-      : { label: "Mute", icon: BellOff, onPress: () => update({ muted: true }) },
+      ? { label: "Unmute", icon: Bell, onPress: () => savePreferences({ muted: false }) }
+      : { label: "Mute", icon: BellOff, onPress: () => savePreferences({ muted: true }) },
     archive: isArchived
-      ? { label: "Unarchive", icon: ArchiveRestore, onPress: () => update({ archived: false }) }
-      : { label: "Archive", icon: Archive, onPress: archive }
+      ? {
+          label: "Unarchive",
+          icon: ArchiveRestore,
+          onPress: () => savePreferences({ archived: false })
+        }
+      : { label: "Archive", icon: Archive, onPress: archiveChat }
   };
 };

@@ -33,11 +33,11 @@ export const usePeopleSearch = (query: string): PeopleSearch => {
   const matchingPeople = useMemo(() => filterPeople(knownPeople, query), [knownPeople, query]);
 
   const address = matchingPeople.length === 0 ? parseAddress(query, regions) : null;
-  const isSettled = useDebounce(address, { wait: LOOKUP_DELAY_MS }) === address;
+  const isDebounceElapsed = useDebounce(address, { wait: LOOKUP_DELAY_MS }) === address;
   const lookup = useQuery({
     queryKey: ["profile-search", address],
     queryFn:
-      address && isSettled
+      address && isDebounceElapsed
         ? async () =>
             (await searchProfiles({ client, body: { query: address } })).data.items.map(toPerson)
         : skipToken

@@ -24,7 +24,7 @@ export const AddMembersPage = ({ navigation, route }: PageProps<"AddMembers">) =
     onError: (error) => showErrorToast(error, CHAT_ERROR_MESSAGES)
   });
 
-  const leave = () => {
+  const closePage = () => {
     allowLeaving();
     navigation.goBack();
   };
@@ -34,13 +34,13 @@ export const AddMembersPage = ({ navigation, route }: PageProps<"AddMembers">) =
       title="Add members"
       memberIds={members.map(({ userId }) => userId)}
       selected={selected}
+      minSelectedCount={1}
       onChange={setSelected}
       submitButton={{
-        label:
-          selected.length > 0 ? `Add ${formatCount(selected.length, "person", "people")}` : "Add",
-        disabled: selected.length === 0,
+        label: "Add",
+        "aria-label": `Add ${formatCount(selected.length, "person", "people")}`,
         isBusy: isPending,
-        onPress: () => mutate(undefined, { onSuccess: leave })
+        onPress: () => mutate(undefined, { onSuccess: closePage })
       }}
     />
   );

@@ -6,18 +6,22 @@ import { selectArchivedIds } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { ChatList } from "../components/ChatList";
 
-export const ArchivedChatsPage = () => (
-  <Screen>
-    <DetailHeader title="Archived" />
-    <ChatList
-      conversationIds={useAppSelector(selectArchivedIds)}
-      emptyState={
-        <EmptyState
-          icon={Archive}
-          title="No archived chats"
-          message="Swipe a chat to the left to put it away here."
-        />
-      }
-    />
-  </Screen>
-);
+export const ArchivedChatsPage = () => {
+  const conversationIds = useAppSelector(selectArchivedIds);
+
+  return (
+    <Screen>
+      <DetailHeader title="Archived" />
+      <ChatList
+        conversationIds={conversationIds}
+        emptyState={
+          <EmptyState
+            icon={Archive}
+            title="No archived chats"
+            message="Swipe a chat to the left and tap Archive to move it here."
+          />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,39 +1,37 @@
 import { useQuery } from "@tanstack/react-query";
 import Ban from "lucide-react-native/icons/ban";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { spacing } from "core/theme";
 import { useApiClient } from "shared/api";
 import { listBlocks } from "shared/api/generated";
-import { Button } from "shared/components/Button";
 import { DetailHeader } from "shared/components/DetailHeader";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
-import { PersonRow } from "shared/components/PersonRow";
 import { Screen } from "shared/components/Screen";
 import { SkeletonRows } from "shared/components/SkeletonRows";
-import { showErrorToast } from "shared/utils/toast";
-import { BLOCKED_USERS_QUERY_KEY, unblockUser } from "store/conversations/thunks";
-import { useAppDispatch } from "store/hooks";
+import { Text } from "shared/components/Text";
+import { BLOCKED_USERS_QUERY_KEY } from "store/conversations/thunks";
+import { BlockedPersonRow } from "../components/BlockedPersonRow";
 import { toPerson } from "../utils/people";
 
 const BlockedPeople = () => {
   const client = useApiClient();
-  const dispatch = useAppDispatch();
   const {
     data: people,
-    isLoading,
+    isPending,
     isFetching,
     refetch
   } = useQuery({
     queryKey: BLOCKED_USERS_QUERY_KEY,
-    queryFn: async () =>
-      (await listBlocks({ client })).data.items.map((profile) => toPerson(profile))
+    queryFn: async () => (await listBlocks({ client })).data.items.map(toPerson)
   });
 
-  if (isLoading) return <SkeletonRows rowCount={3} />;
-  if (!people)
+  if (isPending) return <SkeletonRows rowCount={3} />;
+  if (!people) {
     return (
       <ErrorState title="Couldn’t load blocked people" onRetry={refetch} isRetrying={isFetching} />
     );
+  }
   if (people.length === 0) {
     return (
       <EmptyState
@@ -46,20 +44,11 @@ const BlockedPeople = () => {
   return (
     <ScrollView>
       {people.map((person) => (
-        <PersonRow
-          key={person.id}
-          {...person}
-          actions={
-            <Button
-              label="Unblock"
-              aria-label={`Unblock ${person.name}`}
-              variant="secondary"
-              size="small"
-              onPress={() => dispatch(unblockUser(person.id)).catch(showErrorToast)}
-            />
-          }
-        />
+        <BlockedPersonRow key={person.id} person={person} />
       ))}
+      <Text variant="label" color="textMuted" style={styles.note}>
+        Their direct messages and calls don’t reach you, and they aren’t told.
+      </Text>
     </ScrollView>
   );
 };
@@ -70,3 +59,7 @@ export const BlockedPeoplePage = () => (
     <BlockedPeople />
   </Screen>
 );
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md }
+});

@@ -17,7 +17,11 @@ export const ChatsPage = () => {
         value={searchText}
         onChangeText={setSearchText}
       />
-      {query ? <ChatSearchResults query={query} /> : <RecentChats />}
+      {query ? (
+        <ChatSearchResults query={query} onClose={() => setSearchText("")} />
+      ) : (
+        <RecentChats />
+      )}
     </Screen>
   );
 };

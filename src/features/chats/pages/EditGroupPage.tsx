@@ -22,10 +22,12 @@ export const EditGroupPage = ({ navigation, route }: PageProps<"EditGroup">) => 
     validationSchema: groupDetailsSchema,
     describeError: describeGroupError,
     onSubmit: async ({ title, photo }) => {
-      if (title.trim() !== initialValues.title)
+      if (title.trim() !== initialValues.title) {
         await dispatch(renameGroup({ conversationId, title }));
-      if (photo !== initialValues.photo)
+      }
+      if (photo !== initialValues.photo) {
         await dispatch(setGroupPhoto({ conversationId, uri: photo }));
+      }
       allowLeaving();
       navigation.goBack();
     }

@@ -1,5 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { v4 as createUuid } from "uuid";
 import type { PageProps } from "core/navigation/routes";
 import { spacing } from "core/theme";
@@ -26,13 +28,13 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
   const dispatch = useAppDispatch();
   const accountId = useAppSelector(selectAccountId) ?? "";
   const knownPeople = useAppSelector(selectKnownPeople);
-  const [members, setMembers] = useState(() =>
+  const [initialMembers] = useState(() =>
     knownPeople.filter(({ id }) => params?.memberIds?.includes(id))
   );
+  const [members, setMembers] = useState(initialMembers);
   // A retry after a lost response returns the same group, unless the members have changed.
   const [clientId, setClientId] = useState(() => createUuid());
-  const hasEnoughMembers = members.length >= MIN_OTHER_MEMBER_COUNT;
-  const [isNaming, setIsNaming] = useState(hasEnoughMembers);
+  const [isNaming, setIsNaming] = useState(initialMembers.length >= MIN_OTHER_MEMBER_COUNT);
 
   const form = useRequestForm<GroupDetails>({
     initialValues: { title: params?.title ?? "", photo: null },
@@ -52,8 +54,8 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
       navigation.replace("Thread", { conversationId });
     }
   });
-  const allowLeaving = useDiscardGuard(form.formik.dirty || (!params && members.length > 0));
-  useBackHandler(isNaming, () => setIsNaming(false));
+  const allowLeaving = useDiscardGuard(form.formik.dirty || !shallowEqual(members, initialMembers));
+  useBackHandler(useIsFocused() && isNaming, () => setIsNaming(false));
 
   if (!isNaming) {
     return (
@@ -61,15 +63,12 @@ export const NewGroupPage = ({ navigation, route: { params } }: PageProps<"NewGr
         title="New group"
         memberIds={[accountId]}
         selected={members}
+        minSelectedCount={MIN_OTHER_MEMBER_COUNT}
         onChange={(selected) => {
           setMembers(selected);
           setClientId(createUuid());
         }}
-        submitButton={{
-          label: hasEnoughMembers ? "Next" : "Choose at least 2 people",
-          disabled: !hasEnoughMembers,
-          onPress: () => setIsNaming(true)
-        }}
+        submitButton={{ label: "Next", onPress: () => setIsNaming(true) }}
       />
     );
   }

@@ -2,10 +2,10 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Screen } from "shared/components/Screen";
+import { Screen } from "./Screen";
 
 /** A screen whose list shrinks to the space above the keyboard. */
-export const PickerScreen = ({ children }: PropsWithChildren) => {
+export const KeyboardAvoidingScreen = ({ children }: PropsWithChildren) => {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
