@@ -6,7 +6,7 @@ import { pressButton } from "testing/interactions";
 import { renderWithProviders } from "testing/render";
 import { useDrawer, type Drawer } from "./drawer-context";
 
-const QUESTION = { title: "Leave group?", confirmLabel: "Leave" };
+const CONFIRM_OPTIONS = { title: "Leave group?", confirmLabel: "Leave" };
 
 const Page = ({ onMount }: { onMount: (drawer: Drawer) => void }) => {
   const drawer = useDrawer();
@@ -20,32 +20,34 @@ const renderDrawer = async () => {
   return onMount.mock.lastCall?.[0] as Drawer;
 };
 
-const askQuestion = (drawer: Drawer) => {
-  const onAnswer = jest.fn();
-  act(() => void drawer.confirm(QUESTION).then(onAnswer));
-  return onAnswer;
+const openConfirmation = (drawer: Drawer) => {
+  const onResolve = jest.fn();
+  act(() => void drawer.confirm(CONFIRM_OPTIONS).then(onResolve));
+  return onResolve;
 };
 
 it.each([
   ["Leave", true],
   ["Cancel", false]
 ])("resolves a confirmation after a press on %s to %s", async (buttonName, expected) => {
-  const onAnswer = askQuestion(await renderDrawer());
+  const onResolve = openConfirmation(await renderDrawer());
   await pressButton(buttonName);
-  expect(onAnswer).toHaveBeenCalledWith(expected);
+  expect(onResolve).toHaveBeenCalledWith(expected);
 });
 
 it("resolves a confirmation to false when another drawer replaces it", async () => {
   const drawer = await renderDrawer();
-  const onAnswer = askQuestion(drawer);
+  const onResolve = openConfirmation(drawer);
   await act(async () => drawer.showMenu({ actions: [] }));
-  expect(onAnswer).toHaveBeenCalledWith(false);
+  expect(onResolve).toHaveBeenCalledWith(false);
 });
 
 it("lets a menu action open the next drawer", async () => {
   const drawer = await renderDrawer();
   act(() =>
-    drawer.showMenu({ actions: [{ label: "Exit", onPress: () => drawer.confirm(QUESTION) }] })
+    drawer.showMenu({
+      actions: [{ label: "Exit", onPress: () => drawer.confirm(CONFIRM_OPTIONS) }]
+    })
   );
   await pressButton("Exit");
   expect(screen.getByText("Leave group?")).toBeOnTheScreen();
@@ -54,13 +56,20 @@ it("lets a menu action open the next drawer", async () => {
 it("dismisses the current toast when it opens", async () => {
   const drawer = await renderDrawer();
   act(() => showToast("App lock is on"));
-  askQuestion(drawer);
+  openConfirmation(drawer);
   expect(screen.queryByText("App lock is on")).toBeNull();
 });
 
-it("hides the page from screen readers only while it is open", async () => {
-  askQuestion(await renderDrawer());
+it("hides the page from screen readers while it is open", async () => {
+  openConfirmation(await renderDrawer());
+
   expect(screen.queryByText("Page content")).toBeNull();
+});
+
+it("exposes the page to screen readers after it closes", async () => {
+  openConfirmation(await renderDrawer());
+
   await pressButton("Cancel");
+
   expect(screen.getByText("Page content")).toBeOnTheScreen();
 });

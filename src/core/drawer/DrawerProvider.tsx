@@ -38,11 +38,11 @@ export const DrawerProvider = ({ children }: PropsWithChildren) => {
       openDrawer,
       closeDrawer,
       showMenu: ({ title, ...menu }) => openDrawer({ title, content: <ActionMenu {...menu} /> }),
-      confirm: ({ title, ...question }) =>
+      confirm: ({ title, ...confirmation }) =>
         new Promise((resolve) =>
           openDrawer({
             title,
-            content: <Confirmation {...question} onConfirm={() => resolve(true)} />,
+            content: <Confirmation {...confirmation} onConfirm={() => resolve(true)} />,
             onClose: () => resolve(false)
           })
         )

@@ -19,11 +19,11 @@ const ANIMATION = { duration: 220 };
 const Backdrop = ({ animatedIndex }: BottomSheetBackdropProps) => {
   const styles = useStyles();
   const { closeDrawer } = useDrawer();
-  const fade = useAnimatedStyle(() => ({
+  const opacityStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], "clamp")
   }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+    <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
       <Pressable
         role="button"
         aria-label="Close drawer"

@@ -35,8 +35,8 @@ export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarP
         const color = isSelected ? "text" : "textMuted";
         const badgeCount = name === "Chats" ? unreadCount : 0;
         const selectTab = () => {
-          navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(name);
+          const event = navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+          if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
         };
         return (
           <Touchable

@@ -28,10 +28,18 @@ it("asks the system when the user turns notifications on", async () => {
   expect(services.push.state.permission).toBe("granted");
 });
 
-it("leaves the system's one prompt unused when the user declines", async () => {
-  const { services } = await renderCard("undetermined");
+it("disappears after Not now", async () => {
+  await renderCard("undetermined");
+
   await userEvent.press(screen.getByRole("button", { name: "Not now" }));
 
   expect(screen.queryByRole("button")).toBeNull();
+});
+
+it("does not request the permission after Not now", async () => {
+  const { services } = await renderCard("undetermined");
+
+  await userEvent.press(screen.getByRole("button", { name: "Not now" }));
+
   expect(services.push.state.permission).toBe("undetermined");
 });

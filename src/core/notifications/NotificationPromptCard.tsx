@@ -16,9 +16,10 @@ export const NotificationPromptCard = () => {
   const isVisible = useAppSelector(selectShouldOfferNotifications);
   if (!isVisible) return null;
 
-  const dismiss = () => dispatch(promptDismissed());
+  const dismissPrompt = () => dispatch(promptDismissed());
   // Android would ask a second time after a refusal; Settings still offers that.
-  const request = () => dispatch(requestNotificationPermission()).then(dismiss, dismiss);
+  const requestPermission = () =>
+    dispatch(requestNotificationPermission()).then(dismissPrompt, dismissPrompt);
 
   return (
     <Card style={styles.card}>
@@ -36,10 +37,10 @@ export const NotificationPromptCard = () => {
           label="Not now"
           variant="secondary"
           size="small"
-          onPress={dismiss}
+          onPress={dismissPrompt}
           style={styles.action}
         />
-        <Button label="Turn on" size="small" onPress={request} style={styles.action} />
+        <Button label="Turn on" size="small" onPress={requestPermission} style={styles.action} />
       </View>
     </Card>
   );

@@ -31,12 +31,12 @@ const renderRouter = async ({ store, services }: TestContext) => {
   await act(async () => {});
 };
 
-const tap = ({ services }: TestContext, data: Record<string, unknown>) =>
+const tapNotification = ({ services }: TestContext, data: Record<string, unknown>) =>
   services.push.open({ id: "push", title: null, body: null, data });
 
 it("opens the chat of a tap that preceded the first render", async () => {
   const context = await createTestStore();
-  tap(context, MESSAGE_DATA);
+  tapNotification(context, MESSAGE_DATA);
   await renderRouter(context);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
@@ -48,7 +48,9 @@ it("opens the chat of a tap that preceded the first render", async () => {
 it("opens the item of a calendar alert", async () => {
   const context = await createTestStore();
   await renderRouter(context);
-  await act(async () => tap(context, { type: "calendar", item_kind: "meeting", item_id: "id" }));
+  await act(async () =>
+    tapNotification(context, { type: "calendar", item_kind: "meeting", item_id: "id" })
+  );
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: "CalendarItem",
@@ -61,7 +63,7 @@ it("opens another chat above the current one", async () => {
   await renderRouter(context);
   act(() => navigationRef.navigate("Thread", { conversationId: "other" }));
 
-  await act(async () => tap(context, MESSAGE_DATA));
+  await act(async () => tapNotification(context, MESSAGE_DATA));
 
   expect(navigationRef.getRootState().routes).toMatchObject([
     { name: "Tabs" },
@@ -75,7 +77,7 @@ it("does not open the current chat again", async () => {
   await renderRouter(context);
   act(() => navigationRef.navigate("Thread", { conversationId: "chat" }));
 
-  await act(async () => tap(context, MESSAGE_DATA));
+  await act(async () => tapNotification(context, MESSAGE_DATA));
 
   expect(navigationRef.getRootState().routes).toHaveLength(2);
 });
@@ -84,7 +86,7 @@ it("waits for the app to be unlocked", async () => {
   const context = await createTestStore();
   context.store.dispatch(lockEnabled({ pinLength: 4 }));
   context.services.appState.setStatus("background");
-  tap(context, MESSAGE_DATA);
+  tapNotification(context, MESSAGE_DATA);
   await renderRouter(context);
   expect(navigationRef.getCurrentRoute()?.name).toBe("Tabs");
 
@@ -94,7 +96,7 @@ it("waits for the app to be unlocked", async () => {
 
 it("does not carry a tap over to the next sign-in", async () => {
   const context = await createTestStore({ isSignedIn: false });
-  tap(context, MESSAGE_DATA);
+  tapNotification(context, MESSAGE_DATA);
   await signInAs(context.store);
   await renderRouter(context);
 

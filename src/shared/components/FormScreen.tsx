@@ -6,7 +6,7 @@ import { createThemedStyles, spacing } from "core/theme";
 import { Screen } from "./Screen";
 
 /** Leaves room for the error text under the focused field. */
-const FIELD_CLEARANCE = 48;
+const FIELD_BOTTOM_MARGIN = 48;
 
 type Props = PropsWithChildren<{
   header?: ReactNode;
@@ -27,7 +27,7 @@ export const FormScreen = ({ header, footer, contentStyle, children }: Props) =>
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FIELD_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, contentStyle]}

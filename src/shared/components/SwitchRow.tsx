@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useServices } from "core/services";
 import { createThemedStyles, radius } from "core/theme";
 import { ListRow, type ListRowProps } from "./ListRow";
@@ -7,7 +7,8 @@ import { ListRow, type ListRowProps } from "./ListRow";
 const TRACK_WIDTH = 46;
 const THUMB_SIZE = 22;
 const THUMB_MARGIN = 3;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_MARGIN;
+const TRANSITION_DURATION_MS = 120;
+const THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_MARGIN;
 
 type Props = Pick<ListRowProps, "title" | "subtitle" | "icon" | "disabled" | "style"> & {
   isOn: boolean;
@@ -18,8 +19,9 @@ type Props = Pick<ListRowProps, "title" | "subtitle" | "icon" | "disabled" | "st
 export const SwitchRow = ({ isOn, onChange, ...props }: Props) => {
   const styles = useStyles();
   const { haptics } = useServices();
+  const isMotionReduced = useReducedMotion();
 
-  const toggle = () => {
+  const toggleValue = () => {
     haptics.play("selection");
     onChange(!isOn);
   };
@@ -29,7 +31,7 @@ export const SwitchRow = ({ isOn, onChange, ...props }: Props) => {
       {...props}
       role="switch"
       aria-checked={isOn}
-      onPress={toggle}
+      onPress={toggleValue}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <Animated.View
@@ -37,9 +39,9 @@ export const SwitchRow = ({ isOn, onChange, ...props }: Props) => {
               styles.thumb,
               isOn && styles.thumbOn,
               {
-                transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+                transform: [{ translateX: isOn ? THUMB_OFFSET : 0 }],
                 transitionProperty: "transform",
-                transitionDuration: 120
+                transitionDuration: isMotionReduced ? 0 : TRANSITION_DURATION_MS
               }
             ]}
           />

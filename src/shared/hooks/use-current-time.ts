@@ -5,18 +5,18 @@ import { AppState } from "react-native";
 const MINUTE_MS = 60_000;
 
 const listeners = new Set<() => void>();
-let stopTicking: (() => void) | undefined;
+let stopTimer: (() => void) | undefined;
 
-const startTicking = () => {
+const startTimer = () => {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const tick = () => {
+  const notifyAndReschedule = () => {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(notifyAndReschedule, MINUTE_MS - (Date.now() % MINUTE_MS));
     listeners.forEach((listener) => listener());
   };
-  tick();
+  notifyAndReschedule();
   // Timers pause in the background.
-  const subscription = AppState.addEventListener("change", tick);
+  const subscription = AppState.addEventListener("change", notifyAndReschedule);
   return () => {
     clearTimeout(timer);
     subscription.remove();
@@ -25,11 +25,11 @@ const startTicking = () => {
 
 /** Every row of a list shows a time, so all subscribers share one timer. */
 const subscribeToMinutes = (listener: () => void) => {
-  if (listeners.size === 0) stopTicking = startTicking();
+  if (listeners.size === 0) stopTimer = startTimer();
   listeners.add(listener);
   return () => {
     listeners.delete(listener);
-    if (listeners.size === 0) stopTicking?.();
+    if (listeners.size === 0) stopTimer?.();
   };
 };
 

@@ -2,7 +2,7 @@ import { DateTime, Duration } from "luxon";
 import type { LocaleSettings } from "core/services/device";
 
 /** An ISO 8601 string, epoch milliseconds or a luxon value. */
-export type DateInput = string | number | DateTime;
+type DateInput = string | number | DateTime;
 
 export type DateFormat = LocaleSettings & {
   /** "9:41" or "9:41 AM". */

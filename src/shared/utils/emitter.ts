@@ -1,4 +1,4 @@
-export type Emitter<Value> = {
+type Emitter<Value> = {
   emit(value: Value): void;
   subscribe(listener: (value: Value) => void): () => void;
 };

@@ -1,6 +1,6 @@
 type Size = { width: number; height: number };
 
-export type ImageGeometry = { crop: Size & { originX: number; originY: number }; size: Size };
+type ImageGeometry = { crop: Size & { originX: number; originY: number }; size: Size };
 
 /** Returns the centered region of `image` to keep, and the size to scale that region down to. */
 export const getImageGeometry = (

@@ -33,10 +33,19 @@ it("gives a toast its full duration when it follows one that has just ended", ()
   expect(screen.getByText("Second")).toBeOnTheScreen();
 });
 
-it("runs the action once, and removes the toast", () => {
+it("runs the action when it is pressed", () => {
   const onPress = jest.fn();
   act(() => showToast("Deleted", { action: { label: "Undo", onPress } }));
+
   fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it("removes the toast when its action is pressed", () => {
+  act(() => showToast("Deleted", { action: { label: "Undo", onPress: jest.fn() } }));
+
+  fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+
   expect(screen.queryByText("Deleted")).toBeNull();
 });

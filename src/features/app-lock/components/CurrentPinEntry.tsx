@@ -14,7 +14,7 @@ const describeFailure = (check: PinCheck | null): string | undefined => {
   return `Wrong PIN. ${formatCount(check.attemptsRemaining, "try", "tries")} left.`;
 };
 
-type Props = Pick<PinEntryProps, "title" | "prompt" | "emblem" | "extraKey" | "footer"> & {
+type Props = Pick<PinEntryProps, "title" | "prompt" | "illustration" | "extraKey" | "footer"> & {
   onCorrectPin: () => void;
 };
 

@@ -4,10 +4,10 @@ import { Button } from "shared/components/Button";
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "store/app-lock/thunks";
 import { PinEntry } from "./PinEntry";
 
-type Props = { emblem: ReactNode; onConfirmedPin: (pin: string) => void };
+type Props = { illustration: ReactNode; onConfirmedPin: (pin: string) => void };
 
 /** Asks for a PIN twice. */
-export const NewPinEntry = ({ emblem, onConfirmedPin }: Props) => {
+export const NewPinEntry = ({ illustration, onConfirmedPin }: Props) => {
   const { haptics } = useServices();
   const [chosenPin, setChosenPin] = useState<string>();
   const [pin, setPin] = useState("");
@@ -33,7 +33,7 @@ export const NewPinEntry = ({ emblem, onConfirmedPin }: Props) => {
       <PinEntry
         title="Confirm your PIN"
         prompt="Enter the same digits again"
-        emblem={emblem}
+        illustration={illustration}
         pin={pin}
         minLength={chosenPin.length}
         maxLength={chosenPin.length}
@@ -46,7 +46,7 @@ export const NewPinEntry = ({ emblem, onConfirmedPin }: Props) => {
     <PinEntry
       title="Choose a PIN"
       prompt={`Use ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`}
-      emblem={emblem}
+      illustration={illustration}
       pin={pin}
       minLength={MIN_PIN_LENGTH}
       maxLength={MAX_PIN_LENGTH}

@@ -10,7 +10,7 @@ import { Keypad, type ExtraKey } from "./Keypad";
 export type PinEntryProps = {
   title: string;
   prompt: string;
-  emblem: ReactNode;
+  illustration: ReactNode;
   pin: string;
   minLength: number;
   maxLength: number;
@@ -30,7 +30,7 @@ export const PinEntry = ({ pin, minLength, maxLength, onChange, ...props }: PinE
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <View style={styles.heading}>
-        {!isCompact && <View style={styles.emblem}>{props.emblem}</View>}
+        {!isCompact && <View style={styles.illustration}>{props.illustration}</View>}
         <Text role="heading" variant="title" align="center">
           {props.title}
         </Text>
@@ -66,7 +66,7 @@ export const PinEntry = ({ pin, minLength, maxLength, onChange, ...props }: PinE
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.xxxl, paddingVertical: spacing.lg },
   heading: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },
-  emblem: { marginBottom: spacing.xl },
+  illustration: { marginBottom: spacing.xl },
   dots: { flexDirection: "row", gap: spacing.xl, marginTop: spacing.xxl, marginBottom: spacing.md },
   dot: {
     width: 14,

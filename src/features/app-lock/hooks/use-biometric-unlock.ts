@@ -22,7 +22,7 @@ export const useBiometricUnlock = ({ isCovered }: { isCovered: boolean }): Extra
   const hasPrompted = useRef(false);
 
   // When the sensor fails, the PIN remains.
-  const prompt = useCallback(
+  const showPrompt = useCallback(
     () => void dispatch(unlockWithBiometrics()).catch(() => setKind(null)),
     [dispatch]
   );
@@ -36,8 +36,8 @@ export const useBiometricUnlock = ({ isCovered }: { isCovered: boolean }): Extra
     if (appStatus === "background" && !systemDialogs.isOpen()) hasPrompted.current = false;
     if (appStatus !== "active" || !kind || isCovered || hasPrompted.current) return;
     hasPrompted.current = true;
-    prompt();
-  }, [appStatus, kind, isCovered, prompt, systemDialogs]);
+    showPrompt();
+  }, [appStatus, kind, isCovered, showPrompt, systemDialogs]);
 
-  return kind ? { ...KEYS[kind], onPress: prompt } : undefined;
+  return kind ? { ...KEYS[kind], onPress: showPrompt } : undefined;
 };

@@ -28,7 +28,7 @@ export const LockPage = ({ isCovered }: { isCovered: boolean }) => {
       <CurrentPinEntry
         title="Kithline is locked"
         prompt="Enter your PIN"
-        emblem={<BrandMark />}
+        illustration={<BrandMark />}
         extraKey={biometricKey}
         footer={<TextButton size="small" label="Forgot PIN?" onPress={confirmSignOut} />}
         onCorrectPin={() => dispatch(appUnlocked())}

@@ -17,7 +17,7 @@ const TEXTS = {
   disable: { title: "Turn off app lock", success: "App lock is off" }
 };
 
-const EMBLEM = <IconCircle icon={Lock} size={56} />;
+const LOCK_ICON = <IconCircle icon={Lock} size={56} />;
 
 export const PinSetupPage = ({ navigation, route }: PageProps<"PinSetup">) => {
   const { mode } = route.params;
@@ -38,12 +38,15 @@ export const PinSetupPage = ({ navigation, route }: PageProps<"PinSetup">) => {
     <Screen>
       <DetailHeader title={TEXTS[mode].title} />
       {isAuthorized ? (
-        <NewPinEntry emblem={EMBLEM} onConfirmedPin={(pin) => applyChange(enableLock(pin))} />
+        <NewPinEntry
+          illustration={LOCK_ICON}
+          onConfirmedPin={(pin) => applyChange(enableLock(pin))}
+        />
       ) : (
         <CurrentPinEntry
           title="Enter your PIN"
           prompt={mode === "change" ? "Then choose a new one" : "Confirm that it’s you"}
-          emblem={EMBLEM}
+          illustration={LOCK_ICON}
           onCorrectPin={() =>
             mode === "change" ? setIsAuthorized(true) : applyChange(disableLock())
           }

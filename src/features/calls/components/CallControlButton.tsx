@@ -43,7 +43,7 @@ export const CallControlButton = ({ label, icon, onPress, isOn, tone, disabled, 
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled]}
     >
-      <View style={[styles.face, styles[shape], { backgroundColor: colors[fill] }]}>
+      <View style={[styles.background, styles[shape], { backgroundColor: colors[fill] }]}>
         <Icon icon={icon} size={shape === "large" ? 30 : 24} color={content} />
       </View>
       {shape !== "bar" && (
@@ -63,7 +63,7 @@ export const CallControlButton = ({ label, icon, onPress, isOn, tone, disabled, 
 
 const styles = StyleSheet.create({
   target: { flex: 1, alignItems: "center", gap: spacing.md },
-  face: { alignItems: "center", justifyContent: "center" },
+  background: { alignItems: "center", justifyContent: "center" },
   bar: { alignSelf: "stretch", height: 50, borderRadius: radius.card },
   round: { width: 60, height: 60, borderRadius: radius.full },
   large: { width: 72, height: 72, borderRadius: radius.full },

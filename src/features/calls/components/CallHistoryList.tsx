@@ -1,8 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Phone from "lucide-react-native/icons/phone";
 import PhoneMissed from "lucide-react-native/icons/phone-missed";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
+import type { CallHistoryEntry } from "shared/api/generated";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
 import { Notice } from "shared/components/Notice";
@@ -11,18 +14,24 @@ import { useCallHistory } from "../hooks/use-call-history";
 import { CallHistoryRow } from "./CallHistoryRow";
 
 // A new call is prepended, and has to appear instead of pushing the viewport down.
-const FOLLOW_TOP = { disabled: true };
+const KEEP_SCROLL_OFFSET = { disabled: true };
 
 type Props = { isMissedOnly: boolean; onPressNew: () => void };
 
 export const CallHistoryList = ({ isMissedOnly, onPressNew }: Props) => {
   const history = useCallHistory(isMissedOnly);
-  const retry = () => void history.refetch();
+  const listRef = useRef<FlashListRef<CallHistoryEntry>>(null);
+  useScrollToTop(listRef);
+  const refetchHistory = () => void history.refetch();
 
-  if (history.isPending) return <SkeletonRows />;
+  if (history.isPending) return <SkeletonRows avatarSize={48} />;
   if (!history.data) {
     return (
-      <ErrorState title="Couldn’t load calls" onRetry={retry} isRetrying={history.isFetching} />
+      <ErrorState
+        title="Couldn’t load calls"
+        onRetry={refetchHistory}
+        isRetrying={history.isFetching}
+      />
     );
   }
   if (history.data.length === 0) {
@@ -46,14 +55,15 @@ export const CallHistoryList = ({ isMissedOnly, onPressNew }: Props) => {
     <>
       <Notice
         message={history.isError ? "This list may be out of date." : null}
-        action={{ label: "Try again", onPress: retry }}
+        action={{ label: "Try again", onPress: refetchHistory }}
         style={styles.notice}
       />
       <FlashList
+        ref={listRef}
         data={history.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CallHistoryRow entry={item} />}
-        maintainVisibleContentPosition={FOLLOW_TOP}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         onEndReached={() => {
           if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
         }}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { CallPublic } from "shared/api/generated";
 import {
   ACTIVE,
@@ -6,9 +6,9 @@ import {
   buildParticipant,
   createCallContext,
   enterActiveCall,
-  flushPromises,
   receiveRing
 } from "testing/calls";
+import { pressButton } from "testing/interactions";
 import { renderWithProviders } from "testing/render";
 import { CallBannerLayout } from "./CallBannerLayout";
 import { CallOverlay } from "./CallOverlay";
@@ -34,11 +34,6 @@ const renderActiveCall = async (fields: Partial<CallPublic> = {}) => {
   return context;
 };
 
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await act(flushPromises);
-};
-
 it("answers a video call without video", async () => {
   const context = await renderCallScreens();
   act(() => receiveRing(context, { media: "video" }));
@@ -46,6 +41,14 @@ it("answers a video call without video", async () => {
   await pressButton("Answer without video");
 
   expect(screen.getByRole("switch", { name: "Camera" })).not.toBeChecked();
+});
+
+it("does not ask for the camera when a call is answered without video", async () => {
+  const context = await renderCallScreens();
+  act(() => receiveRing(context, { media: "video" }));
+
+  await pressButton("Answer without video");
+
   expect(context.services.mediaPermissions.request).not.toHaveBeenCalledWith("camera");
 });
 
@@ -74,14 +77,22 @@ it("returns to a minimized call from the banner", async () => {
   expect(screen.getByRole("heading", { name: "Ben Ito" })).toBeOnTheScreen();
 });
 
-it("draws eight tiles and lists the later joiners as audio-only", async () => {
-  const userIds = ["ana", "1", "2", "3", "4", "5", "6", "7", "ben"];
-  const participants = userIds.map((id, i) => buildParticipant(id, { has_video_slot: i < 8 }));
+describe("with nine participants", () => {
+  const participants = ["ana", "1", "2", "3", "4", "5", "6", "7", "ben"].map((id, index) =>
+    buildParticipant(id, { has_video_slot: index < 8 })
+  );
 
-  await renderActiveCall({ group_title: "Launch team", participants });
+  it("draws eight tiles", async () => {
+    await renderActiveCall({ group_title: "Launch team", participants });
 
-  expect(screen.getAllByRole("img")).toHaveLength(8);
-  expect(screen.getByText(/Audio only: .Ben/)).toBeOnTheScreen();
+    expect(screen.getAllByRole("img")).toHaveLength(8);
+  });
+
+  it("lists the last one as audio only", async () => {
+    await renderActiveCall({ group_title: "Launch team", participants });
+
+    expect(screen.getByText(/Audio only: .Ben/)).toBeOnTheScreen();
+  });
 });
 
 it("marks a muted participant", async () => {

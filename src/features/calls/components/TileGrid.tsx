@@ -6,13 +6,13 @@ import { ParticipantTile } from "./ParticipantTile";
 
 const MAX_AVATAR_SIZE = 72;
 const MIN_AVATAR_SIZE = 28;
-const AVATAR_SHARE_OF_TILE_HEIGHT = 0.36;
+const AVATAR_TO_TILE_HEIGHT_RATIO = 0.36;
 
 export const TileGrid = ({ tiles }: { tiles: Tile[] }) => {
   const [height, setHeight] = useState(0);
   const columnCount = getColumnCount(tiles.length);
   const rowCount = Math.ceil(tiles.length / columnCount);
-  const fittedSize = Math.round((height / rowCount) * AVATAR_SHARE_OF_TILE_HEIGHT);
+  const fittedSize = Math.round((height / rowCount) * AVATAR_TO_TILE_HEIGHT_RATIO);
   const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.max(MIN_AVATAR_SIZE, fittedSize));
   const cellSize = { width: `${100 / columnCount}%`, height: `${100 / rowCount}%` } as const;
 

@@ -7,8 +7,8 @@ import { useAppDispatch } from "store/hooks";
 
 export const CallFullPage = () => {
   const dispatch = useAppDispatch();
-  const close = () => dispatch(hangUp());
-  useBackHandler(true, close);
+  const closePage = () => dispatch(hangUp());
+  useBackHandler(true, closePage);
 
   return (
     <Screen>
@@ -16,7 +16,7 @@ export const CallFullPage = () => {
         icon={Users}
         title="This call is full"
         message="A call holds up to 16 people. You can join from the chat when someone leaves."
-        action={{ label: "Close", onPress: close }}
+        action={{ label: "Close", onPress: closePage }}
       />
     </Screen>
   );

@@ -23,12 +23,12 @@ export const CallPage = ({ session }: { session: CallSession }) => {
   const peers = participants.filter(({ peer_id }) => peer_id !== session.peerId);
   const hasTiles = hasVideo || (isGroup && peers.length > 0);
 
-  const minimize = () => dispatch(sessionChanged({ isMinimized: true }));
-  useBackHandler(true, minimize);
+  const minimizeCall = () => dispatch(sessionChanged({ isMinimized: true }));
+  useBackHandler(true, minimizeCall);
 
   return (
     <Screen>
-      <CallHeader hasTitle={hasTiles} onMinimize={minimize} />
+      <CallHeader hasTitle={hasTiles} onMinimize={minimizeCall} />
       {hasTiles ? (
         <CallStage session={session} />
       ) : (

@@ -4,6 +4,8 @@ import { pressButton } from "testing/interactions";
 import { renderWithProviders } from "testing/render";
 import { DeleteAccountPage } from "./DeleteAccountPage";
 
+jest.useFakeTimers();
+
 it("sends no request when the confirmation is declined", async () => {
   const { http } = await renderWithProviders(<DeleteAccountPage />);
   await pressButton("Delete my account");

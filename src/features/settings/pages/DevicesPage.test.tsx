@@ -6,6 +6,8 @@ import { renderWithProviders } from "testing/render";
 import { createTestStore } from "testing/store";
 import { DevicesPage } from "./DevicesPage";
 
+jest.useFakeTimers();
+
 const createDevice = (id: string, name: string, is_current: boolean): DevicePublic => ({
   id,
   name,

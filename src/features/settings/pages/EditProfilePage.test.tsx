@@ -25,13 +25,28 @@ it("reads a national number in the country of the saved one", async () => {
   });
 });
 
-it("removes the photo only on Save", async () => {
-  const { http } = await renderPage();
-  await pressButton("Change photo");
-  await pressButton("Remove photo");
-  expect(http.getRequests("DELETE /profile/avatar")).toHaveLength(0);
-  await pressButton("Save");
-  expect(http.getRequests("DELETE /profile/avatar")).toHaveLength(1);
+describe("removing the photo", () => {
+  const removePhoto = async () => {
+    await pressButton("Change photo");
+    await pressButton("Remove photo");
+  };
+
+  it("sends nothing before Save", async () => {
+    const { http } = await renderPage();
+
+    await removePhoto();
+
+    expect(http.getRequests("DELETE /profile/avatar")).toHaveLength(0);
+  });
+
+  it("takes effect on Save", async () => {
+    const { http } = await renderPage();
+    await removePhoto();
+
+    await pressButton("Save");
+
+    expect(http.getRequests("DELETE /profile/avatar")).toHaveLength(1);
+  });
 });
 
 it("keeps a photo that another phone set while the form was open", async () => {
