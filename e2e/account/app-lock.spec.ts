@@ -11,14 +11,9 @@ import {
   test
 } from "../support";
 import { getMessage } from "../thread/thread-page";
-import { enableAppLock, enterPin } from "./support";
+import { enableAppLock, enterPin, leaveAndReturn } from "./support";
 
 const PIN = "2580";
-
-const leaveAndReturn = async (page: Page) => {
-  await setAppState(page, "background");
-  await setAppState(page, "active");
-};
 
 const createChat = async () => {
   const [maya, omar] = await Promise.all([

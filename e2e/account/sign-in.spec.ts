@@ -50,6 +50,8 @@ test("a forgotten password is replaced with an emailed code", async ({ openPhone
   await signOut(page);
 
   await signIn(page, { email, password: "a brand new password" });
+
+  await expect(page.getByText("No conversations yet")).toBeVisible();
 });
 
 test("the next account on a phone sees nothing of the previous one", async ({ openPhone }) => {

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { expect, getLatestCode, pressButton } from "../support";
+import { expect, getLatestCode, pressButton, setAppState } from "../support";
 
 /** Pages lower in the stack stay in the document, so fields are found by role, which skips them. */
 export const fillField = (page: Page, name: string, text: string): Promise<void> =>
@@ -27,6 +27,20 @@ export const enableAppLock = async (page: Page, pin: string): Promise<void> => {
   await page.getByRole("button", { name: /^Lock after/ }).click();
   await page.getByRole("radio", { name: "Immediately" }).click();
 };
+
+export const leaveAndReturn = async (page: Page): Promise<void> => {
+  await setAppState(page, "background");
+  await setAppState(page, "active");
+};
+
+/** Options for `openPhone`. */
+export const withNotificationPermission = (permission: "undetermined" | "denied") => ({
+  prepare: (page: Page) =>
+    page.addInitScript(
+      (value) => localStorage.setItem("preview:notification-permission", value),
+      permission
+    )
+});
 
 export const signOut = async (page: Page): Promise<void> => {
   await pressButton(page, "Settings");

@@ -1,29 +1,19 @@
 import {
   createAccount,
-  createDirectChat,
   createGroupChat,
   expect,
   openChat,
   openTab,
-  postMessage,
   pressButton,
-  setAppState,
   test
 } from "../support";
-import { enableAppLock } from "../account/support";
-import { getCallScreen, postCall } from "./support";
-
-const createChattingPair = async () => {
-  const [ana, ben] = await Promise.all([createAccount("Ana"), createAccount("Ben")]);
-  const conversationId = await createDirectChat(ana, ben);
-  await postMessage(ben, conversationId, "Call me");
-  return { ana, ben, conversationId };
-};
+import { enableAppLock, leaveAndReturn } from "../account/support";
+import { createChatPartners, getCallScreen, postCall } from "./support";
 
 test("a declined video call closes the caller's screen with Call declined", async ({
   openPhone
 }) => {
-  const { ana, ben } = await createChattingPair();
+  const { ana, ben } = await createChatPartners();
   const [anaPage, benPage] = await Promise.all([openPhone(ana), openPhone(ben)]);
   await openChat(anaPage, "Ben");
 
@@ -39,7 +29,7 @@ test("a declined video call closes the caller's screen with Call declined", asyn
 
 // The server under test has a shorter CALL_RING_TIMEOUT_SECONDS; see playwright.config.ts.
 test("an unanswered call leaves a missed-call line in both chats", async ({ openPhone }) => {
-  const { ana, ben } = await createChattingPair();
+  const { ana, ben } = await createChatPartners();
   const [anaPage, benPage] = await Promise.all([openPhone(ana), openPhone(ben)]);
   await openChat(anaPage, "Ben");
   await openChat(benPage, "Ana");
@@ -54,7 +44,7 @@ test("an unanswered call leaves a missed-call line in both chats", async ({ open
 });
 
 test("the Calls tab calls back a missed call with one tap", async ({ openPhone }) => {
-  const { ana, ben, conversationId } = await createChattingPair();
+  const { ana, ben, conversationId } = await createChatPartners();
   const missedCall = await postCall(ben, conversationId);
   await ben.api.post(`/calls/${missedCall.id}/leave`);
   const page = await openPhone(ana);
@@ -66,7 +56,7 @@ test("the Calls tab calls back a missed call with one tap", async ({ openPhone }
 });
 
 test("a member of a muted group joins its call from the thread", async ({ openPhone }) => {
-  const { ana, ben } = await createChattingPair();
+  const { ana, ben } = await createChatPartners();
   const groupId = await createGroupChat(ben, "Book club", [ana, await createAccount("Cam")]);
   await ana.api.patch(`/conversations/${groupId}/preferences`, { muted: true });
   const page = await openPhone(ana);
@@ -78,13 +68,12 @@ test("a member of a muted group joins its call from the thread", async ({ openPh
   await expect(getCallScreen(page).getByRole("img", { name: "Ben" })).toBeVisible();
 });
 
-test("a locked app answers a call and stays locked", async ({ openPhone }) => {
-  const { ana, ben, conversationId } = await createChattingPair();
+test("a call that is minimized while locked shows the lock and no name", async ({ openPhone }) => {
+  const { ana, ben, conversationId } = await createChatPartners();
   const page = await openPhone(ana);
   await pressButton(page, "Settings");
   await enableAppLock(page, "1234");
-  await setAppState(page, "background");
-  await setAppState(page, "active");
+  await leaveAndReturn(page);
   await expect(page.getByRole("heading", { name: "Kithline is locked" })).toBeVisible();
   await postCall(ben, conversationId);
 

@@ -1,16 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { CallTransport } from "core/services/calls/call-transport";
-import {
-  createAccount,
-  createDirectChat,
-  postMessage,
-  createGroupChat,
-  expect,
-  openChat,
-  pressButton,
-  test
-} from "../support";
-import { enableMesh, getInboundCounters } from "./support";
+import { createAccount, createGroupChat, expect, openChat, pressButton, test } from "../support";
+import { createChatPartners, enableMesh, getInboundCounters } from "./support";
 
 const MEDIA_TIMEOUT_MS = 60_000;
 
@@ -55,8 +46,7 @@ test("video that is switched on in an audio call survives an ICE restart", async
   openPhone
 }) => {
   test.slow();
-  const [ana, ben] = await Promise.all([createAccount("Ana"), createAccount("Ben")]);
-  await postMessage(ben, await createDirectChat(ana, ben), "Call me");
+  const { ana, ben } = await createChatPartners();
   const anaPage = await openPhone(ana, { prepare: enableMesh });
   const benPage = await openPhone(ben, { prepare: enableMesh });
   await openChat(anaPage, "Ben");

@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
-import { createAccount, type Account } from "../support";
+import { createAccount, createDirectChat, postMessage, type Account } from "../support";
 
-export type InboundCounters = { framesDecoded: number; audioBytes: number };
+type InboundCounters = { framesDecoded: number; audioBytes: number };
 
 declare global {
   interface Window {
@@ -9,8 +9,13 @@ declare global {
   }
 }
 
-export const createAccounts = (...names: string[]): Promise<Account[]> =>
-  Promise.all(names.map((name) => createAccount(name)));
+/** Ana and Ben, with a direct chat that both of their lists show. */
+export const createChatPartners = async (benName = "Ben") => {
+  const [ana, ben] = await Promise.all([createAccount("Ana"), createAccount(benName)]);
+  const conversationId = await createDirectChat(ana, ben);
+  await postMessage(ben, conversationId, "Got a minute?");
+  return { ana, ben, conversationId };
+};
 
 export const getCallScreen = (page: Page): Locator => page.getByRole("dialog", { name: "Call" });
 

@@ -12,6 +12,7 @@ import {
   swipeLeft,
   test
 } from "../support";
+import { getPeopleSearchField, openChatInfo } from "./support";
 
 const createTwoChats = async () => {
   const [ana, ben, cleo] = await Promise.all([
@@ -44,9 +45,7 @@ test("a person found by a number in its national form gets the first message", a
   const [anaPhone, benPhone] = await Promise.all([openPhone(ana), openPhone(ben)]);
 
   await pressButton(anaPhone, "Start a chat");
-  await anaPhone
-    .getByRole("searchbox", { name: "Name, email or phone number" })
-    .fill(`(312) ${phone.slice(5, 8)}-${phone.slice(8)}`);
+  await getPeopleSearchField(anaPhone).fill(`(312) ${phone.slice(5, 8)}-${phone.slice(8)}`);
   await anaPhone.getByRole("button", { name: "Ben Ortiz" }).click();
   await anaPhone.getByRole("textbox", { name: "Message", exact: true }).fill("hi");
   await pressButton(anaPhone, "Send");
@@ -109,8 +108,7 @@ test("a person blocked from chat info is listed in Settings until unblocked", as
 }) => {
   const { ana } = await createTwoChats();
   const phone = await openPhone(ana);
-  await openChat(phone, "Ben Ortiz");
-  await phone.getByRole("button", { name: "Chat info:" }).click();
+  await openChatInfo(phone, "Ben Ortiz");
 
   await pressButton(phone, "Block");
   await phone.getByRole("dialog").getByRole("button", { name: "Block", exact: true }).click();

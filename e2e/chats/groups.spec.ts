@@ -4,11 +4,11 @@ import {
   createGroupChat,
   expect,
   getChatRow,
-  openChat,
   pressButton,
   test,
   type Account
 } from "../support";
+import { getPeopleSearchField, openChatInfo } from "./support";
 
 const createPeople = () =>
   Promise.all([
@@ -18,13 +18,8 @@ const createPeople = () =>
   ]);
 
 const pickByEmail = async (page: Page, account: Account) => {
-  await page.getByRole("searchbox", { name: "Name, email or phone number" }).fill(account.email);
+  await getPeopleSearchField(page).fill(account.email);
   await page.getByRole("checkbox", { name: account.name }).click();
-};
-
-const openGroupInfo = async (page: Page, title: string) => {
-  await openChat(page, title);
-  await page.getByRole("button", { name: "Chat info:" }).click();
 };
 
 test("a new group's message reaches both members, and its creator is the admin", async ({
@@ -49,7 +44,7 @@ test("a new group's message reaches both members, and its creator is the admin",
 
   await expect(getChatRow(benPhone, "Hiking")).toContainText("Saturday at nine?");
   await expect(getChatRow(cleoPhone, "Hiking")).toContainText("Saturday at nine?");
-  await openGroupInfo(benPhone, "Hiking");
+  await openChatInfo(benPhone, "Hiking");
   await expect(benPhone.getByRole("button", { name: "Ana Rivera" })).toContainText("Admin");
 });
 
@@ -57,7 +52,7 @@ test("the last admin leaves only after promoting someone", async ({ openPhone })
   const [ana, ben, cleo] = await createPeople();
   await createGroupChat(ana, "Hiking", [ben, cleo]);
   const phone = await openPhone(ana);
-  await openGroupInfo(phone, "Hiking");
+  await openChatInfo(phone, "Hiking");
 
   await pressButton(phone, "Leave group");
   await expect(phone.getByText("You’re the only admin")).toBeVisible();
@@ -77,7 +72,7 @@ test("a group appears for an added member and disappears when they are removed",
   const dara = await createAccount("Dara Bell");
   await createGroupChat(ana, "Hiking", [ben, cleo]);
   const [anaPhone, daraPhone] = await Promise.all([openPhone(ana), openPhone(dara)]);
-  await openGroupInfo(anaPhone, "Hiking");
+  await openChatInfo(anaPhone, "Hiking");
 
   await pressButton(anaPhone, "Add members");
   await pickByEmail(anaPhone, dara);
@@ -94,7 +89,7 @@ test("a group's new name and photo reach the other members", async ({ openPhone 
   const [ana, ben, cleo] = await createPeople();
   await createGroupChat(ana, "Hiking", [ben, cleo]);
   const [anaPhone, benPhone] = await Promise.all([openPhone(ana), openPhone(ben)]);
-  await openGroupInfo(anaPhone, "Hiking");
+  await openChatInfo(anaPhone, "Hiking");
 
   await pressButton(anaPhone, "Edit");
   await anaPhone.getByLabel("Group name").fill("Summit crew");
