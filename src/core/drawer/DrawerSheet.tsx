@@ -51,7 +51,7 @@ type Props = PropsWithChildren<{
 export const DrawerSheet = ({ title, isOpen, onDismiss, onClosed, children }: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The sheet follows its content's height, so padding lifts any text field above the keyboard.
+  // The sheet follows its content's height, so a spacer lifts any text field above the keyboard.
   const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -94,18 +94,14 @@ export const DrawerSheet = ({ title, isOpen, onDismiss, onClosed, children }: Pr
         onClose={handleClose}
         onChange={handleChange}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.xl
-          }}
-        >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           {!!title && (
             <Text role="heading" variant="subheading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
           )}
           {children}
+          <View style={{ height: Math.max(insets.bottom, keyboardHeight) + spacing.xl }} />
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

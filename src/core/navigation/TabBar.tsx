@@ -29,7 +29,10 @@ export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarP
   if (focusedOptions?.tabBarStyle) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? "text" : "textMuted";

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer";
 import { spacing } from "core/theme";
 import { useImagePicker } from "shared/hooks/use-image-picker";
+import { useIsCompactHeight } from "../hooks/use-is-compact-height";
 import { Avatar, type AvatarProps } from "./Avatar";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,6 +22,7 @@ type Props = Pick<AvatarProps, "id" | "name" | "icon"> & {
 /** An avatar whose photo can be chosen, taken or removed. It uploads nothing. */
 export const PhotoField = ({ menuTitle, value, onChange, ...avatar }: Props) => {
   const { showMenu } = useDrawer();
+  const isCompact = useIsCompactHeight();
   const pickImages = useImagePicker();
 
   const pickPhoto = async (source: "library" | "camera") => {
@@ -45,7 +47,7 @@ export const PhotoField = ({ menuTitle, value, onChange, ...avatar }: Props) => 
 
   return (
     <Touchable onPress={showPhotoMenu} style={styles.field}>
-      <Avatar {...avatar} photoPath={value} size={96} />
+      <Avatar {...avatar} photoPath={value} size={isCompact ? 72 : 96} />
       <Text variant="label" weight="semibold" color="accent">
         {value ? "Change photo" : "Add photo"}
       </Text>

@@ -39,7 +39,7 @@ export const ProfileFields = ({ form }: { form: RequestForm<ProfileValues> }) =>
         name="phone"
         label="Phone (optional)"
         placeholder="Your number"
-        hint="People who have your number can find you."
+        hint="Lets people find you by your number."
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="done"

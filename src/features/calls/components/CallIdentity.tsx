@@ -4,14 +4,19 @@ import { shallowEqual } from "react-redux";
 import { spacing } from "core/theme";
 import { Avatar } from "shared/components/Avatar";
 import { Text } from "shared/components/Text";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 import { selectCallAvatar } from "store/calls/selectors";
 import { useAppSelector } from "store/hooks";
 
 /** Who the call is with, above the lines that `children` add. */
 export const CallIdentity = ({ children }: PropsWithChildren) => {
   const avatar = useAppSelector(selectCallAvatar, shallowEqual);
+  const isCompact = useIsCompactHeight();
   return (
-    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+    <ScrollView
+      contentContainerStyle={[styles.content, !isCompact && styles.aboveCenter]}
+      alwaysBounceVertical={false}
+    >
       <Avatar {...avatar} size={96} />
       <View style={styles.texts}>
         <Text role="heading" variant="title" weight="semibold" align="center" numberOfLines={3}>
@@ -30,7 +35,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xxl,
     paddingHorizontal: spacing.xxxl,
-    paddingBottom: spacing.page * 2
+    paddingVertical: spacing.lg
   },
+  aboveCenter: { paddingBottom: spacing.page * 2 },
   texts: { alignSelf: "stretch", alignItems: "center", gap: spacing.sm }
 });

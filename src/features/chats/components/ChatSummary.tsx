@@ -1,10 +1,10 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import Pin from "lucide-react-native/icons/pin";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "core/theme";
 import { Avatar } from "shared/components/Avatar";
 import { SwitchRow } from "shared/components/SwitchRow";
 import { Text } from "shared/components/Text";
-import BellOff from "lucide-react-native/icons/bell-off";
-import Pin from "lucide-react-native/icons/pin";
 import { selectConversationAvatar, type CachedConversation } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { useChatActions } from "../hooks/use-chat-actions";
@@ -27,12 +27,14 @@ export const ChatSummary = ({ conversation, subtitle }: Props) => {
           {subtitle}
         </Text>
       </View>
-      <SwitchRow
-        icon={BellOff}
-        title="Mute notifications"
-        isOn={conversation.muted}
-        onChange={mute.onPress}
-      />
+      {!conversation.read_only && (
+        <SwitchRow
+          icon={BellOff}
+          title="Mute notifications"
+          isOn={conversation.muted}
+          onChange={mute.onPress}
+        />
+      )}
       <SwitchRow
         icon={Pin}
         title="Pin chat"

@@ -49,7 +49,7 @@ export const MemberSelection = ({
         people={selected}
         hint={
           selected.length > 0
-            ? `Choose ${missingCount} more`
+            ? `Add ${missingCount} more`
             : `Choose at least ${formatCount(missingCount, "person", "people")}`
         }
         submitButton={{ ...submitButton, disabled: missingCount > 0 }}

@@ -59,7 +59,7 @@ export const ChangePasswordPage = ({ navigation }: PageProps<"ChangePassword">) 
           <PasswordField
             name="currentPassword"
             label="Current password"
-            hint="Forgot it? Sign out and choose “Forgot password?”."
+            hint="Forgot it? Sign out and reset it by email."
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => newPasswordRef.current?.focus()}
