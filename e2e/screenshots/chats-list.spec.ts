@@ -16,7 +16,7 @@ import {
 } from "../support";
 import { getComposer, sendText } from "../thread/thread-page";
 
-const CONVERSATIONS_URL = "**/conversations";
+const CONVERSATIONS_URL = "**/conversations/changes";
 
 test("chat list", async ({ openPhone }) => {
   const page = await openPhone(DEMO_ACCOUNT);
