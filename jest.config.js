@@ -32,7 +32,7 @@ const createProject = (platform) => {
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join("|")}))`],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"]
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.ts", "<rootDir>/testing/fail-on-console.ts"]
   };
 };
 
