@@ -55,6 +55,8 @@ const config: ExpoConfig = {
   plugins: [
     ...callPlugins,
     "@react-native-community/datetimepicker",
+    // An app that is built with Xcode 27 terminates at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-contacts",
       {

@@ -30,9 +30,19 @@ beforeAll(() => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe("the iOS project", () => {
-  it("sets calls up before React Native starts", () => {
+  it("adopts the scene life cycle", () => {
+    expect(readInfoPlist()).toContain("<string>EXExpoAppSceneDelegate</string>");
+  });
+
+  it("starts JavaScript after it has reported a VoIP push", () => {
     expect(readGenerated("ios/Kithline/AppDelegate.swift")).toMatch(
-      /didFinishLaunchingWithOptions[^}]*setUpCalls\(\)[^}]*startReactNative/
+      /reportNewIncomingCall[^}]*startJavaScript\(\)/
+    );
+  });
+
+  it("sets calls up at launch", () => {
+    expect(readGenerated("ios/Kithline/AppDelegate.swift")).toMatch(
+      /didFinishLaunchingWithOptions[^}]*setUpCalls\(\)/
     );
   });
 
