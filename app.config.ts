@@ -3,14 +3,7 @@ import { version } from "./package.json";
 import { callPlugins } from "./plugins";
 
 const APPLICATION_ID = "app.kithline";
-
-// Expo CLI sets NODE_ENV to "production" when it bundles a release, also under Xcode and Gradle.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
-if (process.env.NODE_ENV === "production" && !/^https:\/\/[^/\s]+\S*$/.test(apiUrl)) {
-  throw new Error(
-    `A release build requires an https:// EXPO_PUBLIC_API_URL, but it is "${apiUrl}"`
-  );
-}
+const HTTPS_URL = /^https:\/\/[^/\s]\S*$/;
 
 const config: ExpoConfig = {
   name: "Kithline",
@@ -81,4 +74,14 @@ const config: ExpoConfig = {
   ]
 };
 
-export default config;
+// Expo CLI sets NODE_ENV to "production" when it bundles a release, also under Xcode and Gradle.
+// `expo export` does so after it has loaded this module, so the check runs at every call.
+export default function getConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !HTTPS_URL.test(apiUrl)) {
+    throw new Error(
+      `A release build requires an https:// EXPO_PUBLIC_API_URL, but it is "${apiUrl}"`
+    );
+  }
+  return config;
+}
