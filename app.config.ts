@@ -54,7 +54,7 @@ const config: ExpoConfig = {
       "expo-contacts",
       {
         contactsPermission:
-          "Kithline finds the people you know. Names and numbers stay on your phone; only hashed numbers are checked."
+          "Kithline lists your contacts and finds who you can chat with. Names stay on your phone, and numbers are scrambled before they are checked."
       }
     ],
     ["expo-local-authentication", { faceIDPermission: "Kithline uses Face ID to unlock the app." }],
