@@ -2,7 +2,7 @@ import { OWNER_ID, createMeeting, createReminder } from "testing/calendar-items"
 import { MAX_SCHEDULED_ALERTS, getExpectedAlerts } from "./alert-plan";
 
 const nowMs = Date.parse("2027-03-23T10:10:00Z");
-const options = { accountId: OWNER_ID, nowMs, hidesTitles: false };
+const options = { accountId: OWNER_ID, nowMs, shouldHideTitles: false };
 
 test("a meeting's alert precedes its start by remind_minutes", () => {
   const meeting = createMeeting({ remind_minutes: 15, location: "Room 4" });
@@ -30,9 +30,9 @@ test("another user's meeting has no local alert", () => {
   expect(getExpectedAlerts([meeting], options)).toEqual([]);
 });
 
-test("hidesTitles removes titles and locations", () => {
+test("shouldHideTitles removes titles and locations", () => {
   const items = [createMeeting({ remind_minutes: 5, location: "Room 4" }), createReminder()];
-  const alerts = getExpectedAlerts(items, { ...options, hidesTitles: true });
+  const alerts = getExpectedAlerts(items, { ...options, shouldHideTitles: true });
   expect(alerts.map(({ title, body }) => [title, body])).toEqual([
     ["Meeting", "Starts in 5 minutes"],
     ["Reminder", "Open Kithline to see it"]

@@ -6,7 +6,7 @@ export const MAX_SCHEDULED_ALERTS = 60;
 
 const MINUTE_MS = 60_000;
 
-type AlertOptions = { accountId: string; nowMs: number; hidesTitles: boolean };
+type AlertOptions = { accountId: string; nowMs: number; shouldHideTitles: boolean };
 
 const describeLeadTime = (minutes: number): string =>
   minutes === 60 ? "Starts in 1 hour" : `Starts in ${minutes} minutes`;
@@ -18,19 +18,19 @@ const createAlert = (item: CalendarItem, options: AlertOptions): LocalAlert | nu
       itemId: item.id,
       fireAtMs: Date.parse(item.remind_at),
       title: "Reminder",
-      body: options.hidesTitles ? "Open Kithline to see it" : item.title
+      body: options.shouldHideTitles ? "Open Kithline to see it" : item.title
     };
   }
   // An attendee's alert is a push from the server: a local one would outlive a move or a
   // cancellation that happens while the app is closed.
   if (item.kind !== "meeting" || item.owner_id !== options.accountId) return null;
   if (item.remind_minutes === null) return null;
-  const location = options.hidesTitles ? null : item.location;
+  const location = options.shouldHideTitles ? null : item.location;
   return {
     itemKind: "meeting",
     itemId: item.id,
     fireAtMs: Date.parse(item.starts_at) - item.remind_minutes * MINUTE_MS,
-    title: options.hidesTitles ? "Meeting" : item.title,
+    title: options.shouldHideTitles ? "Meeting" : item.title,
     body: [describeLeadTime(item.remind_minutes), location].filter(Boolean).join(" · ")
   };
 };

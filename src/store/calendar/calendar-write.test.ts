@@ -3,9 +3,9 @@ import { applyWrites, getChangedFields, type CalendarWrite } from "./calendar-wr
 
 const savedAt = "2027-03-23T10:00:00Z";
 const todo = createTodo();
-const create: CalendarWrite = { operation: "create", item: todo, savedAt };
-const remove: CalendarWrite = { operation: "delete", item: todo, savedAt };
-const tick: CalendarWrite = {
+const creation: CalendarWrite = { operation: "create", item: todo, savedAt };
+const deletion: CalendarWrite = { operation: "delete", item: todo, savedAt };
+const completion: CalendarWrite = {
   operation: "update",
   item: { ...todo, done: true },
   changedFields: ["done"],
@@ -17,22 +17,22 @@ test("getChangedFields names only the fields that differ", () => {
 });
 
 test("a create that the server already stored yields one item", () => {
-  expect(applyWrites([todo], [create])).toEqual([todo]);
+  expect(applyWrites([todo], [creation])).toEqual([todo]);
 });
 
 test("an update keeps another phone's change to a different field", () => {
   const renamed = { ...todo, title: "Renew visa" };
-  expect(applyWrites([renamed], [tick])).toEqual([{ ...renamed, done: true }]);
+  expect(applyWrites([renamed], [completion])).toEqual([{ ...renamed, done: true }]);
 });
 
 test("an update shows its item in a list that did not hold it", () => {
-  expect(applyWrites([], [tick])).toEqual([tick.item]);
+  expect(applyWrites([], [completion])).toEqual([completion.item]);
 });
 
 test("a delete hides the item", () => {
-  expect(applyWrites([todo], [remove])).toEqual([]);
+  expect(applyWrites([todo], [deletion])).toEqual([]);
 });
 
 test("a create after a delete restores the item", () => {
-  expect(applyWrites([todo], [remove, create])).toEqual([todo]);
+  expect(applyWrites([todo], [deletion, creation])).toEqual([todo]);
 });

@@ -60,7 +60,7 @@ const fetchItem = (client: ApiClient, kind: CalendarItemKind, id: string) => {
 
 export const getItemQueryKey = (id: string): string[] => [DETAIL_QUERY_KEY, "item", id];
 
-/** Resolves to null when the item was deleted or is out of the user's reach. */
+/** Resolves to null when the item was deleted or the user has no access to it. */
 export const createItemQuery = (client: ApiClient, kind: CalendarItemKind, id: string) =>
   queryOptions({
     queryKey: getItemQueryKey(id),

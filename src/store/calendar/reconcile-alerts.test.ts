@@ -6,8 +6,8 @@ import { selectCalendarEntries } from "../outbox/selectors";
 import { signOut } from "../session/thunks";
 import { lockEnabled, notificationsToggled } from "../settings/slice";
 import { MAX_SCHEDULED_ALERTS } from "./alert-plan";
-import { deletionEnded, deletionStarted } from "./slice";
-import { createDeletion, createItem, updateItem } from "./thunks";
+import { deletionStarted } from "./slice";
+import { createDeletion, createItem, undoDeletion, updateItem } from "./thunks";
 
 setUpCalendarClock();
 
@@ -57,7 +57,7 @@ test("undoing a deletion restores the alert", async () => {
   const context = await createCalendarStore([reminder]);
   context.store.dispatch(deletionStarted(createDeletion(reminder)));
   await getAlerts(context);
-  context.store.dispatch(deletionEnded(reminder.id));
+  context.store.dispatch(undoDeletion(reminder));
   expect(await getAlerts(context)).toHaveLength(1);
 });
 

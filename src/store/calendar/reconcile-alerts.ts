@@ -47,8 +47,8 @@ export const reconcileAlerts =
 
     const fetchedItems = queryClient.getQueryData(createPendingQuery(client).queryKey) ?? [];
     const items = applyWrites(fetchedItems, selectUnsentWrites(state));
-    const hidesTitles = selectIsLockEnabled(state);
-    const expected = getExpectedAlerts(items, { accountId, nowMs, hidesTitles });
+    const shouldHideTitles = selectIsLockEnabled(state);
+    const expected = getExpectedAlerts(items, { accountId, nowMs, shouldHideTitles });
     const isExpected = ({ id }: Reminder) => expected.some(({ itemId }) => itemId === id);
     // Android may show an alert late, so one that is due but not yet shown is left in place.
     const lateReminders = dueReminders.filter((due) => isScheduled(due) && !isExpected(due));

@@ -41,10 +41,10 @@ export const registerRefreshListeners: RegisterListeners = (startListening) => {
   startListening({
     actionCreator: defineServerEvent("message:new"),
     effect: ({ payload: message }, { dispatch, extra: { queryClient } }) => {
-      const isAwaited = filterByKind(getCachedItems(queryClient), "follow_up")
+      const hasUnansweredFollowUp = filterByKind(getCachedItems(queryClient), "follow_up")
         .flatMap(({ threads }) => threads)
         .some((thread) => !thread.replied && thread.conversation_id === message.conversation_id);
-      if (isAwaited) dispatch(refreshRequested());
+      if (hasUnansweredFollowUp) dispatch(refreshRequested());
     }
   });
 

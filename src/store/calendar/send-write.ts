@@ -57,7 +57,7 @@ const deleteItem = (client: ApiClient, { kind, id }: CalendarItem) => {
   }
 };
 
-/** Returns the item as the server now has it, or null if it is gone. */
+/** Returns the item as the server now has it, or null if it was deleted. */
 const requestWrite = async (
   client: ApiClient,
   write: CalendarWrite
@@ -85,8 +85,8 @@ export const sendCalendarWrite =
   async (dispatch, _getState, { client, queryClient }) => {
     const item = await requestWrite(client, write).catch((error: unknown) => {
       // Only a create or an update holds something that the user typed and could lose.
-      const holdsInput = write.operation === "create" || write.operation === "update";
-      if (holdsInput || toApiError(error).status !== 404) throw error;
+      const hasUserInput = write.operation === "create" || write.operation === "update";
+      if (hasUserInput || toApiError(error).status !== 404) throw error;
       return null;
     });
     // A read that began before the write would replace its result with older data.

@@ -5,9 +5,10 @@ import type { CalendarEntry } from "../outbox/types";
 import type { AppThunk, RootState } from "../types";
 import { getChangedFields, type CalendarWrite } from "./calendar-write";
 import type { CalendarItem, Meeting, Todo } from "./items";
-import { selectFailedEntries } from "./selectors";
+import { selectFailedEntries, selectUndoableDeletions } from "./selectors";
+import { deletionEnded } from "./slice";
 
-const getNow = (): string => new Date().toISOString();
+const getCurrentInstant = (): string => new Date().toISOString();
 
 const findFailedEntries = (state: RootState, itemId: string): CalendarEntry[] =>
   selectFailedEntries(state).filter(({ payload }) => payload.item.id === itemId);
@@ -32,7 +33,7 @@ export const discardFailedWrites =
 export const createItem =
   (item: CalendarItem): AppThunk<void> =>
   (dispatch) =>
-    dispatch(queueWrite({ operation: "create", item, savedAt: getNow() }));
+    dispatch(queueWrite({ operation: "create", item, savedAt: getCurrentInstant() }));
 
 /**
  * Sends only the fields that changed, so that edits from two phones merge. It also takes over the
@@ -51,18 +52,30 @@ export const updateItem =
     const { savedAt } = failedWrites.find(({ operation }) => operation === "create") ?? {};
     if (savedAt) dispatch(queueWrite({ operation: "create", item, savedAt }));
     if (changedFields.length > 0) {
-      dispatch(queueWrite({ operation: "update", item, changedFields, savedAt: getNow() }));
+      dispatch(
+        queueWrite({ operation: "update", item, changedFields, savedAt: getCurrentInstant() })
+      );
     }
   };
 
 export const setTodoDone = (todo: Todo, done: boolean): AppThunk<void> =>
-  updateItem(todo, { ...todo, done, done_at: done ? getNow() : null });
+  updateItem(todo, { ...todo, done, done_at: done ? getCurrentInstant() : null });
 
 export const createDeletion = (item: CalendarItem): CalendarWrite => ({
   operation: "delete",
   item,
-  savedAt: getNow()
+  savedAt: getCurrentInstant()
 });
+
+/** Entering the background commits a deletion while its Undo is on screen; this then recreates it. */
+export const undoDeletion =
+  (item: CalendarItem): AppThunk<void> =>
+  (dispatch, getState) => {
+    const deletions = selectUndoableDeletions(getState());
+    const isUndoable = deletions.some((deletion) => deletion.item.id === item.id);
+    if (isUndoable) dispatch(deletionEnded(item.id));
+    else dispatch(createItem(item));
+  };
 
 export const respondToMeeting =
   (
@@ -76,7 +89,7 @@ export const respondToMeeting =
         operation: "respond",
         item: { ...meeting, ...answer },
         changedFields: Object.keys(answer),
-        savedAt: getNow()
+        savedAt: getCurrentInstant()
       })
     );
   };

@@ -7,8 +7,8 @@ import { selectCalendarEntries } from "../outbox/selectors";
 import { MAX_CACHED_MONTHS, getCachedItems } from "./cache";
 import { createMonthQuery } from "./queries";
 import { selectFailedEntries, selectUnsentWrites } from "./selectors";
-import { deletionEnded, deletionStarted } from "./slice";
-import { createDeletion, createItem, setTodoDone, updateItem } from "./thunks";
+import { deletionStarted } from "./slice";
+import { createDeletion, createItem, setTodoDone, undoDeletion, updateItem } from "./thunks";
 import { UNDO_TIMEOUT_MS } from "./write-listeners";
 
 setUpCalendarClock();
@@ -97,7 +97,7 @@ describe("a deletion", () => {
   });
 
   test("is never sent after an undo", async () => {
-    context.store.dispatch(deletionEnded(todo.id));
+    context.store.dispatch(undoDeletion(todo));
     await jest.advanceTimersByTimeAsync(2 * UNDO_TIMEOUT_MS);
     expect(getDeleteCount()).toBe(0);
   });
@@ -106,6 +106,18 @@ describe("a deletion", () => {
     context.services.appState.setStatus("background");
     await flushWrites();
     expect(getDeleteCount()).toBe(1);
+  });
+
+  test("that was sent from the background is undone by creating the item again", async () => {
+    context.http.on("POST /todos", () => todo);
+    context.services.appState.setStatus("background");
+    await flushWrites();
+    context.services.appState.setStatus("active");
+
+    context.store.dispatch(undoDeletion(todo));
+    await flushWrites();
+
+    expect(getBodies(context, "POST /todos")).toMatchObject([{ id: todo.id, title: todo.title }]);
   });
 
   test("is sent after a restart within the undo timeout", async () => {

@@ -8,7 +8,7 @@ import {
 
 const NUMBER = "+12025550143";
 const daniel = createContactAccount("Daniel");
-const stranger = createContactAccount("Stranger");
+const otherAccount = createContactAccount("Stranger");
 const addressBook = [createDeviceContact("Dan", "(202) 555-0143")];
 
 describe("listing", () => {
@@ -48,9 +48,9 @@ describe("listing", () => {
 
 describe("accounts", () => {
   it("does not use a number's new holder until the user accepts it", () => {
-    const matches = { [NUMBER]: { trusted: daniel, current: stranger } };
+    const matches = { [NUMBER]: { trusted: daniel, current: otherAccount } };
     expect(createContacts(addressBook, { matches })).toMatchObject([
-      { account: null, changedMatch: { previous: daniel, current: stranger } }
+      { account: null, changedMatch: { previous: daniel, current: otherAccount } }
     ]);
   });
 
@@ -62,13 +62,13 @@ describe("accounts", () => {
   });
 
   it("ignores a match that the user rejected", () => {
-    const matches = { [NUMBER]: createMatch(stranger) };
-    const records = [createRecord("Dan", { rejectedUserId: stranger.userId })];
+    const matches = { [NUMBER]: createMatch(otherAccount) };
+    const records = [createRecord("Dan", { rejectedUserId: otherAccount.userId })];
     expect(createContacts(addressBook, { matches, records })).toMatchObject([{ account: null }]);
   });
 
   it("prefers an account linked by email to a number match", () => {
-    const matches = { [NUMBER]: createMatch(stranger) };
+    const matches = { [NUMBER]: createMatch(otherAccount) };
     const records = [createRecord("Dan", { linkedAccount: daniel })];
     expect(createContacts(addressBook, { matches, records })).toMatchObject([{ account: daniel }]);
   });

@@ -6,7 +6,7 @@ const EXPORT_VERSION = 1;
 
 export const MAX_EXPORT_FILE_BYTES = 2_000_000;
 
-export type ExportFileProblem = "invalid" | "newer_version";
+export type ExportFileError = "invalid" | "too_large" | "newer_version";
 
 const textSchema = yup.string().defined();
 const userIdSchema = yup.string().uuid();
@@ -67,7 +67,7 @@ const parseJson = (text: string): unknown => {
   }
 };
 
-export const parseExportFile = (text: string): Organizer | ExportFileProblem => {
+export const parseExportFile = (text: string): Organizer | ExportFileError => {
   const file = parseJson(text);
   if (!headerSchema.isValidSync(file, { strict: true })) return "invalid";
   if (file.version > EXPORT_VERSION) return "newer_version";

@@ -19,15 +19,15 @@ const matchPollDue = createAction("contactMatches/pollDue");
 const planNextRequest = (state: RootState, startedAt: number): string[] => {
   const { numbersByText, checkedAtByNumber, quota } = state.contactMatches;
   const ownNumber = selectOwnNumber(state);
-  const now = Date.now();
+  const nowMs = Date.now();
   return planMatchRequest({
     numbers: [...new Set(Object.values(numbersByText))].filter(
       (number): number is string => number !== null && number !== ownNumber
     ),
     checkedAtByNumber,
     quota,
-    now,
-    recheckBefore: state.addressBook.isRefreshing ? startedAt - 1 : now - RECHECK_INTERVAL_MS
+    nowMs,
+    recheckBeforeMs: state.addressBook.isRefreshing ? startedAt - 1 : nowMs - RECHECK_INTERVAL_MS
   });
 };
 

@@ -1,7 +1,7 @@
 import { planMatchRequest } from "./match-schedule";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const NOW = 100 * DAY_MS;
+const NOW_MS = 100 * DAY_MS;
 
 const createNumbers = (count: number) => Array.from({ length: count }, (_, index) => `+${index}`);
 
@@ -10,8 +10,8 @@ const planRequest = (input: Partial<Parameters<typeof planMatchRequest>[0]>) =>
     numbers: [],
     checkedAtByNumber: {},
     quota: null,
-    now: NOW,
-    recheckBefore: NOW - 1,
+    nowMs: NOW_MS,
+    recheckBeforeMs: NOW_MS - 1,
     ...input
   });
 
@@ -25,7 +25,7 @@ it("sends new numbers before rechecks", () => {
 
 it("rechecks the oldest numbers first", () => {
   const checkedAtByNumber = { "+0": 30, "+1": 10, "+2": 20 };
-  const quota = { remainingCount: 10_002, updatedAt: NOW };
+  const quota = { remainingCount: 10_002, updatedAt: NOW_MS };
   expect(planRequest({ numbers: createNumbers(3), checkedAtByNumber, quota })).toEqual([
     "+1",
     "+2"
@@ -33,20 +33,20 @@ it("rechecks the oldest numbers first", () => {
 });
 
 it("does not recheck a number that was checked recently", () => {
-  expect(planRequest({ numbers: ["+1"], checkedAtByNumber: { "+1": NOW } })).toEqual([]);
+  expect(planRequest({ numbers: ["+1"], checkedAtByNumber: { "+1": NOW_MS } })).toEqual([]);
 });
 
 it("rechecks a number whose check time is in the future", () => {
-  const checkedAtByNumber = { "+1": NOW + DAY_MS };
+  const checkedAtByNumber = { "+1": NOW_MS + DAY_MS };
   expect(planRequest({ numbers: ["+1"], checkedAtByNumber })).toEqual(["+1"]);
 });
 
 it("does not spend the reserve on rechecks", () => {
-  const quota = { remainingCount: 9_000, updatedAt: NOW };
+  const quota = { remainingCount: 9_000, updatedAt: NOW_MS };
   expect(planRequest({ numbers: ["+1"], checkedAtByNumber: { "+1": 1 }, quota })).toEqual([]);
 });
 
 it("sends as many new numbers as the quota has refilled", () => {
-  const quota = { remainingCount: 0, updatedAt: NOW - DAY_MS / 2 };
+  const quota = { remainingCount: 0, updatedAt: NOW_MS - DAY_MS / 2 };
   expect(planRequest({ numbers: createNumbers(1_000), quota })).toHaveLength(750);
 });

@@ -1,4 +1,4 @@
-export const MAX_HASHES_PER_REQUEST = 1_000;
+const MAX_HASHES_PER_REQUEST = 1_000;
 export const RECHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 // The server's token bucket, in server/kithline/contacts/quota.py.
@@ -15,21 +15,21 @@ type ScheduleInput = {
   numbers: string[];
   checkedAtByNumber: Record<string, number>;
   quota: MatchQuota | null;
-  now: number;
+  nowMs: number;
   /** A number is rechecked only if its last check is not later than this time. */
-  recheckBefore: number;
+  recheckBeforeMs: number;
 };
 
-const estimateTokenCount = (quota: MatchQuota | null, now: number): number => {
+const estimateTokenCount = (quota: MatchQuota | null, nowMs: number): number => {
   if (!quota) return QUOTA_CAPACITY;
-  const refillCount = Math.max(0, now - quota.updatedAt) * QUOTA_REFILL_PER_MS;
+  const refillCount = Math.max(0, nowMs - quota.updatedAt) * QUOTA_REFILL_PER_MS;
   return Math.min(QUOTA_CAPACITY, Math.floor(quota.remainingCount + refillCount));
 };
 
 /** Returns the numbers for the next request: new numbers first, then the oldest checks. */
 export const planMatchRequest = (input: ScheduleInput): string[] => {
-  const { numbers, checkedAtByNumber, quota, now, recheckBefore } = input;
-  const tokenCount = estimateTokenCount(quota, now);
+  const { numbers, checkedAtByNumber, quota, nowMs, recheckBeforeMs } = input;
+  const tokenCount = estimateTokenCount(quota, nowMs);
 
   const newNumbers = numbers.filter((number) => checkedAtByNumber[number] === undefined);
   if (newNumbers.length > 0) {
@@ -40,10 +40,10 @@ export const planMatchRequest = (input: ScheduleInput): string[] => {
   const getCheckedAt = (number: string) => {
     const checkedAt = checkedAtByNumber[number] ?? 0;
     // A time in the future means that the phone's clock was set back.
-    return checkedAt > now ? 0 : checkedAt;
+    return checkedAt > nowMs ? 0 : checkedAt;
   };
   return numbers
-    .filter((number) => getCheckedAt(number) <= recheckBefore)
+    .filter((number) => getCheckedAt(number) <= recheckBeforeMs)
     .sort((a, b) => getCheckedAt(a) - getCheckedAt(b))
     .slice(0, Math.max(0, recheckCount));
 };

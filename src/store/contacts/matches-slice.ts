@@ -68,8 +68,8 @@ export const matchesSlice = createSlice({
       state.checkedAtByNumber = checkedAtByNumber;
       state.quota = payload.quota;
     },
-    matchQuotaExhausted: (state, { payload: now }: PayloadAction<number>) => {
-      state.quota = { remainingCount: 0, updatedAt: now };
+    matchQuotaExhausted: (state, { payload: nowMs }: PayloadAction<number>) => {
+      state.quota = { remainingCount: 0, updatedAt: nowMs };
     },
     changedMatchAccepted: (state, { payload: number }: PayloadAction<string>) => {
       const match = state.matches[number];

@@ -10,17 +10,21 @@ export const normalizeNumbers = async (
   regions: string[],
   previous: NormalizedNumbers
 ): Promise<NormalizedNumbers> => {
-  const known = new Map(
+  const cachedNumbers = new Map(
     shallowEqual(regions, previous.regions) ? Object.entries(previous.numbersByText) : []
   );
   const texts = [...new Set(entries.flatMap(({ phones }) => phones.map(({ text }) => text)))];
-  if (known.size > 0 && texts.length === known.size && texts.every((text) => known.has(text))) {
+  if (
+    cachedNumbers.size > 0 &&
+    texts.length === cachedNumbers.size &&
+    texts.every((text) => cachedNumbers.has(text))
+  ) {
     return previous;
   }
 
   const pairs = await mapInTimeSlices(texts, (text) => [
     text,
-    known.has(text) ? known.get(text) : normalizePhoneNumber(text, regions)
+    cachedNumbers.has(text) ? cachedNumbers.get(text) : normalizePhoneNumber(text, regions)
   ]);
   return { regions, numbersByText: Object.fromEntries(pairs) };
 };

@@ -41,7 +41,7 @@ export const selectContactGroups = createSelector(
 export const selectContactGroup = (state: RootState, groupId: string): ContactGroup | undefined =>
   state.contactOrganizer.groups.find((group) => group.id === groupId);
 
-export const selectDeviceContacts = createSelector(
+const selectDeviceContacts = createSelector(
   (state: RootState) => state.addressBook.entries,
   (state: RootState) => state.contactMatches.numbersByText,
   createDeviceContacts

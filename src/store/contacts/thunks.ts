@@ -5,7 +5,7 @@ import {
   MAX_EXPORT_FILE_BYTES,
   parseExportFile,
   serializeExportFile,
-  type ExportFileProblem
+  type ExportFileError
 } from "./export-file";
 import {
   groupAdded,
@@ -88,13 +88,13 @@ export const exportOrganizer =
   (_dispatch, getState, { textFiles }) =>
     textFiles.shareJson(EXPORT_FILE_NAME, serializeExportFile(getState().contactOrganizer));
 
-/** Resolves to the imported data, to the file's problem, or to null when the user cancels. */
+/** Resolves to the imported data, to the file's error, or to null when the user cancels. */
 export const importOrganizer =
-  (): AppThunk<Promise<Organizer | ExportFileProblem | null>> =>
+  (): AppThunk<Promise<Organizer | ExportFileError | null>> =>
   async (dispatch, _getState, { textFiles }) => {
     const file = await textFiles.pickFile();
     if (!file) return null;
-    if (file.byteCount > MAX_EXPORT_FILE_BYTES) return "invalid";
+    if (file.byteCount > MAX_EXPORT_FILE_BYTES) return "too_large";
     const result = parseExportFile(await file.readText());
     if (typeof result !== "string") dispatch(organizerImported(result));
     return result;

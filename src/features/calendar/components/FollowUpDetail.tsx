@@ -21,7 +21,7 @@ import { selectConversationAvatar } from "store/conversations/selectors";
 import { useAppSelector } from "store/hooks";
 import { useFollowUpMenu } from "../hooks/use-follow-up-menu";
 import { useLinkedChat } from "../hooks/use-linked-chat";
-import { useMessageTheRest } from "../hooks/use-message-the-rest";
+import { useBulkResendAction } from "../hooks/use-bulk-resend-action";
 import { formatFollowUpStatus, getFollowUpStatus } from "../utils/labels";
 import { AlertsOffNotice } from "./AlertsOffNotice";
 import { DeleteRow } from "./DeleteRow";
@@ -52,7 +52,7 @@ const ThreadRow = ({ thread }: { thread: FollowUp["threads"][number] }) => {
 export const FollowUpDetail = ({ followUp }: { followUp: FollowUp }) => {
   const { formatDayAndTime } = useDateFormat();
   const followUpMenu = useFollowUpMenu();
-  const messageTheRest = useMessageTheRest(followUp);
+  const resendAction = useBulkResendAction(followUp);
   const nowMs = useNow().toMillis();
   const status = getFollowUpStatus(followUp, nowMs);
   const isReplied = status === "replied";
@@ -79,7 +79,7 @@ export const FollowUpDetail = ({ followUp }: { followUp: FollowUp }) => {
             <Text>{followUp.title}</Text>
           </Card>
           {status === "waiting" && <AlertsOffNotice />}
-          {messageTheRest && <Button icon={Send} {...messageTheRest} />}
+          {resendAction && <Button icon={Send} {...resendAction} />}
         </View>
         {followUp.threads.length > 0 && <SectionHeader title="Sent to" />}
         {followUp.threads.map((thread) => (

@@ -38,7 +38,7 @@ export const ItemLoader = <Kind extends CalendarItemKind>(props: Props<Kind>) =>
       {status === "error" && (
         <ErrorState title={`Couldn’t load this ${kindName}`} onRetry={refetch} />
       )}
-      {status === "gone" && (
+      {status === "not_found" && (
         <EmptyState
           icon={CalendarX}
           title={kind === "meeting" ? "This meeting is off" : `This ${kindName} was deleted`}

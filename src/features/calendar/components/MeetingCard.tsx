@@ -1,6 +1,7 @@
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { StyleSheet } from "react-native";
 import { spacing } from "core/theme";
+import { useMessageActions } from "features/thread/hooks/use-message-actions";
 import type { Message } from "shared/api/models";
 import { Card } from "shared/components/Card";
 import { useCalendarItem } from "../hooks/use-calendar-item";
@@ -10,24 +11,27 @@ import { InvitationCard } from "./meeting/InvitationCard";
 const STATUS_LABELS = {
   loading: "Loading…",
   error: "Couldn’t load. Tap to try again.",
-  gone: "Cancelled"
+  not_found: "Cancelled"
 };
 
-const LoadedCard = ({ meetingId, title }: { meetingId: string; title: string }) => {
+type Props = { message: Message };
+
+const CardContent = ({ message, meetingId }: Props & { meetingId: string }) => {
+  const { openMenu } = useMessageActions();
   const { item: meeting, status, refetch } = useCalendarItem("meeting", meetingId);
   if (meeting?.shared) {
     return (
       <Card style={styles.invitation}>
-        <InvitationCard meeting={meeting} />
+        <InvitationCard meeting={meeting} onLongPress={() => openMenu(message)} />
       </Card>
     );
   }
   return (
     <Card onPress={status === "error" ? refetch : undefined}>
       <CardHeading
-        title={title}
+        title={message.body}
         subtitle={STATUS_LABELS[status]}
-        icon={status === "gone" ? CalendarX : undefined}
+        icon={status === "not_found" ? CalendarX : undefined}
         isMuted
       />
     </Card>
@@ -35,7 +39,7 @@ const LoadedCard = ({ meetingId, title }: { meetingId: string; title: string }) 
 };
 
 /** The body of a message of kind "meeting", whose text is the title at the time of the invitation. */
-export const MeetingCard = ({ message }: { message: Pick<Message, "meeting_id" | "body"> }) =>
-  message.meeting_id && <LoadedCard meetingId={message.meeting_id} title={message.body} />;
+export const MeetingCard = ({ message }: Props) =>
+  message.meeting_id && <CardContent message={message} meetingId={message.meeting_id} />;
 
 const styles = StyleSheet.create({ invitation: { paddingBottom: spacing.md } });

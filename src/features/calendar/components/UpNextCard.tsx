@@ -15,8 +15,8 @@ import { useLinkedChat } from "../hooks/use-linked-chat";
 import { formatStart } from "../utils/labels";
 import { findNextMeeting } from "../utils/meetings";
 
-const HORIZON = { hours: 24 };
-const CALL_HORIZON = { hours: 1 };
+const LOOKAHEAD_WINDOW = { hours: 24 };
+const CALL_WINDOW = { hours: 1 };
 const MIN_WIDTH_FOR_TILE = 360;
 
 export const UpNextCard = () => {
@@ -26,12 +26,13 @@ export const UpNextCard = () => {
   const now = useNow();
   const { width, fontScale } = useWindowDimensions();
   const items = usePendingItems().filter(
-    (item) => item.kind === "meeting" && Date.parse(item.starts_at) <= now.plus(HORIZON).toMillis()
+    (item) =>
+      item.kind === "meeting" && Date.parse(item.starts_at) <= now.plus(LOOKAHEAD_WINDOW).toMillis()
   );
   const meeting = findNextMeeting(items, now.toMillis());
   const chat = useLinkedChat(meeting?.conversation_id);
   if (!meeting) return null;
-  const isSoon = Date.parse(meeting.starts_at) <= now.plus(CALL_HORIZON).toMillis();
+  const isWithinCallWindow = Date.parse(meeting.starts_at) <= now.plus(CALL_WINDOW).toMillis();
 
   return (
     <Card style={styles.card}>
@@ -53,7 +54,7 @@ export const UpNextCard = () => {
           </Text>
         </View>
       </Touchable>
-      {isSoon && chat?.isReachable && (
+      {isWithinCallWindow && chat?.isReachable && (
         <Button size="small" icon={Video} label="Start call" onPress={chat.startCall} />
       )}
     </Card>

@@ -8,7 +8,7 @@ import { useAppSelector } from "store/hooks";
 import { selectAccountId } from "store/session/selectors";
 
 export type Attendee = AttendeePublic & { name: string; isViewer: boolean };
-export type AttendeeGroup = {
+type AttendeeGroup = {
   label: string;
   response: ResponseStatus | null;
   attendees: Attendee[];

@@ -8,10 +8,10 @@ import { createItemQuery } from "store/calendar/queries";
 import { selectUnsentWrites } from "store/calendar/selectors";
 import { useAppSelector } from "store/hooks";
 
-export type ItemResult<Item> = {
+type ItemResult<Item> = {
   item: Item | undefined;
   /** Says why `item` is undefined. */
-  status: "loading" | "error" | "gone";
+  status: "loading" | "error" | "not_found";
   refetch: () => unknown;
 };
 
@@ -32,5 +32,5 @@ export const useCalendarItem = <Kind extends CalendarItemKind>(
     [data, writes, kind, id]
   );
   const missingStatus = isError ? "error" : "loading";
-  return { item, status: data === undefined ? missingStatus : "gone", refetch };
+  return { item, status: data === undefined ? missingStatus : "not_found", refetch };
 };

@@ -1,8 +1,8 @@
 import { useDrawer } from "core/drawer";
 import { showToast } from "shared/utils/toast";
 import type { CalendarItem } from "store/calendar/items";
-import { deletionEnded, deletionStarted } from "store/calendar/slice";
-import { createDeletion, queueWrite } from "store/calendar/thunks";
+import { deletionStarted } from "store/calendar/slice";
+import { createDeletion, queueWrite, undoDeletion } from "store/calendar/thunks";
 import { useAppDispatch } from "store/hooks";
 import { KIND_NAMES } from "../utils/labels";
 
@@ -20,7 +20,7 @@ export const useDeleteItem = (): ((item: CalendarItem) => Promise<boolean>) => {
     if (!isSharedMeeting(item)) {
       dispatch(deletionStarted(createDeletion(item)));
       showToast(`${KIND_NAMES[item.kind]} deleted`, {
-        action: { label: "Undo", onPress: () => dispatch(deletionEnded(item.id)) }
+        action: { label: "Undo", onPress: () => dispatch(undoDeletion(item)) }
       });
       return true;
     }

@@ -2,7 +2,7 @@ import { isolateBidirectionalText } from "shared/utils/text";
 import type { Reminder, Todo } from "store/calendar/items";
 import { useLinkedChat } from "./use-linked-chat";
 
-export type ItemSource = { label: string; open: () => void };
+type ItemSource = { label: string; open: () => void };
 
 /** Returns the message that the item was made from, while the user is in its chat. */
 export const useItemSource = (item: Reminder | Todo): ItemSource | null => {

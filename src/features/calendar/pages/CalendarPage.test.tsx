@@ -16,21 +16,21 @@ const group = createConversation({
   unread_count: 3
 });
 
-const passMidnight = async () => {
+const advancePastMidnight = async () => {
   jest.setSystemTime(new Date("2027-03-23T23:59:30"));
   await advanceTime(120_000);
 };
 
 test("Today advances past midnight", async () => {
   await renderWithCalendar(<CalendarPage />);
-  await passMidnight();
+  await advancePastMidnight();
   expect(screen.getByRole("heading", { name: "Today · Wednesday 24" })).toBeOnTheScreen();
 });
 
 test("a day that the user chose stays selected past midnight", async () => {
   await renderWithCalendar(<CalendarPage />);
   await pressButton("Monday, March 29");
-  await passMidnight();
+  await advancePastMidnight();
   expect(screen.getByRole("heading", { name: "Monday, March 29" })).toBeOnTheScreen();
 });
 

@@ -17,7 +17,7 @@ const DAYS = [
   "2027-11-07"
 ];
 
-const getBusyDays = (item: CalendarItem, day: Day): Day[] => [
+const getIndexedDays = (item: CalendarItem, day: Day): Day[] => [
   ...groupItemsByDay([item], getMonthOf(day)).keys()
 ];
 
@@ -31,7 +31,7 @@ describe.each(TIME_ZONES)("in %s", (zone) => {
   setUpTimeZone(zone);
 
   test("a to-do stays on its due date", () => {
-    expect(getBusyDays(createTodo({ due_date: "2027-03-23" }), TODAY)).toEqual(["2027-03-23"]);
+    expect(getIndexedDays(createTodo({ due_date: "2027-03-23" }), TODAY)).toEqual(["2027-03-23"]);
   });
 
   test.each(DAYS)("a meeting from 22:00 on %s to midnight has one dot", (day) => {
@@ -39,7 +39,7 @@ describe.each(TIME_ZONES)("in %s", (zone) => {
       starts_at: parseLocalTime(`${day}T22:00`),
       ends_at: parseLocalTime(`${addDays(day, 1)}T00:00`)
     });
-    expect(getBusyDays(meeting, day)).toEqual([day]);
+    expect(getIndexedDays(meeting, day)).toEqual([day]);
   });
 
   test.each(DAYS)("a meeting from 23:00 until past midnight on %s has two dots", (day) => {
@@ -48,12 +48,12 @@ describe.each(TIME_ZONES)("in %s", (zone) => {
       starts_at: parseLocalTime(`${previousDay}T23:00`),
       ends_at: parseLocalTime(`${day}T01:30`)
     });
-    expect(getBusyDays(meeting, day)).toEqual([previousDay, day]);
+    expect(getIndexedDays(meeting, day)).toEqual([previousDay, day]);
   });
 
   test.each(DAYS)("a reminder at 23:59 on %s is on that day", (day) => {
     const reminder = createReminder({ remind_at: parseLocalTime(`${day}T23:59`) });
-    expect(getBusyDays(reminder, day)).toEqual([day]);
+    expect(getIndexedDays(reminder, day)).toEqual([day]);
   });
 
   test("an overdue to-do that was ticked today stays on today", () => {
@@ -77,11 +77,11 @@ describe("groupItemsByDay", () => {
       starts_at: "2000-01-01T00:00:00Z",
       ends_at: "2099-01-01T00:00:00Z"
     });
-    expect(getBusyDays(meeting, TODAY)).toHaveLength(6 + 31 + 6);
+    expect(getIndexedDays(meeting, TODAY)).toHaveLength(6 + 31 + 6);
   });
 
   test.each(["declined", null] as const)("omits an invitation with response %s", (response) => {
-    expect(getBusyDays(createMeeting({ response }), TODAY)).toEqual([]);
+    expect(getIndexedDays(createMeeting({ response }), TODAY)).toEqual([]);
   });
 });
 

@@ -2,7 +2,7 @@ import { DateTime } from "luxon";
 import { isInCalendar, type CalendarItem, type Todo } from "store/calendar/items";
 import { addDays, formatDay, getDayOf, parseDay, type Day, type Month } from "./days";
 
-export type TimedItem = Exclude<CalendarItem, Todo>;
+type TimedItem = Exclude<CalendarItem, Todo>;
 export type DotKind = "meeting" | "reminder" | "todo";
 export type ItemsByDay = Map<Day, CalendarItem[]>;
 
@@ -72,16 +72,14 @@ export const buildAgenda = (
 ): Agenda => {
   const startMs = parseDay(day).toMillis();
   const endMs = parseDay(addDays(day, 1)).toMillis();
-  const isCarriedToDay = ({ done_at }: Todo): boolean =>
+  const isListedOnDay = ({ done_at }: Todo): boolean =>
     done_at ? Date.parse(done_at) >= startMs && Date.parse(done_at) < endMs : day === today;
   const isOverdue = ({ due_date }: Todo): boolean =>
     day === today && due_date !== null && due_date < today;
   return {
-    overdueTodos: todos
-      .filter((todo) => isOverdue(todo) && isCarriedToDay(todo))
-      .sort(compareTodos),
+    overdueTodos: todos.filter((todo) => isOverdue(todo) && isListedOnDay(todo)).sort(compareTodos),
     dueTodos: dayItems.filter((item) => item.kind === "todo").sort(compareTodos),
     timedItems: dayItems.filter((item) => item.kind !== "todo").sort(compareTimedItems),
-    undatedTodos: todos.filter((todo) => !todo.due_date && isCarriedToDay(todo)).sort(compareTodos)
+    undatedTodos: todos.filter((todo) => !todo.due_date && isListedOnDay(todo)).sort(compareTodos)
   };
 };

@@ -7,7 +7,7 @@ const EVENING_HOUR = 18;
 /** A suggested time is at least this far ahead, which leaves room for the default alert. */
 const MIN_LEAD_MINUTES = 15;
 
-export type QuickTime = { key: "hour" | "evening" | "tomorrow"; label: string; time: DateTime };
+type QuickTime = { key: "hour" | "evening" | "tomorrow"; label: string; time: DateTime };
 
 /** Returns the times offered by "Remind me". */
 export const getQuickTimes = (now: DateTime): QuickTime[] => {

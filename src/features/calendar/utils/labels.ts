@@ -17,13 +17,15 @@ export const joinDetails = (...parts: (string | null | undefined | false)[]): st
 
 /** "Today · Tuesday 12" or "Thursday, January 14". */
 export const formatAgendaHeading = (day: Day, today: Day): string => {
-  const nearbyName = {
+  const relativeName = {
     [addDays(today, -1)]: "Yesterday",
     [today]: "Today",
     [addDays(today, 1)]: "Tomorrow"
   }[day];
   const date = parseDate(day);
-  return nearbyName ? `${nearbyName} · ${date.toFormat("cccc d")}` : date.toFormat("cccc, MMMM d");
+  return relativeName
+    ? `${relativeName} · ${date.toFormat("cccc d")}`
+    : date.toFormat("cccc, MMMM d");
 };
 
 /** "Open since yesterday", "Open since Friday" or "Open since Jan 4". */
@@ -61,7 +63,7 @@ export const formatOverlaps = (overlaps: Meeting[], format: DateFormat): string 
   return `Overlaps with “${first.title}”${suffix}`;
 };
 
-export type FollowUpStatus = "waiting" | "replied" | "unanswered";
+type FollowUpStatus = "waiting" | "replied" | "unanswered";
 
 export const getFollowUpStatus = ({ threads, due_at }: FollowUp, nowMs: number): FollowUpStatus => {
   if (threads.length > 0 && threads.every(({ replied }) => replied)) return "replied";

@@ -53,20 +53,26 @@ describe("findNextMeeting", () => {
 describe("shiftEnd", () => {
   setUpTimeZone("Europe/Berlin");
 
-  const shift = (start: string, end: string, newStart: string) =>
+  const formatShiftedEnd = (start: string, end: string, newStart: string) =>
     shiftEnd(DateTime.fromISO(start), DateTime.fromISO(end), DateTime.fromISO(newStart)).toFormat(
       "dd HH:mm"
     );
 
   test("keeps the duration", () => {
-    expect(shift("2027-03-23T10:00", "2027-03-23T10:45", "2027-03-24T23:30")).toBe("25 00:15");
+    expect(formatShiftedEnd("2027-03-23T10:00", "2027-03-23T10:45", "2027-03-24T23:30")).toBe(
+      "25 00:15"
+    );
   });
 
   test("keeps the elapsed duration across a DST change", () => {
-    expect(shift("2027-03-23T01:30", "2027-03-23T02:30", "2027-03-28T01:30")).toBe("28 03:30");
+    expect(formatShiftedEnd("2027-03-23T01:30", "2027-03-23T02:30", "2027-03-28T01:30")).toBe(
+      "28 03:30"
+    );
   });
 
   test("keeps an end that precedes the start, so that moving the start can fix the range", () => {
-    expect(shift("2027-03-23T10:00", "2027-03-23T09:00", "2027-03-23T08:00")).toBe("23 09:00");
+    expect(formatShiftedEnd("2027-03-23T10:00", "2027-03-23T09:00", "2027-03-23T08:00")).toBe(
+      "23 09:00"
+    );
   });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Phone from "lucide-react-native/icons/phone";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "core/theme";
+import { MIN_TOUCH_SIZE, spacing } from "core/theme";
 import { useStartCall } from "features/calls/hooks/use-start-call";
 import { Avatar } from "shared/components/Avatar";
 import { Button } from "shared/components/Button";
@@ -69,7 +69,12 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     paddingBottom: spacing.md
   },
-  person: { flexDirection: "row", alignItems: "center", gap: spacing.lg, minHeight: 44 },
+  person: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    minHeight: MIN_TOUCH_SIZE
+  },
   buttons: { flexDirection: "row", gap: spacing.md },
   fill: { flex: 1 }
 });

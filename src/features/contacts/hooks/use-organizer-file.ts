@@ -1,11 +1,12 @@
 import { formatCount } from "shared/utils/text";
 import { showToast } from "shared/utils/toast";
-import type { ExportFileProblem } from "store/contacts/export-file";
+import type { ExportFileError } from "store/contacts/export-file";
 import { exportOrganizer, importOrganizer } from "store/contacts/thunks";
 import { useAppDispatch } from "store/hooks";
 
-const PROBLEM_MESSAGES: Record<ExportFileProblem, string> = {
+const ERROR_MESSAGES: Record<ExportFileError, string> = {
   invalid: "That isn’t a Kithline contacts file. Nothing was changed.",
+  too_large: "That file is over 2 MB, which is too large to import. Nothing was changed.",
   newer_version: "That file is from a newer version of Kithline. Update the app to import it."
 };
 
@@ -26,7 +27,7 @@ export const useOrganizerFile = (): Record<"exportFile" | "importFile", () => Pr
     try {
       const result = await dispatch(importOrganizer());
       if (typeof result === "string") {
-        showError(PROBLEM_MESSAGES[result]);
+        showError(ERROR_MESSAGES[result]);
       } else if (result) {
         const groups = formatCount(result.groups.length, "group");
         const contacts = formatCount(result.records.length, "contact");

@@ -15,7 +15,7 @@ import { useRequestForm } from "shared/hooks/use-request-form";
 import { BulkRecipientList } from "../components/BulkRecipientList";
 import { useBulkAudience } from "../hooks/use-bulk-audience";
 import { useSendBulkBatch } from "../hooks/use-send-bulk-batch";
-import { getRecipientCountProblem, getSendErrorMessage } from "../utils/bulk-errors";
+import { getRecipientCountError, getSendErrorMessage } from "../utils/bulk-errors";
 import { bulkMessageSchema, MAX_BULK_BODY_LENGTH } from "../utils/schemas";
 
 export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer">) => {
@@ -34,7 +34,7 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
   };
 
   const { formik, formError, submit } = useRequestForm({
-    initialValues: { body: route.params.body ?? "" },
+    initialValues: { body: "" },
     validationSchema: bulkMessageSchema,
     describeError: (error) => ({ message: getSendErrorMessage(error, formatTime) }),
     onSubmit: async ({ body }) => {
@@ -46,14 +46,14 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
   const allowLeaving: () => void = useDiscardGuard(formik.dirty);
 
   const recipientCount = audience.recipients.length;
-  const countProblem = getRecipientCountProblem(recipientCount);
+  const countError = getRecipientCountError(recipientCount);
   const footer = (
     <>
       <Notice tone="error" message={formError} />
       <Button
         label={`Send to ${recipientCount}`}
         icon={Send}
-        disabled={countProblem !== null}
+        disabled={countError !== null}
         isBusy={formik.isSubmitting}
         onPress={submit}
       />
@@ -68,7 +68,7 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
         contentStyle={styles.content}
       >
         <View style={styles.form}>
-          <Notice tone="warning" message={countProblem} />
+          <Notice tone="warning" message={countError} />
           {recipientCount > 0 && (
             <FormTextField
               name="body"
@@ -76,7 +76,7 @@ export const BulkComposerPage = ({ navigation, route }: PageProps<"BulkComposer"
               placeholder="Write once, send to everyone"
               hint="Each person gets it as their own chat and can’t see the others."
               multiline
-              autoFocus={countProblem === null}
+              autoFocus={countError === null}
               characterLimit={MAX_BULK_BODY_LENGTH}
             />
           )}

@@ -2,7 +2,7 @@ import { DateTime } from "luxon";
 import { getErrorMessage, toApiError } from "shared/api";
 import { MAX_BULK_RECIPIENTS } from "./bulk-audience";
 
-export const getRecipientCountProblem = (recipientCount: number): string | null => {
+export const getRecipientCountError = (recipientCount: number): string | null => {
   if (recipientCount === 0) return "No one you chose can get a message on Kithline yet.";
   const excessCount = recipientCount - MAX_BULK_RECIPIENTS;
   return excessCount > 0

@@ -1,5 +1,6 @@
 import { DateTime, type DurationLike } from "luxon";
 import type { KeepInTouch, KeepInTouchInterval } from "store/contacts/types";
+import { getShortName } from "./short-name";
 
 const DURATIONS: Record<KeepInTouchInterval, DurationLike> = {
   week: { weeks: 1 },
@@ -25,12 +26,6 @@ const formatElapsedTime = (since: DateTime, today: DateTime): string => {
   if (countUnits("years") >= 2) return `${countUnits("years")} years`;
   if (countUnits("months") >= 2) return `${countUnits("months")} months`;
   return countUnits("weeks") >= 2 ? `${countUnits("weeks")} weeks` : "a week";
-};
-
-/** Returns "Sofia" for "Sofia Marino", but keeps "Dr. Walsh" whole. */
-export const getShortName = (name: string): string => {
-  const [firstWord = name] = name.split(" ");
-  return /^\p{L}{3,}$/u.test(firstWord) ? firstWord : name;
 };
 
 export const formatOverdueText = (

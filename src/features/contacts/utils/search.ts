@@ -18,7 +18,7 @@ const createPattern = (query: string): string => {
   return words.length > 1 || words[0] === digits ? `'${digits}` : `'${digits} | ${wordPattern}`;
 };
 
-export type ContactSearch = {
+type ContactSearch = {
   /** Optional. Takes the cost of indexing away from the first keystroke. */
   prepareIndex: () => void;
   /** Keeps the contacts' order. */

@@ -33,7 +33,7 @@ export const DayCell = ({ date, state, marking = {}, onPress }: Props) => {
     isSelected && "selected"
   ];
   const monthColor = state === "disabled" ? "placeholder" : "text";
-  const restingColor = isToday ? "accent" : monthColor;
+  const unselectedColor = isToday ? "accent" : monthColor;
 
   return (
     <Touchable
@@ -44,7 +44,7 @@ export const DayCell = ({ date, state, marking = {}, onPress }: Props) => {
       <View style={[styles.tile, isToday && styles.today, isSelected && styles.selected]}>
         <Text
           weight={isSelected || isToday ? "semibold" : "medium"}
-          color={isSelected ? "onPrimary" : restingColor}
+          color={isSelected ? "onPrimary" : unselectedColor}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.number}
         >

@@ -5,7 +5,7 @@ import { useNow } from "shared/hooks/use-current-time";
 import { useDateFormat } from "shared/hooks/use-date-format";
 import type { FollowUp } from "store/calendar/items";
 import { useLinkedChat } from "../../hooks/use-linked-chat";
-import { useMessageTheRest } from "../../hooks/use-message-the-rest";
+import { useBulkResendAction } from "../../hooks/use-bulk-resend-action";
 import { formatFollowUpStatus, getFollowUpStatus, joinDetails } from "../../utils/labels";
 import { Caption } from "../Caption";
 import { RowBody } from "./RowBody";
@@ -19,7 +19,7 @@ export const FollowUpRow = ({ followUp }: { followUp: FollowUp }) => {
   const nowMs = useNow().toMillis();
   const thread = followUp.bulk_batch_id ? undefined : followUp.threads[0];
   const chat = useLinkedChat(thread?.conversation_id);
-  const messageTheRest = useMessageTheRest(followUp);
+  const resendAction = useBulkResendAction(followUp);
   const status = getFollowUpStatus(followUp, nowMs);
   const isReplied = status === "replied";
 
@@ -38,8 +38,8 @@ export const FollowUpRow = ({ followUp }: { followUp: FollowUp }) => {
             />
           </RowBody>
         </View>
-        {status === "unanswered" && messageTheRest && (
-          <Button size="small" variant="secondary" {...messageTheRest} style={styles.action} />
+        {status === "unanswered" && resendAction && (
+          <Button size="small" variant="secondary" {...resendAction} style={styles.action} />
         )}
       </View>
       {chat && thread && (

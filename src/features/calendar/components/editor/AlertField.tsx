@@ -15,13 +15,13 @@ type Props = { meeting: Meeting; onChange: (remindMinutes: Meeting["remind_minut
 
 export const AlertField = ({ meeting: { remind_minutes, starts_at }, onChange }: Props) => {
   const now = useNow();
-  const isTooLate =
+  const hasAlertTimePassed =
     remind_minutes !== null &&
     now.plus({ minutes: remind_minutes }).toMillis() >= Date.parse(starts_at);
   return (
     <Field
       label="Alert before"
-      hint={isTooLate ? "The time for this alert has passed." : undefined}
+      hint={hasAlertTimePassed ? "The time for this alert has passed." : undefined}
     >
       <SegmentedControl
         label="Alert before"

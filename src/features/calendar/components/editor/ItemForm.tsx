@@ -48,23 +48,23 @@ export const ItemForm = <Item extends Meeting | Reminder | Todo>(props: Props<It
       saveItem(item, isNew ? undefined : initialItem);
       showToast(`${kindName} saved`, { tone: "success" });
       onSaved?.(item);
-      leave();
+      closeEditor();
     }
   });
   const allowLeaving = useDiscardGuard(form.dirty);
 
-  const leave = () => {
+  const closeEditor = () => {
     allowLeaving();
     navigation.goBack();
   };
 
   const handleDelete = async () => {
-    if (await deleteItem(initialItem)) leave();
+    if (await deleteItem(initialItem)) closeEditor();
   };
 
   // A meeting is deleted from its detail page, which is where its editor returns to.
   const canDelete = !isNew && initialItem.kind !== "meeting";
-  const isRefused = form.submitCount > 0 && !form.isValid;
+  const hasValidationErrors = form.submitCount > 0 && !form.isValid;
 
   return (
     <FormikProvider value={form}>
@@ -88,14 +88,14 @@ export const ItemForm = <Item extends Meeting | Reminder | Todo>(props: Props<It
         footer={
           <>
             <FieldError
-              message={isRefused ? "Fix the marked fields to save." : undefined}
+              message={hasValidationErrors ? "Fix the marked fields to save." : undefined}
               align="center"
             />
             <Button label="Save" onPress={form.submitForm} isBusy={form.isSubmitting} />
           </>
         }
       >
-        <FailedWriteNotice itemId={initialItem.id} onDiscard={leave} />
+        <FailedWriteNotice itemId={initialItem.id} onDiscard={closeEditor} />
         <FormTextField
           name="title"
           label="Title"

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "core/theme";
+import { getShortName } from "features/contacts/utils/short-name";
 import { Button } from "shared/components/Button";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
@@ -14,7 +16,7 @@ import { useAppSelector } from "store/hooks";
 import { selectAccountId } from "store/session/selectors";
 import { useAttendees, type Attendee } from "../../hooks/use-attendees";
 import { useOverlapWarning } from "../../hooks/use-overlap-warning";
-import { formatMeetingTime, joinDetails } from "../../utils/labels";
+import { formatMeetingTime } from "../../utils/labels";
 import { Caption } from "../Caption";
 import { SyncCaption } from "../SyncCaption";
 import { CardHeading } from "./CardHeading";
@@ -25,35 +27,32 @@ const MAX_NAME_COUNT = 3;
 const formatNames = (attendees: Attendee[]): string => {
   const names = attendees
     .slice(0, MAX_NAME_COUNT)
-    .map(({ name, isViewer }) =>
-      isViewer ? "You" : isolateBidirectionalText(name.split(" ")[0] ?? name)
-    );
+    .map(({ name, isViewer }) => (isViewer ? "You" : isolateBidirectionalText(getShortName(name))));
   const otherCount = attendees.length - names.length;
   return names.join(", ") + (otherCount > 0 ? ` and ${otherCount} more` : "");
 };
 
-export const InvitationCard = ({ meeting }: { meeting: Meeting }) => {
+type Props = { meeting: Meeting; onLongPress: () => void };
+
+export const InvitationCard = ({ meeting, onLongPress }: Props) => {
   const navigation = useNavigation();
   const format = useDateFormat();
   const { groups = [] } = useAttendees(meeting);
   const overlapWarning = useOverlapWarning(meeting);
   const isOwner = useAppSelector(selectAccountId) === meeting.owner_id;
-  const isOver = Date.parse(meeting.ends_at) <= useNow().toMillis();
-  const goingCount = groups.find(({ response }) => response === "going")?.attendees.length;
+  const hasEnded = Date.parse(meeting.ends_at) <= useNow().toMillis();
   const openDetail = () => navigation.navigate("CalendarItem", { kind: "meeting", id: meeting.id });
 
   return (
     <>
-      <Touchable onPress={openDetail} style={styles.summary}>
+      <Touchable onPress={openDetail} onLongPress={onLongPress} style={styles.summary}>
         <CardHeading
           title={meeting.title}
-          subtitle={joinDetails(
-            formatMeetingTime(meeting, format),
-            isOver ? "Ended" : !!goingCount && `${goingCount}\u00a0going`
-          )}
-          isMuted={isOver}
+          subtitle={formatMeetingTime(meeting, format)}
+          isMuted={hasEnded}
         />
         <View>
+          {hasEnded && <Caption icon={CalendarCheck} text="Ended" />}
           {!!meeting.location && <Caption icon={MapPin} text={meeting.location} />}
           {groups.map(({ label, attendees }) => (
             <Text
@@ -69,14 +68,14 @@ export const InvitationCard = ({ meeting }: { meeting: Meeting }) => {
               {`: ${formatNames(attendees)}`}
             </Text>
           ))}
-          {!isOver && !!overlapWarning && meeting.response !== "declined" && (
+          {!hasEnded && !!overlapWarning && meeting.response !== "declined" && (
             <Caption icon={TriangleAlert} color="warning" text={overlapWarning} lineCount={2} />
           )}
           <SyncCaption itemId={meeting.id} />
         </View>
       </Touchable>
-      {!isOver && !isOwner && <ResponseButtons meeting={meeting} size="small" />}
-      {!isOver && isOwner && (
+      {!hasEnded && !isOwner && <ResponseButtons meeting={meeting} size="small" />}
+      {!hasEnded && isOwner && (
         <Button
           size="small"
           variant="secondary"

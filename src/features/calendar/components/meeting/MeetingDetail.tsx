@@ -21,7 +21,7 @@ import { AlertField } from "../editor/AlertField";
 import { FailedWriteNotice } from "../FailedWriteNotice";
 import { AttendeeList } from "./AttendeeList";
 import { ChatButtons } from "./ChatButtons";
-import { MeetingFacts } from "./MeetingFacts";
+import { MeetingSummary } from "./MeetingSummary";
 import { ResponseButtons } from "./ResponseButtons";
 
 export const MeetingDetail = ({ meeting }: { meeting: Meeting }) => {
@@ -31,7 +31,7 @@ export const MeetingDetail = ({ meeting }: { meeting: Meeting }) => {
   const chat = useLinkedChat(meeting.conversation_id);
   const overlapWarning = useOverlapWarning(meeting);
   const isOwner = useAppSelector(selectAccountId) === meeting.owner_id;
-  const isOver = Date.parse(meeting.ends_at) <= useNow().toMillis();
+  const hasEnded = Date.parse(meeting.ends_at) <= useNow().toMillis();
 
   const inviteChat = async () => {
     const isConfirmed = await confirm({
@@ -60,16 +60,16 @@ export const MeetingDetail = ({ meeting }: { meeting: Meeting }) => {
           <Text role="heading" variant="title" selectable>
             {meeting.title}
           </Text>
-          <MeetingFacts meeting={meeting} chat={chat} isOwner={isOwner} />
-          {!isOver && <Notice tone="warning" message={overlapWarning} />}
-          {!isOwner && !isOver && <ResponseButtons meeting={meeting} />}
-          {!isOwner && !isOver && meeting.response === "going" && (
+          <MeetingSummary meeting={meeting} chat={chat} isOwner={isOwner} />
+          {!hasEnded && <Notice tone="warning" message={overlapWarning} />}
+          {!isOwner && !hasEnded && <ResponseButtons meeting={meeting} />}
+          {!isOwner && !hasEnded && meeting.response === "going" && (
             <AlertField meeting={meeting} onChange={changeOwnAlert} />
           )}
           {chat && <ChatButtons chat={chat} />}
         </View>
         {meeting.shared && <AttendeeList meeting={meeting} />}
-        {isOwner && !isOver && !meeting.shared && chat?.isReachable && (
+        {isOwner && !hasEnded && !meeting.shared && chat?.isReachable && (
           <ListRow icon={UserPlus} title="Invite this chat" onPress={inviteChat} />
         )}
         {isOwner && <DeleteRow item={meeting} />}

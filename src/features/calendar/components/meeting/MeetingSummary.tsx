@@ -14,16 +14,10 @@ import { formatChatSummary, formatMeetingTime } from "../../utils/labels";
 
 const ALERT_LABELS = { 5: "5 minutes before", 15: "15 minutes before", 60: "1 hour before" };
 
-const Fact = ({
-  icon,
-  text,
-  note
-}: {
-  icon: IconComponent;
-  text: string;
-  note?: string | false;
-}) => (
-  <View style={styles.fact}>
+type RowProps = { icon: IconComponent; text: string; note?: string | false };
+
+const SummaryRow = ({ icon, text, note }: RowProps) => (
+  <View style={styles.row}>
     <View style={styles.icon}>
       <Icon icon={icon} color="textMuted" />
     </View>
@@ -40,33 +34,37 @@ const Fact = ({
 
 type Props = { meeting: Meeting; chat: LinkedChat | null; isOwner: boolean };
 
-export const MeetingFacts = ({ meeting, chat, isOwner }: Props) => {
+export const MeetingSummary = ({ meeting, chat, isOwner }: Props) => {
   const format = useDateFormat();
   const { location, notes, remind_minutes, shared } = meeting;
   return (
-    <View style={styles.facts}>
-      <Fact icon={Clock} text={formatMeetingTime(meeting, format)} />
-      {!!location && <Fact icon={MapPin} text={location} />}
+    <View style={styles.rows}>
+      <SummaryRow icon={Clock} text={formatMeetingTime(meeting, format)} />
+      {!!location && <SummaryRow icon={MapPin} text={location} />}
       {chat && (
-        <Fact
+        <SummaryRow
           icon={MessageSquare}
           text={formatChatSummary(chat)}
           note={!shared && "Only you can see this meeting"}
         />
       )}
       {isOwner && (
-        <Fact icon={Bell} text={remind_minutes ? ALERT_LABELS[remind_minutes] : "No alert"} />
+        <SummaryRow icon={Bell} text={remind_minutes ? ALERT_LABELS[remind_minutes] : "No alert"} />
       )}
       {!!notes && (
-        <Fact icon={NotebookPen} text={notes} note={shared && "Only you can see your notes"} />
+        <SummaryRow
+          icon={NotebookPen}
+          text={notes}
+          note={shared && "Only you can see your notes"}
+        />
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.lg },
-  fact: { flexDirection: "row", gap: spacing.lg },
+  rows: { gap: spacing.lg },
+  row: { flexDirection: "row", gap: spacing.lg },
   icon: { paddingTop: spacing.xxs },
   texts: { flex: 1 }
 });

@@ -3,8 +3,8 @@ import { selectConversationEntities } from "store/conversations/selectors";
 import type { FollowUp } from "store/calendar/items";
 import { useAppSelector } from "store/hooks";
 
-/** Returns the action that writes to a bulk message's silent recipients, if there are any. */
-export const useMessageTheRest = (
+/** Returns the action that messages the recipients of a batch who have not replied, if any. */
+export const useBulkResendAction = (
   followUp: FollowUp
 ): { label: string; onPress: () => void } | null => {
   const navigation = useNavigation();
@@ -13,9 +13,9 @@ export const useMessageTheRest = (
     .filter(({ replied }) => !replied)
     .flatMap(({ conversation_id }) => conversations[conversation_id]?.peer_id ?? []);
   if (!followUp.bulk_batch_id || userIds.length === 0) return null;
-  const isEveryone = userIds.length === followUp.threads.length;
+  const isUnansweredByAll = userIds.length === followUp.threads.length;
   return {
-    label: isEveryone
+    label: isUnansweredByAll
       ? "Message them again"
       : `Message the other ${userIds.length === 1 ? "one" : userIds.length}`,
     onPress: () => navigation.navigate("BulkComposer", { userIds })
