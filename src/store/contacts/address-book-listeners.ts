@@ -15,6 +15,7 @@ import { createEntries } from "./entries";
 import { numbersNormalized } from "./matches-slice";
 import { normalizeNumbers } from "./normalize-numbers";
 import { selectOwnNumber } from "./selectors";
+import { yieldToEventLoop } from "./time-slices";
 
 const isReloadAction = isAnyOf(
   signedIn,
@@ -50,7 +51,12 @@ const loadAddressBook = async ({ dispatch, getState, pause, signal, extra }: Lis
       previous
     )
   );
-  if (numbers !== previous) dispatch(numbersNormalized(numbers));
+  if (numbers !== previous) {
+    // This action rebuilds every contact and renders every row, so it gets a task of its own.
+    await pause(yieldToEventLoop());
+    dispatch(numbersNormalized(numbers));
+    await pause(yieldToEventLoop());
+  }
   dispatch(addressBookReady());
 };
 

@@ -9,7 +9,7 @@ import { createAccount } from "./build-contacts";
 import { planMatchRequest, RECHECK_INTERVAL_MS } from "./match-schedule";
 import { matchQuotaExhausted, numbersChecked } from "./matches-slice";
 import { selectOwnNumber } from "./selectors";
-import { mapInTimeSlices } from "./time-slices";
+import { mapInTimeSlices, yieldToEventLoop } from "./time-slices";
 import type { ContactAccount } from "./types";
 
 const POLL_INTERVAL_MS = 15 * 60 * 1000;
@@ -55,6 +55,7 @@ const matchDueNumbers = async (listener: ListenerApi) => {
     let numbers = planNextRequest(getState(), startedAt);
     while (numbers.length > 0) {
       await checkNumbers(numbers, listener);
+      await listener.pause(yieldToEventLoop());
       numbers = planNextRequest(getState(), startedAt);
     }
     dispatch(matchingFinished({ hasFailed: false }));

@@ -14,13 +14,8 @@ export const normalizeNumbers = async (
     shallowEqual(regions, previous.regions) ? Object.entries(previous.numbersByText) : []
   );
   const texts = [...new Set(entries.flatMap(({ phones }) => phones.map(({ text }) => text)))];
-  if (
-    cachedNumbers.size > 0 &&
-    texts.length === cachedNumbers.size &&
-    texts.every((text) => cachedNumbers.has(text))
-  ) {
-    return previous;
-  }
+  const hasSameCount = texts.length === Object.keys(previous.numbersByText).length;
+  if (hasSameCount && texts.every((text) => cachedNumbers.has(text))) return previous;
 
   const pairs = await mapInTimeSlices(texts, (text) => [
     text,

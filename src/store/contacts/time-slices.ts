@@ -1,6 +1,10 @@
 const SLICE_DURATION_MS = 8;
 
-/** Maps `items` in order, and yields to touch and scroll events after each half frame of work. */
+/** Ends the current task, so that pending touch and scroll events are handled. */
+export const yieldToEventLoop = (): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, 0));
+
+/** Maps `items` in order, and yields after each half frame of work. */
 export const mapInTimeSlices = async <Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result
@@ -9,7 +13,7 @@ export const mapInTimeSlices = async <Item, Result>(
   let sliceEnd = performance.now() + SLICE_DURATION_MS;
   for (const item of items) {
     if (performance.now() > sliceEnd) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEnd = performance.now() + SLICE_DURATION_MS;
     }
     results.push(mapItem(item));
