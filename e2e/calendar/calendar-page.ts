@@ -1,6 +1,8 @@
-import type { Locator, Page } from "@playwright/test";
+import type { BrowserContextOptions, Locator, Page } from "@playwright/test";
 import { DateTime } from "luxon";
 import { expect, openTab, pressButton, type Account } from "../support";
+
+export type OpenPhone = (account: Account, options: BrowserContextOptions) => Promise<Page>;
 
 /** A zone in which it is between 9 and 10 in the morning, so that no test runs into midnight. */
 const getMorningZone = (): string => {
@@ -28,7 +30,7 @@ export const postTodo = async (owner: Account, title: string, dayOffset?: number
 };
 
 /** `saved_at` makes the server accept a time that has passed, as from a phone that was offline. */
-export const makeFollowUpsDue = async (owner: Account): Promise<void> => {
+export const backdateFollowUps = async (owner: Account): Promise<void> => {
   const listPending = async (): Promise<{ id: string }[]> =>
     (await owner.api.get("/calendar/pending")).data.items;
   await expect.poll(listPending).not.toEqual([]);
@@ -74,3 +76,14 @@ export const getScheduledAlerts = (page: Page): Promise<{ title: string; body: s
 
 export const getNotification = (page: Page, text: string): Locator =>
   page.getByRole("button", { name: `Notification: ${text}` });
+
+/** Pass it as `prepare` to `openPhone`. */
+export const denyNotifications = (page: Page): Promise<unknown> =>
+  page.addInitScript(() => localStorage.setItem("preview:notification-permission", "denied"));
+
+/** A 12-hour clock and weeks from Sunday, for the screens that mount afterwards. */
+export const setUnitedStatesLocale = (page: Page): Promise<void> =>
+  page.evaluate(() => {
+    const locale = { region: "US", uses24HourClock: false, firstWeekday: 7 };
+    Object.assign(Reflect.get(window, "deviceFake").locale, locale);
+  });

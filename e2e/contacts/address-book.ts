@@ -1,7 +1,7 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { PreviewAddressBookState } from "../../dev/services/contacts/address-book";
 import type { DeviceContact } from "../../src/core/services/contacts";
-import { createAccount, createPhoneNumber, pressButton, type Account } from "../support";
+import { createAccount, createPhoneNumber, type Account } from "../support";
 
 const STORAGE_KEY = "preview:address-book";
 
@@ -44,20 +44,6 @@ export const changeAddressBook = (page: Page, changes: State): Promise<void> =>
     },
     { key: STORAGE_KEY, changes }
   );
-
-export const getPersonRow = (page: Page, name: string): Locator =>
-  page.getByRole("button", { name: new RegExp(`^${name}( |$)`) });
-
-export const checkContacts = async (page: Page, names: string[]): Promise<void> => {
-  for (const name of names) await page.getByRole("checkbox", { name }).click();
-};
-
-export const createGroupFromSelection = async (page: Page, name: string): Promise<void> => {
-  await pressButton(page, "Add to group");
-  await pressButton(page, "New group");
-  await page.getByLabel("Group name").fill(name);
-  await pressButton(page, "Create group");
-};
 
 export const getDeviceRecords = (
   page: Page

@@ -1,22 +1,16 @@
+import { randomUUID } from "node:crypto";
 import {
   createAccount,
   createDirectChat,
   expect,
   openChat,
-  openTab,
   postMessage,
   pressButton,
   test,
   type Account
 } from "../support";
-import {
-  checkContacts,
-  createNonUser,
-  createUser,
-  getDeviceRecords,
-  getPersonRow,
-  withContacts
-} from "./address-book";
+import { createNonUser, createUser, getDeviceRecords, withContacts } from "./address-book";
+import { checkContacts, getPersonRow, openContacts } from "./contacts-page";
 
 const listChats = async (account: Account) => (await account.api.get("/conversations")).data.items;
 
@@ -26,8 +20,7 @@ test("a bulk message reaches three users and offers an invite for a non-user", a
   const ana = await createAccount("Ana");
   const users = await Promise.all(["Daniel Kim", "Éric Lambert", "James Okafor"].map(createUser));
   const people = [...users, createNonUser("Elena Novak")];
-  const page = await openPhone(ana, withContacts(people));
-  await openTab(page, "Contacts");
+  const page = await openContacts(openPhone(ana, withContacts(people)));
   await expect(page.getByText("On the app")).toHaveCount(4);
 
   await pressButton(page, "Select");
@@ -53,10 +46,9 @@ test("a bulk message reaches three users and offers an invite for a non-user", a
 
 test("a reopened batch follows a recipient's status live", async ({ openPhone }) => {
   const [ana, daniel] = [await createAccount("Ana"), await createAccount("Daniel")];
-  const batch = { client_id: crypto.randomUUID(), recipient_ids: [daniel.id], body: "Lunch?" };
+  const batch = { client_id: randomUUID(), recipient_ids: [daniel.id], body: "Lunch?" };
   await ana.api.post("/bulk", batch);
-  const page = await openPhone(ana);
-  await openTab(page, "Contacts");
+  const page = await openContacts(openPhone(ana));
   await pressButton(page, "Bulk messages");
   await page.getByRole("button", { name: "Lunch? Sent to 1/1" }).click();
   const status = getPersonRow(page, "Daniel");

@@ -1,20 +1,23 @@
-import { createAccount, expect, openTab, pressButton, test } from "../support";
+import { createAccount, expect, pressButton, test } from "../support";
 import {
-  checkContacts,
-  createGroupFromSelection,
   createNonUser,
   createUser,
-  getPersonRow,
   toDeviceContacts,
   withAddressBook,
   withContacts
 } from "./address-book";
+import {
+  checkContacts,
+  createGroupFromSelection,
+  getPersonRow,
+  importFile,
+  openContacts
+} from "./contacts-page";
 
 test("groups, favorites and notes move to a new phone in a file", async ({ openPhone }) => {
   const ana = await createAccount("Ana");
   const people = [await createUser("Daniel"), createNonUser("Elena"), createNonUser("Ben")];
-  const oldPhone = await openPhone(ana, withContacts(people));
-  await openTab(oldPhone, "Contacts");
+  const oldPhone = await openContacts(openPhone(ana, withContacts(people)));
   await getPersonRow(oldPhone, "Daniel").click();
   await pressButton(oldPhone, "Add to favorites");
   await oldPhone.getByLabel("Private note").fill("Allergic to peanuts");
@@ -27,12 +30,9 @@ test("groups, favorites and notes move to a new phone in a file", async ({ openP
   await oldPhone.getByRole("button", { name: "Export to a file" }).click();
 
   const contacts = toDeviceContacts(people.toReversed());
-  const newPhone = await openPhone(ana, withAddressBook({ contacts }));
-  await openTab(newPhone, "Contacts");
+  const newPhone = await openContacts(openPhone(ana, withAddressBook({ contacts })));
   await pressButton(newPhone, "Groups");
-  const fileChooser = newPhone.waitForEvent("filechooser");
-  await newPhone.getByRole("button", { name: "Import from a file" }).click();
-  await (await fileChooser).setFiles(await (await download).path());
+  await importFile(newPhone, await (await download).path());
 
   await getPersonRow(newPhone, "Hiking").click();
   await expect(getPersonRow(newPhone, "Elena")).toBeVisible();
@@ -45,8 +45,9 @@ test("groups, favorites and notes move to a new phone in a file", async ({ openP
 test("a contact group starts a group chat with its app users", async ({ openPhone }) => {
   const ana = await createAccount("Ana");
   const [daniel, james] = [await createUser("Daniel"), await createUser("James")];
-  const page = await openPhone(ana, withContacts([daniel, james, createNonUser("Elena")]));
-  await openTab(page, "Contacts");
+  const page = await openContacts(
+    openPhone(ana, withContacts([daniel, james, createNonUser("Elena")]))
+  );
   await expect(getPersonRow(page, "James")).toContainText("On the app");
   await pressButton(page, "Select");
   await pressButton(page, "Select all");

@@ -1,15 +1,16 @@
 import { execFileSync } from "node:child_process";
 import {
+  DATABASE_URL,
   createAccount,
   createDirectChat,
-  DATABASE_URL,
   expect,
   openTab,
   postMessage,
   pressButton,
   test
 } from "../support";
-import { createUser, getPersonRow, withContacts } from "./address-book";
+import { createUser, withContacts } from "./address-book";
+import { getPersonRow, openContacts } from "./contacts-page";
 
 /** The server stamps messages with its own clock, so only the database can hold an old one. */
 const backdateMessage = (messageId: string, interval: string) =>
@@ -23,8 +24,7 @@ test("Today reminds of a contact until a message is sent", async ({ openPhone })
   const [ana, sofia] = [await createAccount("Ana"), await createUser("Sofia Marino")];
   const message = await postMessage(sofia, await createDirectChat(sofia, ana), "Come and visit!");
   backdateMessage(message.id, "37 days");
-  const page = await openPhone(ana, withContacts([sofia]));
-  await openTab(page, "Contacts");
+  const page = await openContacts(openPhone(ana, withContacts([sofia])));
   await expect(getPersonRow(page, "Sofia Marino")).toContainText(/\(312\).*On the app/);
   await getPersonRow(page, "Sofia Marino").click();
   await page.getByRole("button", { name: "Keep in touch" }).click();

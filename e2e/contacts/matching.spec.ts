@@ -15,20 +15,20 @@ import {
   createNonUser,
   createUser,
   getDeviceRecords,
-  getPersonRow,
   toDeviceContacts,
   withAddressBook,
   withContacts
 } from "./address-book";
+import { getPersonRow, openContacts } from "./contacts-page";
 
 test("refused permission shows an explanation, Settings and chat partners", async ({
   openPhone
 }) => {
   const [ana, daniel] = [await createAccount("Ana"), await createAccount("Daniel Kim")];
   await postMessage(ana, await createDirectChat(ana, daniel), "hi");
-  const page = await openPhone(ana, withAddressBook({ access: "undetermined", answer: "denied" }));
-
-  await openTab(page, "Contacts");
+  const page = await openContacts(
+    openPhone(ana, withAddressBook({ access: "undetermined", answer: "denied" }))
+  );
   await pressButton(page, "Find my contacts");
   await pressButton(page, "Open Settings");
 
@@ -77,8 +77,7 @@ test("Chats shows the address-book name of a matched person", async ({ openPhone
 test("a contact who joins later gets the badge", async ({ openPhone }) => {
   const [ana, daniel] = [await createAccount("Ana"), await createUser("Daniel")];
   const phone = createPhoneNumber();
-  const page = await openPhone(ana, withContacts([daniel, { name: "Elena", phone }]));
-  await openTab(page, "Contacts");
+  const page = await openContacts(openPhone(ana, withContacts([daniel, { name: "Elena", phone }])));
   await expect(getPersonRow(page, "Daniel")).toContainText("On the app");
 
   await createAccount("Elena", { phone });
@@ -91,8 +90,7 @@ test("a contact who joins later gets the badge", async ({ openPhone }) => {
 
 test("a contact can be linked to an account by email", async ({ openPhone }) => {
   const [ana, noor] = [await createAccount("Ana"), await createAccount("Noor Haddad")];
-  const page = await openPhone(ana, withContacts([{ name: "Noor" }]));
-  await openTab(page, "Contacts");
+  const page = await openContacts(openPhone(ana, withContacts([{ name: "Noor" }])));
   await getPersonRow(page, "Noor").click();
 
   await page.getByRole("button", { name: "Link to an account" }).click();
