@@ -117,6 +117,26 @@ test("a deleted to-do returns with Undo", async ({ openPhone }) => {
   await expect(getRow(page, "Buy stamps")).toBeVisible();
 });
 
+test("a to-do that was edited offline and deleted elsewhere can be saved as new", async ({
+  openPhone
+}) => {
+  const ana = await createAccount("Ana Reyes");
+  const todo = await postTodo(ana, "Buy stamps", 0);
+  const page = await openCalendar(openPhone(ana, MORNING));
+  await expect(getRow(page, "Buy stamps")).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByLabel("Done: Buy stamps").click();
+  await ana.api.delete(`/todos/${todo.id}`);
+  await page.context().setOffline(false);
+
+  await pressButton(page, "Review");
+  await pressButton(page, "Save as new");
+
+  await expect
+    .poll(async () => (await ana.api.get("/todos")).data.items)
+    .toMatchObject([{ title: "Buy stamps", done: true }]);
+});
+
 test("a swipe shows the next month, and Today returns", async ({ openPhone }) => {
   const page = await openCalendar(openPhone(await createAccount("Ana Reyes"), MORNING));
   const nextMonth = getTime(0).plus({ months: 1 }).toFormat("MMMM yyyy");

@@ -19,6 +19,10 @@ export const filterByKind = <Kind extends CalendarItemKind>(
   kind: Kind
 ): ItemOfKind<Kind>[] => items.filter((item): item is ItemOfKind<Kind> => item.kind === kind);
 
+/** Reminders and to-dos can have a source message. */
+export const isSourcedItem = (item: CalendarItem): item is Reminder | Todo =>
+  item.kind === "reminder" || item.kind === "todo";
+
 /** An invitation enters a calendar only with the response "going", which its owner always has. */
 export const isInCalendar = (item: CalendarItem): boolean =>
   item.kind !== "meeting" || item.response === "going";

@@ -4,7 +4,7 @@ import { entryQueued, entryRemoved, entryRetried } from "../outbox/slice";
 import type { CalendarEntry } from "../outbox/types";
 import type { AppThunk, RootState } from "../types";
 import { getChangedFields, type CalendarWrite } from "./calendar-write";
-import type { CalendarItem, Meeting, Todo } from "./items";
+import { isSourcedItem, type CalendarItem, type Meeting, type Todo } from "./items";
 import { selectFailedEntries, selectUndoableDeletions } from "./selectors";
 import { deletionEnded } from "./slice";
 
@@ -34,6 +34,17 @@ export const createItem =
   (item: CalendarItem): AppThunk<void> =>
   (dispatch) =>
     dispatch(queueWrite({ operation: "create", item, savedAt: getCurrentInstant() }));
+
+/** Replaces writes that failed with a 404: the item, or its source message, no longer exists. */
+export const recreateItem =
+  (itemId: string): AppThunk<void> =>
+  (dispatch, getState) => {
+    const item = findFailedEntries(getState(), itemId).at(-1)?.payload.item;
+    if (!item || !isSourcedItem(item)) return;
+    const source = { source_message_id: null, source_conversation_id: null, source_sequence: null };
+    dispatch(discardFailedWrites(itemId));
+    dispatch(createItem({ ...item, ...source }));
+  };
 
 /**
  * Sends only the fields that changed, so that edits from two phones merge. It also takes over the

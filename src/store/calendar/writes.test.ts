@@ -8,7 +8,14 @@ import { MAX_CACHED_MONTHS, getCachedItems } from "./cache";
 import { createMonthQuery } from "./queries";
 import { selectFailedEntries, selectUnsentWrites } from "./selectors";
 import { deletionStarted } from "./slice";
-import { createDeletion, createItem, setTodoDone, undoDeletion, updateItem } from "./thunks";
+import {
+  createDeletion,
+  createItem,
+  recreateItem,
+  setTodoDone,
+  undoDeletion,
+  updateItem
+} from "./thunks";
 import { UNDO_TIMEOUT_MS } from "./write-listeners";
 
 setUpCalendarClock();
@@ -77,6 +84,32 @@ test("editing an item whose create failed creates it with the edit", async () =>
 
   expect(getBodies(context, "POST /todos").at(-1)).toMatchObject({ title: "Renew visa" });
   expect(selectCalendarEntries(context.store.getState())).toEqual([]);
+});
+
+test("recreateItem creates an edited to-do that another phone has deleted", async () => {
+  const context = await createCalendarStore([todo]);
+  context.http.on(`PATCH ${TODO_PATH}`, failWith(404, "not_found"));
+  context.http.on("POST /todos", ({ body }) => body);
+  context.store.dispatch(updateItem(todo, { ...todo, title: "Renew visa" }));
+  await flushWrites();
+
+  context.store.dispatch(recreateItem(todo.id));
+  await flushWrites();
+
+  expect(getBodies(context, "POST /todos")).toMatchObject([{ title: "Renew visa" }]);
+  expect(selectCalendarEntries(context.store.getState())).toEqual([]);
+});
+
+test("recreateItem omits a source message that the server did not find", async () => {
+  const context = await createCalendarStore();
+  context.http.on("POST /todos", failWith(404, "not_found"));
+  context.store.dispatch(createItem({ ...todo, source_message_id: "m1" }));
+  await flushWrites();
+
+  context.store.dispatch(recreateItem(todo.id));
+  await flushWrites();
+
+  expect(getBodies(context, "POST /todos").at(-1)).toMatchObject({ source_message_id: null });
 });
 
 describe("a deletion", () => {

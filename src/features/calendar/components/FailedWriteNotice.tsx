@@ -3,8 +3,9 @@ import { spacing } from "core/theme";
 import { getMessageForCode } from "shared/api";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
+import { isSourcedItem } from "store/calendar/items";
 import { selectFirstFailure } from "store/calendar/selectors";
-import { discardFailedWrites, retryFailedWrites } from "store/calendar/thunks";
+import { discardFailedWrites, recreateItem, retryFailedWrites } from "store/calendar/thunks";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 
 const ERROR_MESSAGES = {
@@ -24,6 +25,7 @@ export const FailedWriteNotice = ({ itemId, onDiscard }: Props) => {
   if (!failure) return null;
   const reason = failure.errorCode ? getMessageForCode(failure.errorCode, ERROR_MESSAGES) : "";
 
+  const shouldRecreate = failure.errorCode === "not_found" && isSourcedItem(failure.payload.item);
   const discardChange = () => {
     dispatch(discardFailedWrites(itemId));
     onDiscard?.();
@@ -42,8 +44,10 @@ export const FailedWriteNotice = ({ itemId, onDiscard }: Props) => {
         />
         <Button
           size="small"
-          label="Try again"
-          onPress={() => dispatch(retryFailedWrites(itemId))}
+          label={shouldRecreate ? "Save as new" : "Try again"}
+          onPress={() =>
+            dispatch(shouldRecreate ? recreateItem(itemId) : retryFailedWrites(itemId))
+          }
           style={styles.button}
         />
       </View>
