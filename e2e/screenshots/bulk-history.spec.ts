@@ -53,4 +53,23 @@ test("a past batch: loading, error and partly sent", async ({ openPhone }) => {
   await pressButton(page, "Try again");
   await expect(page.getByText("Not sent")).toBeVisible();
   await captureScreen(page, "bulk-summary-partial");
+
+  await pressButton(page, "Remind me if anyone doesn’t reply");
+  await pressRow(page, "In an hour");
+  await expect(page.getByRole("button", { name: "Follow-up ·" })).toBeVisible();
+  await captureScreen(page, "bulk-summary-follow-up");
+});
+
+test("an older page that fails to load", async ({ openPhone }) => {
+  const [ana, daniel] = [await createAccount("Ana Rivera"), await createAccount("Daniel Kim")];
+  await postBatch(ana, [daniel], "Meeting moved");
+  const json = { ...(await ana.api.get("/bulk")).data, next_cursor: "older" };
+  const page = await openContacts(openPhone(ana));
+  await page.route("**/bulk", (route) => route.fulfill({ json }));
+  await page.route(/\/bulk\?cursor=/, (route) => route.abort());
+
+  await pressButton(page, "Bulk messages");
+
+  await expect(page.getByText("Couldn’t load older messages.")).toBeVisible();
+  await captureScreen(page, "bulk-history-older-failed");
 });

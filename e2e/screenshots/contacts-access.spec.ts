@@ -41,3 +41,10 @@ test("refused access with chat partners", async ({ openPhone }) => {
   await expect(getPersonRow(page, "Daniel Kim")).toBeVisible();
   await captureScreen(page, "contacts-refused-partners", { allLayouts: true });
 });
+
+test("an unreadable address book with chat partners", async ({ openPhone }) => {
+  const addressBook = withAddressBook({ readResult: "failure" });
+  const page = await openContacts(openPhone(DEMO_ACCOUNT, addressBook));
+  await expect(page.getByText("Couldn’t read this phone’s contacts.")).toBeVisible();
+  await captureScreen(page, "contacts-failed-partners");
+});

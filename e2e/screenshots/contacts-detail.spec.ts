@@ -36,7 +36,7 @@ test("a contact without an account", async ({ openPhone }) => {
   await pressRow(page, "Link to an account");
   await page.getByLabel("Their email").fill("elena@example.com");
   await pressButton(page, "Find account");
-  await expect(page.getByText("No one else uses Kithline")).toBeVisible();
+  await expect(page.getByText("No other account has this email")).toBeVisible();
   await captureScreen(page, "contact-link-not-found");
   await page.getByLabel("Their email").fill("noor@example.com");
   await pressButton(page, "Find account");

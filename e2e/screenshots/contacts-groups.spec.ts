@@ -36,6 +36,9 @@ test("a new group", async ({ openPhone }) => {
   await pressButton(page, "Add members");
   await checkContacts(page, ["Ben Carter", "Julia Park"]);
   await captureScreen(page, "contact-group-members");
+
+  await page.getByRole("radio", { name: "Family" }).click();
+  await captureScreen(page, "contact-group-filter-empty");
 });
 
 test("a group with members", async ({ openPhone }) => {

@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { Button } from "shared/components/Button";
 import { useDateFormat } from "shared/hooks/use-date-format";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 import { filterByKind } from "store/calendar/items";
 import { usePendingItems } from "../hooks/use-calendar-items";
 import { useFollowUpMenu } from "../hooks/use-follow-up-menu";
@@ -13,6 +14,7 @@ const LABEL = "Remind me if anyone doesn’t reply";
 export const BulkFollowUpButton = ({ batchId, body }: { batchId: string; body: string }) => {
   const navigation = useNavigation();
   const { formatDayAndTime } = useDateFormat();
+  const size = useIsCompactHeight() ? "small" : "regular";
   const followUpMenu = useFollowUpMenu();
   const followUp = filterByKind(usePendingItems(), "follow_up").find(
     ({ bulk_batch_id }) => bulk_batch_id === batchId
@@ -21,6 +23,7 @@ export const BulkFollowUpButton = ({ batchId, body }: { batchId: string; body: s
   if (followUp) {
     return (
       <Button
+        size={size}
         variant="accent"
         icon={BellRing}
         label={`Follow-up · ${formatDayAndTime(followUp.due_at)}`}
@@ -30,6 +33,7 @@ export const BulkFollowUpButton = ({ batchId, body }: { batchId: string; body: s
   }
   return (
     <Button
+      size={size}
       variant="secondary"
       icon={Bell}
       label={LABEL}

@@ -85,6 +85,7 @@ export const FollowUpDetail = ({ followUp }: { followUp: FollowUp }) => {
         {followUp.threads.map((thread) => (
           <ThreadRow key={thread.message_id} thread={thread} />
         ))}
+        <SectionHeader title="Options" />
         {!isReplied && (
           <ListRow
             icon={Clock}

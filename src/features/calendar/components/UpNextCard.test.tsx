@@ -22,6 +22,12 @@ test("counts down to the start", async () => {
   expect(screen.getByText("Up next · in 24 min")).toBeOnTheScreen();
 });
 
+test("shows the time of a start that is later today", async () => {
+  await renderCard(120);
+
+  expect(screen.getByText(/^Up next · at 11:00/)).toBeOnTheScreen();
+});
+
 test("is absent when the next meeting is more than a day away", async () => {
   await renderCard(25 * 60);
   expect(screen.queryByText("Launch review")).toBeNull();

@@ -2,7 +2,7 @@ import type { DateTime } from "luxon";
 import { parseDate, type DateFormat } from "shared/utils/date-format";
 import { isolateBidirectionalText } from "shared/utils/text";
 import type { CalendarItemKind, FollowUp, Meeting } from "store/calendar/items";
-import { addDays, getDayOf, type Day } from "./days";
+import { addDays, formatDay, getDayOf, type Day } from "./days";
 import type { TimeRange } from "./meetings";
 
 export const KIND_NAMES: Record<CalendarItemKind, string> = {
@@ -46,12 +46,19 @@ export const formatMeetingTime = (
   return `${format.formatDayAndTime(starts_at)} – ${end}`;
 };
 
-/** "now", "in 25 min" or "Today, 15:00". */
+/** "now", "in 25 min", "at 15:00" or "Tomorrow, 9:00". */
 export const formatStart = (meeting: Meeting, now: DateTime, format: DateFormat): string => {
   const minutes = Math.ceil((Date.parse(meeting.starts_at) - now.toMillis()) / 60_000);
   if (minutes <= 0) return "now";
-  return minutes < 60 ? `in ${minutes} min` : format.formatDayAndTime(meeting.starts_at);
+  if (minutes < 60) return `in ${minutes} min`;
+  return getDayOf(meeting.starts_at) === formatDay(now)
+    ? `at ${format.formatTime(meeting.starts_at)}`
+    : format.formatDayAndTime(meeting.starts_at);
 };
+
+/** A line can break after a dash too, which U+2060 WORD JOINER prevents. */
+const preventLineBreaks = (text: string): string =>
+  text.replaceAll(" ", "\u00a0").replaceAll("–", "–\u2060");
 
 export const formatOverlaps = (overlaps: Meeting[], format: DateFormat): string | null => {
   const [first, ...others] = overlaps;
@@ -59,7 +66,7 @@ export const formatOverlaps = (overlaps: Meeting[], format: DateFormat): string 
   const suffix =
     others.length > 0
       ? ` and ${others.length} more`
-      : `, ${format.formatTimeRange(first.starts_at, first.ends_at)}`;
+      : `, ${preventLineBreaks(format.formatTimeRange(first.starts_at, first.ends_at))}`;
   return `Overlaps with “${first.title}”${suffix}`;
 };
 

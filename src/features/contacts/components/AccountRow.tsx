@@ -4,19 +4,14 @@ import Unlink from "lucide-react-native/icons/unlink";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useDrawer } from "core/drawer";
 import { ListRow } from "shared/components/ListRow";
-import { showToast } from "shared/utils/toast";
-import { updateContact } from "store/contacts/thunks";
-import type { Contact, ContactPreferences } from "store/contacts/types";
-import { useAppDispatch } from "store/hooks";
+import type { Contact } from "store/contacts/types";
+import { useRemoveAccount } from "../hooks/use-remove-account";
 import { LinkAccountForm } from "./LinkAccountForm";
 
 /** Numbers are unverified, so the row shows whose account a contact leads to. */
-export const AccountRow = ({
-  contact: { key, deviceId, account, record }
-}: {
-  contact: Contact;
-}) => {
-  const dispatch = useAppDispatch();
+export const AccountRow = ({ contact }: { contact: Contact }) => {
+  const { key, deviceId, account, record } = contact;
+  const removeAccount = useRemoveAccount(contact);
   const { openDrawer, showMenu } = useDrawer();
   const linkedAccount = record?.linkedAccount ?? null;
 
@@ -28,7 +23,7 @@ export const AccountRow = ({
       <ListRow
         icon={Link}
         title="Link to an account"
-        subtitle="If they joined without this number"
+        subtitle="Already on Kithline? Find them by email"
         hasChevron
         onPress={openLinkForm}
       />
@@ -37,14 +32,6 @@ export const AccountRow = ({
   if (deviceId === null) {
     return <ListRow icon={AtSign} title={account.name} subtitle={account.maskedEmail} />;
   }
-
-  const removeAccount = (changes: Partial<ContactPreferences>) => {
-    const previous = { linkedAccount, rejectedUserId: record?.rejectedUserId ?? null };
-    dispatch(updateContact(key, changes));
-    showToast("Account removed from this contact", {
-      action: { label: "Undo", onPress: () => dispatch(updateContact(key, previous)) }
-    });
-  };
 
   const removeAction = linkedAccount
     ? { label: "Unlink", icon: Unlink, onPress: () => removeAccount({ linkedAccount: null }) }

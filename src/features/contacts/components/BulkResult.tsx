@@ -6,12 +6,19 @@ import type { BulkBatchDetail } from "shared/api/generated";
 import { Card } from "shared/components/Card";
 import { IconCircle } from "shared/components/IconCircle";
 import { Text } from "shared/components/Text";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 
 export const BulkResult = ({ batch }: { batch: BulkBatchDetail }) => {
   const isComplete = batch.sent_count === batch.recipient_count;
+  const isCompact = useIsCompactHeight();
   return (
     <View style={styles.result}>
-      <IconCircle icon={isComplete ? Check : CircleAlert} tone={isComplete ? "success" : "error"} />
+      {!isCompact && (
+        <IconCircle
+          icon={isComplete ? Check : CircleAlert}
+          tone={isComplete ? "success" : "error"}
+        />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" weight="bold" align="center">
           Sent to {batch.sent_count}/{batch.recipient_count}
@@ -30,6 +37,6 @@ export const BulkResult = ({ batch }: { batch: BulkBatchDetail }) => {
 };
 
 const styles = StyleSheet.create({
-  result: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.section },
-  texts: { gap: spacing.xxs, paddingBottom: spacing.xs }
+  result: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
+  texts: { gap: spacing.xxs }
 });

@@ -5,18 +5,19 @@ import { Card } from "shared/components/Card";
 import { Text } from "shared/components/Text";
 import { isolateBidirectionalText } from "shared/utils/text";
 import { changedMatchAccepted } from "store/contacts/matches-slice";
-import { updateContact } from "store/contacts/thunks";
-import type { ChangedMatch, ContactAccount } from "store/contacts/types";
+import type { ChangedMatch, Contact, ContactAccount } from "store/contacts/types";
 import { useAppDispatch } from "store/hooks";
+import { useRemoveAccount } from "../hooks/use-remove-account";
 
-type Props = { contactKey: string; change: ChangedMatch };
+type Props = { contact: Contact; change: ChangedMatch };
 
 const describeAccount = ({ name, maskedEmail }: ContactAccount) =>
   `${isolateBidirectionalText(name)} (${maskedEmail})`;
 
-export const ChangedMatchCard = ({ contactKey, change: { number, previous, current } }: Props) => {
+export const ChangedMatchCard = ({ contact, change: { number, previous, current } }: Props) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const removeAccount = useRemoveAccount(contact);
   return (
     <Card style={styles.card}>
       <Text role="heading" weight="semibold">
@@ -31,7 +32,7 @@ export const ChangedMatchCard = ({ contactKey, change: { number, previous, curre
           label="Not them"
           size="small"
           variant="secondary"
-          onPress={() => dispatch(updateContact(contactKey, { rejectedUserId: current.userId }))}
+          onPress={() => removeAccount({ rejectedUserId: current.userId })}
           style={styles.button}
         />
         <Button

@@ -7,6 +7,7 @@ import { useStartCall } from "features/calls/hooks/use-start-call";
 import { Avatar } from "shared/components/Avatar";
 import { Button } from "shared/components/Button";
 import { Card } from "shared/components/Card";
+import { SectionHeader } from "shared/components/SectionHeader";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { useKeepInTouchDue, type DueContact } from "../hooks/use-keep-in-touch-due";
@@ -26,12 +27,9 @@ const KeepInTouchCard = ({ contact, text }: DueContact) => {
         style={styles.person}
       >
         <Avatar {...getAvatarProps(contact)} />
-        <View style={styles.fill}>
-          <Text variant="caption" weight="medium" color="accent">
-            Keep in touch
-          </Text>
-          <Text weight="medium">{text}</Text>
-        </View>
+        <Text weight="medium" style={styles.fill}>
+          {text}
+        </Text>
       </Touchable>
       <View style={styles.buttons}>
         <Button
@@ -59,8 +57,18 @@ const KeepInTouchCard = ({ contact, text }: DueContact) => {
 };
 
 /** For the Today agenda. Renders nothing while nobody is due. */
-export const KeepInTouchList = () =>
-  useKeepInTouchDue().map((due) => <KeepInTouchCard key={due.contact.key} {...due} />);
+export const KeepInTouchList = () => {
+  const dueContacts = useKeepInTouchDue();
+  if (dueContacts.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Keep in touch" />
+      {dueContacts.map((due) => (
+        <KeepInTouchCard key={due.contact.key} {...due} />
+      ))}
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {

@@ -34,7 +34,7 @@ export const LinkAccountForm = ({ contactKey }: { contactKey: string }) => {
       const { data } = await searchProfiles({ client, body: { query: email.trim() } });
       const profile = data.items.find(({ id }) => id !== ownId);
       if (profile) setAccount(createAccount(profile));
-      else setFieldError("email", "No one else uses Kithline with this email.");
+      else setFieldError("email", "No other account has this email.");
     } catch (error) {
       setFieldError("email", getErrorMessage(error));
     }

@@ -11,8 +11,6 @@ import { messageCreated } from "store/messages/actions";
 /** Fifty recipients acknowledge within moments of each other; one request covers them all. */
 const REFETCH_DELAY_MS = 200;
 
-export const BULK_HISTORY_KEY = ["bulk-history"];
-
 export const getBulkBatchKey = (batchId: string): string[] => ["bulk-batch", batchId];
 
 const isStatusEvent = isAnyOf(receiptUpdated, messageCreated);

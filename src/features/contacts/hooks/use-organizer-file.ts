@@ -2,12 +2,21 @@ import { formatCount } from "shared/utils/text";
 import { showToast } from "shared/utils/toast";
 import type { ExportFileError } from "store/contacts/export-file";
 import { exportOrganizer, importOrganizer } from "store/contacts/thunks";
+import type { Organizer } from "store/contacts/types";
 import { useAppDispatch } from "store/hooks";
 
 const ERROR_MESSAGES: Record<ExportFileError, string> = {
   invalid: "That isn’t a Kithline contacts file. Nothing was changed.",
   too_large: "That file is over 2 MB, which is too large to import. Nothing was changed.",
   newer_version: "That file is from a newer version of Kithline. Update the app to import it."
+};
+
+const formatImportSummary = ({ groups, records }: Organizer): string => {
+  const parts = [
+    groups.length > 0 && formatCount(groups.length, "group"),
+    records.length > 0 && `details for ${formatCount(records.length, "contact")}`
+  ].filter(Boolean);
+  return parts.length > 0 ? `Imported ${parts.join(" and ")}` : "That file has nothing to import.";
 };
 
 const showError = (message: string) => showToast(message, { tone: "error" });
@@ -29,9 +38,7 @@ export const useOrganizerFile = (): Record<"exportFile" | "importFile", () => Pr
       if (typeof result === "string") {
         showError(ERROR_MESSAGES[result]);
       } else if (result) {
-        const groups = formatCount(result.groups.length, "group");
-        const contacts = formatCount(result.records.length, "contact");
-        showToast(`Imported ${groups} and details for ${contacts}`, { tone: "success" });
+        showToast(formatImportSummary(result), { tone: "success" });
       }
     } catch {
       showError("Couldn’t read that file. Nothing was changed.");

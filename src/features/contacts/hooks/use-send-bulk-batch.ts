@@ -6,7 +6,8 @@ import { sendBulkBatch } from "shared/api/generated";
 import { bulkBatchSent } from "store/contacts/activity-slice";
 import { useAppDispatch } from "store/hooks";
 import type { BulkAudience } from "../utils/bulk-audience";
-import { BULK_HISTORY_KEY, getBulkBatchKey } from "./use-bulk-batch";
+import { getBulkBatchKey } from "./use-bulk-batch";
+import { BULK_HISTORY_KEY } from "./use-bulk-history";
 
 /** Returns a function that resolves to the id of the batch, or rejects with an `ApiError`. */
 export const useSendBulkBatch = (): ((audience: BulkAudience, body: string) => Promise<string>) => {

@@ -1,12 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useInfiniteQuery } from "@tanstack/react-query";
 import Plus from "lucide-react-native/icons/plus";
 import Send from "lucide-react-native/icons/send";
 import { StyleSheet } from "react-native";
 import type { PageProps } from "core/navigation/routes";
 import { spacing } from "core/theme";
-import { useApiClient } from "shared/api";
-import { listBulkBatches } from "shared/api/generated";
 import { DetailHeader } from "shared/components/DetailHeader";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
@@ -16,19 +13,7 @@ import { PersonRow } from "shared/components/PersonRow";
 import { Screen } from "shared/components/Screen";
 import { SkeletonRows } from "shared/components/SkeletonRows";
 import { useDateFormat } from "shared/hooks/use-date-format";
-import { BULK_HISTORY_KEY } from "../hooks/use-bulk-batch";
-
-const useBulkHistory = () => {
-  const client = useApiClient();
-  return useInfiniteQuery({
-    queryKey: BULK_HISTORY_KEY,
-    queryFn: async ({ pageParam: cursor }) =>
-      (await listBulkBatches({ client, query: { cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items)
-  });
-};
+import { useBulkHistory } from "../hooks/use-bulk-history";
 
 export const BulkHistoryPage = ({ navigation }: PageProps<"BulkHistory">) => {
   const history = useBulkHistory();

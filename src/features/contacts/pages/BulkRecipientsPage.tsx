@@ -3,7 +3,7 @@ import { ContactPicker } from "../components/ContactPicker";
 
 export const BulkRecipientsPage = ({ navigation }: PageProps<"BulkRecipients">) => (
   <ContactPicker
-    title="Bulk message"
+    title="Recipients"
     submitLabel="Next"
     onSubmit={(contactKeys) => navigation.navigate("BulkComposer", { contactKeys })}
   />

@@ -41,16 +41,16 @@ export const ContactDetailPage = ({ navigation, route }: PageProps<"ContactDetai
     );
   }
 
-  const { key, account, changedMatch, isSelf } = contact;
+  const { account, changedMatch, isSelf } = contact;
   return (
     <FormScreen
-      header={<DetailHeader hasDivider={false} trailing={<FavoriteButton contact={contact} />} />}
+      header={<DetailHeader title="Contact" trailing={<FavoriteButton contact={contact} />} />}
       contentStyle={styles.content}
     >
       <ContactHeader contact={contact} />
       <View style={styles.block}>
         {account && <ContactActions userId={account.userId} />}
-        {changedMatch && <ChangedMatchCard contactKey={key} change={changedMatch} />}
+        {changedMatch && <ChangedMatchCard contact={contact} change={changedMatch} />}
         {!account && !changedMatch && !isSelf && (
           <Button label="Invite to Kithline" icon={Share} onPress={shareInvite} />
         )}
@@ -71,7 +71,7 @@ export const ContactDetailPage = ({ navigation, route }: PageProps<"ContactDetai
 };
 
 const styles = StyleSheet.create({
-  content: { padding: 0, paddingBottom: spacing.xl, gap: 0 },
+  content: { padding: 0, paddingVertical: spacing.xl, gap: 0 },
   block: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
   note: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md }
 });

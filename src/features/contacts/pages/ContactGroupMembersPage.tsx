@@ -25,7 +25,7 @@ export const ContactGroupMembersPage = ({
 
   return (
     <ContactPicker
-      title="Add members"
+      title="Members"
       submitLabel="Save members"
       initialKeys={members.map(({ key }) => key)}
       onSubmit={saveMembers}

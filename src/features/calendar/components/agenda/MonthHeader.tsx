@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { COMPACT_FONT_SCALE, spacing } from "core/theme";
 import { Chip } from "shared/components/Chip";
 import { IconButton } from "shared/components/IconButton";
@@ -9,10 +9,15 @@ import { useDateFormat } from "shared/hooks/use-date-format";
 import { parseDate } from "shared/utils/date-format";
 import type { Month } from "../../utils/days";
 
+/** Below this width, "September 2027" does not fit beside the buttons. */
+const MIN_WIDTH_FOR_FULL_NAME = 340;
+
 type Props = { month: Month; onPressToday: () => void; onMove: (monthCount: number) => void };
 
 export const MonthHeader = ({ month, onPressToday, onMove }: Props) => {
   const weekStart = useDateFormat().getStartOfWeek(month);
+  const { width, fontScale } = useWindowDimensions();
+  const titleFormat = width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? "MMM yyyy" : "MMMM yyyy";
   return (
     <>
       <View style={styles.controls}>
@@ -22,7 +27,7 @@ export const MonthHeader = ({ month, onPressToday, onMove }: Props) => {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.fill}
         >
-          {parseDate(month).toFormat("MMMM yyyy")}
+          {parseDate(month).toFormat(titleFormat)}
         </Text>
         <Chip label="Today" onPress={onPressToday} />
         <IconButton

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs
   },
   leading: { alignItems: "center", minHeight: MIN_TOUCH_SIZE },
-  start: { marginTop: 14 },
-  end: { marginTop: spacing.xxs }
+  start: { marginTop: 14, textAlign: "center" },
+  end: { marginTop: spacing.xxs, textAlign: "center" }
 });

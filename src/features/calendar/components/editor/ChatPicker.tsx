@@ -22,6 +22,12 @@ const ChatRow = ({ id, onPress }: { id: string; onPress: () => void }) => {
   return <PersonRow {...avatar} onPress={onPress} />;
 };
 
+const EmptyText = ({ text }: { text: string }) => (
+  <Text color="textMuted" align="center" style={styles.empty}>
+    {text}
+  </Text>
+);
+
 export const ChatPicker = ({ onChoose }: { onChoose: (conversationId: string) => void }) => {
   const { closeDrawer } = useDrawer();
   const [query, setQuery] = useState("");
@@ -41,6 +47,9 @@ export const ChatPicker = ({ onChoose }: { onChoose: (conversationId: string) =>
     onChoose(id);
   };
 
+  if (ids.length === 0 && query === "")
+    return <EmptyText text="Start a chat first, then link it here." />;
+
   return (
     <>
       <SearchField
@@ -52,11 +61,7 @@ export const ChatPicker = ({ onChoose }: { onChoose: (conversationId: string) =>
       {ids.map((id) => (
         <ChatRow key={id} id={id} onPress={() => chooseChat(id)} />
       ))}
-      {ids.length === 0 && (
-        <Text color="textMuted" align="center" style={styles.empty}>
-          {query ? "No chat has that name." : "Start a chat first, then link it here."}
-        </Text>
-      )}
+      {ids.length === 0 && <EmptyText text="No chat has that name." />}
     </>
   );
 };
