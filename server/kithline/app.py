@@ -3,7 +3,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import cache, partial
 
-import socketio
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -27,6 +26,7 @@ from kithline.push.sender import PushSender
 from kithline.rate_limits.limiter import RateLimiter
 from kithline.realtime.gateway import Gateway
 from kithline.realtime.hub import RealtimeHub
+from kithline.realtime.middleware import SocketMiddleware
 from kithline.receipts.writer import ReceiptWriter
 from kithline.settings import Settings
 
@@ -46,7 +46,8 @@ def create_app(
     Gateway(context, EVENT_ROUTERS).register_handlers()
     app = create_api()
     app.state.context = context
-    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.realtime.server))
+    # Added last, so that it runs first.
+    app.add_middleware(SocketMiddleware, server=context.realtime.server)
     return app
 
 
