@@ -9,12 +9,13 @@ from kithline.app import create_app
 from kithline.auth import passwords
 from kithline.settings import Settings
 from tests.support.accounts import AccountFactory, create_http_client
-from tests.support.chat_fixtures import *  # noqa: F403
 from tests.support.databases import create_test_database, delete_all_rows
 from tests.support.fakes import ManualClock, RecordingMailSender, RecordingPushSender
 from tests.support.processes import SECRET_KEY
 from tests.support.server import serve_app
 from tests.support.sign_in import AuthClient
+
+pytest_plugins = ["tests.support.chat_fixtures"]
 
 # Tokens outlive any jump of the clock, except in the tests that override this.
 TOKEN_LIFETIME_SECONDS = 100 * 365 * 24 * 60 * 60

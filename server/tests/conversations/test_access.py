@@ -2,11 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.chats import (
-    build_image_upload,
-    get_error,
-    list_conversations,
-)
+from tests.support.chats import build_image_upload, list_conversations
+from tests.support.responses import get_error
 
 CONVERSATION_REQUESTS = [
     ("GET", "", {}),

@@ -3,14 +3,13 @@ import pytest
 from kithline.conversations.schemas import MAX_VERSION_COUNT
 from tests.support.chats import (
     block_user,
-    get_error,
-    get_json,
     leave_group,
     list_conversations,
     post_message,
     send_receipt,
     update_preferences,
 )
+from tests.support.responses import get_error, get_json
 
 
 async def list_changes(account, versions):

@@ -4,13 +4,8 @@ from uuid import uuid4
 import pytest
 
 from kithline.profiles.models import Profile
-from tests.support.chats import (
-    create_direct_chat,
-    create_group_chat,
-    get_error,
-    get_json,
-    list_conversations,
-)
+from tests.support.chats import create_direct_chat, create_group_chat, list_conversations
+from tests.support.responses import get_error, get_json
 
 
 async def test_opening_direct_chat_again_reuses_it(ana, ben, chat):

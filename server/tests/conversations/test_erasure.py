@@ -6,7 +6,6 @@ from tests.support.chats import (
     add_member,
     build_message,
     get_conversation,
-    get_error,
     get_message_page,
     leave_group,
     list_bodies,
@@ -16,6 +15,7 @@ from tests.support.chats import (
     remove_member,
     set_reaction,
 )
+from tests.support.responses import get_error
 
 
 async def delete_account(account):

@@ -6,8 +6,6 @@ from tests.support.chats import (
     add_member,
     build_image_upload,
     get_conversation,
-    get_error,
-    get_json,
     leave_group,
     list_bodies,
     list_stored_images,
@@ -16,6 +14,7 @@ from tests.support.chats import (
     remove_member,
     set_role,
 )
+from tests.support.responses import get_error, get_json
 
 
 def get_last_event(conversation):

@@ -6,11 +6,11 @@ import pytest
 from tests.support.chats import (
     build_message,
     create_direct_chat,
-    get_json,
     get_message_page,
     post_message,
     send_receipt,
 )
+from tests.support.responses import get_json
 
 
 @pytest.fixture

@@ -4,8 +4,6 @@ import pytest
 
 from tests.support.chats import create_direct_chat, create_group_chat
 
-__all__ = ["ana", "ben", "chat", "cleo", "group", "outsider"]
-
 
 @pytest.fixture
 async def ana(create_account):

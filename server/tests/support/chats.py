@@ -10,7 +10,7 @@ from sqlalchemy import event
 
 from kithline.media.jobs import delete_scheduled_media
 from tests.support.images import encode_image
-from tests.support.responses import get_error, get_json  # noqa: F401
+from tests.support.responses import get_json
 
 
 async def create_direct_chat(account, peer):

@@ -1,1 +1,0 @@
-from tests.support.chat_fixtures import *  # noqa: F403
