@@ -65,6 +65,16 @@ test("direct video call", async ({ openPhone }) => {
   await captureScreen(page, "call-video", { allLayouts: true });
 });
 
+test("a video call that is reconnecting", async ({ openPhone }) => {
+  const { ana, ben, conversationId } = await createChatPartners("Ben Ortiz");
+  const page = await openPhone(ana);
+  await setPeerStatus(page, "reconnecting");
+  await postCall(ben, conversationId, "video");
+  await pressButton(page, "Accept");
+  await expect(page.getByRole("img", { name: "Ben Ortiz, Reconnecting…" })).toBeVisible();
+  await captureScreen(page, "call-video-reconnecting");
+});
+
 test("a muted peer with a long name", async ({ openPhone }) => {
   const { ana, ben } = await createChatPartners("Maximiliane von Hohenberg-Waldenburg");
   const [page, peerPage] = await Promise.all([openPhone(ana), openPhone(ben)]);

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer";
 import { spacing } from "core/theme";
 import { useImagePicker } from "shared/hooks/use-image-picker";
-import { useIsCompactHeight } from "../hooks/use-is-compact-height";
+import { useIsCompactHeight } from "shared/hooks/use-is-compact-height";
 import { Avatar, type AvatarProps } from "./Avatar";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

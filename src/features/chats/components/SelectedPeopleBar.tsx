@@ -54,12 +54,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingRight: spacing.gutter,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider
   },
   chips: { alignItems: "center", gap: spacing.md, paddingLeft: spacing.gutter },
-  button: { minWidth: 80 }
+  button: { minWidth: 72 }
 }));
