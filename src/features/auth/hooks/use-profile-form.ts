@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { object, string } from "yup";
-import { useServices } from "core/services";
 import { useRequestForm, type RequestForm } from "shared/hooks/use-request-form";
-import { formatPhoneNumber, getPhoneRegion, normalizePhoneNumber } from "shared/utils/phone-number";
+import { formatPhoneNumber, normalizePhoneNumber } from "shared/utils/phone-number";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectOwnProfile } from "store/session/selectors";
 import { saveProfile } from "store/settings/profile-thunks";
 import { describeAccountError, INVALID_PHONE_MESSAGE } from "../utils/account-errors";
 import { nameSchema } from "../utils/validation";
+import { usePhoneRegions } from "./use-phone-regions";
 
 /** `photo` is the saved `avatar_path`, the URI of a newly picked image, or null. */
 export type ProfileValues = { name: string; phone: string; photo: string | null };
@@ -16,8 +16,7 @@ export const useProfileForm = (onSaved?: () => void): RequestForm<ProfileValues>
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectOwnProfile);
   const [initialPhoto] = useState(profile?.avatar_path ?? null);
-  const { region } = useServices().locale.getSettings();
-  const regions = [region, getPhoneRegion(profile?.phone_e164)];
+  const regions = usePhoneRegions();
 
   return useRequestForm<ProfileValues>({
     initialValues: {

@@ -1,9 +1,9 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useDebounce } from "ahooks";
 import { useMemo } from "react";
+import { usePhoneRegions } from "features/auth/hooks/use-phone-regions";
 import { useApiClient } from "shared/api";
 import { searchProfiles } from "shared/api/generated";
-import { selectPhoneRegions } from "store/contacts/selectors";
 import { useAppSelector } from "store/hooks";
 import {
   filterPeople,
@@ -29,7 +29,7 @@ export type PeopleSearch = {
 export const usePeopleSearch = (query: string): PeopleSearch => {
   const client = useApiClient();
   const knownPeople = useAppSelector(selectKnownPeople);
-  const regions = useAppSelector(selectPhoneRegions);
+  const regions = usePhoneRegions();
   const matchingPeople = useMemo(() => filterPeople(knownPeople, query), [knownPeople, query]);
 
   const address = matchingPeople.length === 0 ? parseAddress(query, regions) : null;
