@@ -67,6 +67,6 @@ export const NoContacts = ({ list }: { list: ContactListState }) => {
     const message = "Open a contact and tap the star to keep them close.";
     return <EmptyState icon={Star} title="No favorites yet" message={message} action={showAll} />;
   }
-  const message = "Select some contacts and tap “Add to group”.";
+  const message = "Contacts you add to this group appear here.";
   return <EmptyState icon={UsersRound} title="No members yet" message={message} action={showAll} />;
 };
