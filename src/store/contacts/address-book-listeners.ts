@@ -52,7 +52,7 @@ const loadAddressBook = async ({ dispatch, getState, pause, signal, extra }: Lis
     )
   );
   if (numbers !== previous) {
-    // This action rebuilds every contact and renders every row, so it gets a task of its own.
+    // This action rebuilds every contact, so it gets a task of its own.
     await pause(yieldToEventLoop());
     dispatch(numbersNormalized(numbers));
     await pause(yieldToEventLoop());

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { accountsDeleted } from "./actions";
 import type { MatchQuota } from "./match-schedule";
@@ -51,7 +51,8 @@ export const matchesSlice = createSlice({
       const numbers = new Set(Object.values(payload.numbersByText));
       const checks = Object.entries(original(state.checkedAtByNumber) ?? {});
       state.regions = payload.regions;
-      state.numbersByText = payload.numbersByText;
+      // Immer walks every entry of a new object, unless it is already frozen.
+      state.numbersByText = freeze(payload.numbersByText);
       state.checkedAtByNumber = Object.fromEntries(
         checks.filter(([number]) => numbers.has(number))
       );
@@ -65,7 +66,7 @@ export const matchesSlice = createSlice({
         const match = updateMatch(matches[number], payload.accountsByNumber[number] ?? null);
         if (match && match !== matches[number]) state.matches[number] = match;
       }
-      state.checkedAtByNumber = checkedAtByNumber;
+      state.checkedAtByNumber = freeze(checkedAtByNumber);
       state.quota = payload.quota;
     },
     matchQuotaExhausted: (state, { payload: nowMs }: PayloadAction<number>) => {

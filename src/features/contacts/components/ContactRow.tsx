@@ -2,6 +2,7 @@ import Star from "lucide-react-native/icons/star";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "core/theme";
+import type { AvatarProps } from "shared/components/Avatar";
 import { PersonRow } from "shared/components/PersonRow";
 import { Tag } from "shared/components/Tag";
 import { formatPhoneText } from "shared/utils/phone-number";
@@ -19,10 +20,16 @@ type Props = {
   onLongPress?: (contactKey: string) => void;
 };
 
-const StatusTag = ({ contact }: { contact: Contact }) => {
-  if (contact.account) return <Tag label="On the app" />;
-  if (contact.changedMatch) return <Tag label="Check account" tone="neutral" />;
-  return contact.isSelf && <Tag label="You" tone="neutral" />;
+const TAGS = {
+  user: { label: "On the app", tone: "accent" },
+  changed: { label: "Check account", tone: "neutral" },
+  self: { label: "You", tone: "neutral" }
+} as const;
+
+const getStatus = ({ account, changedMatch, isSelf }: Contact): keyof typeof TAGS | null => {
+  if (account) return "user";
+  if (changedMatch) return "changed";
+  return isSelf ? "self" : null;
 };
 
 const FavoriteMark = () => {
@@ -34,30 +41,51 @@ const FavoriteMark = () => {
   );
 };
 
-export const ContactRow = memo(function ContactRow({
-  contact,
-  groupNames,
+type ContentProps = AvatarProps &
+  Omit<Props, "contact" | "groupNames"> & {
+    contactKey: string;
+    subtitle: string;
+    status: keyof typeof TAGS | null;
+    isFavorite: boolean;
+  };
+
+// Reading or normalizing the address book replaces every `Contact`, but changes few of these values.
+const RowContent = memo(function RowContent({
+  contactKey,
+  status,
+  isFavorite,
   onPress,
   onLongPress,
   ...props
-}: Props) {
+}: ContentProps) {
+  return (
+    <PersonRow
+      {...props}
+      trailing={
+        <>
+          {isFavorite && <FavoriteMark />}
+          {status && <Tag {...TAGS[status]} />}
+        </>
+      }
+      onPress={() => onPress(contactKey)}
+      onLongPress={onLongPress && (() => onLongPress(contactKey))}
+    />
+  );
+});
+
+export const ContactRow = ({ contact, groupNames, ...props }: Props) => {
   const [region] = useAppSelector(selectPhoneRegions);
   const phone = contact.phones.find(({ text }) => text !== contact.name);
   const address = phone ? formatPhoneText(phone.text, region) : contact.account?.maskedEmail;
 
   return (
-    <PersonRow
+    <RowContent
       {...getAvatarProps(contact)}
       {...props}
+      contactKey={contact.key}
       subtitle={[address, groupNames].filter(Boolean).join(" · ")}
-      trailing={
-        <>
-          {contact.record?.isFavorite && <FavoriteMark />}
-          <StatusTag contact={contact} />
-        </>
-      }
-      onPress={() => onPress(contact.key)}
-      onLongPress={onLongPress && (() => onLongPress(contact.key))}
+      status={getStatus(contact)}
+      isFavorite={contact.record?.isFavorite ?? false}
     />
   );
-});
+};
