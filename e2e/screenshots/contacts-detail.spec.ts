@@ -34,6 +34,7 @@ test("a contact without an account", async ({ openPhone }) => {
   await captureScreen(page, "contact-phone-menu");
   await closeDrawer(page);
   await pressRow(page, "Link to an account");
+  await captureScreen(page, "contact-link");
   await page.getByLabel("Their email").fill("elena@example.com");
   await pressButton(page, "Find account");
   await expect(page.getByText("No other account has this email")).toBeVisible();
