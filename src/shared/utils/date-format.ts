@@ -18,6 +18,7 @@ export type DateFormat = LocaleSettings & {
   getStartOfWeek(date: DateInput): DateTime;
 };
 
+const DAY_MS = 24 * 60 * 60_000;
 const DAYS_PER_WEEK = 7;
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -31,8 +32,9 @@ export const parseDate = (date: DateInput): DateTime => {
 };
 
 export const createDateFormat = (settings: LocaleSettings, today: DateTime): DateFormat => {
+  // Rounding absorbs the hour that a change of daylight saving time adds or removes.
   const getDayOffset = (date: DateTime) =>
-    Math.round(date.startOf("day").diff(today.startOf("day"), "days").days);
+    Math.round((date.startOf("day").toMillis() - today.startOf("day").toMillis()) / DAY_MS);
 
   const formatDate = (date: DateTime, sameYearFormat: string) =>
     date.toFormat(date.year === today.year ? sameYearFormat : "MMM d, yyyy");

@@ -1,5 +1,7 @@
 import type { CachedConversation } from "./summary";
 
+const parseTime = (time: string | null | undefined): number => (time ? Date.parse(time) : 0);
+
 /** Pinned conversations come first, then the most recently active. */
 export const sortConversations = (
   conversations: readonly CachedConversation[],
@@ -8,10 +10,10 @@ export const sortConversations = (
   conversations
     .map((conversation) => ({
       conversation,
-      pinnedAt: conversation.pinned_at ? Date.parse(conversation.pinned_at) : 0,
+      pinnedAt: parseTime(conversation.pinned_at),
       activeAt: Math.max(
-        Date.parse(conversation.last_message_at),
-        Date.parse(getLastUnsentAt(conversation.id) ?? conversation.last_message_at)
+        parseTime(conversation.last_message_at),
+        parseTime(getLastUnsentAt(conversation.id))
       )
     }))
     .sort((first, second) => second.pinnedAt - first.pinnedAt || second.activeAt - first.activeAt)

@@ -4,7 +4,7 @@ import { getAppInfo } from "./app-info";
 import { biometrics } from "./biometrics";
 import { haptics } from "./haptics";
 import { imagePicker } from "./image-picker";
-import { locale } from "./locale";
+import { createLocale } from "./locale";
 import { pinHasher } from "./pin-hasher";
 import { screenPrivacy } from "./screen-privacy";
 import { clipboard, links, sharing } from "./sharing";
@@ -18,7 +18,7 @@ export const createNativeDeviceServices = (): DeviceServices => ({
   haptics,
   imagePicker,
   links,
-  locale,
+  locale: createLocale(),
   pinHasher,
   screenPrivacy,
   sharing,
