@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createDeviceContact } from "testing/contacts";
 import { createContactsStore, createHolder } from "testing/contacts-store";
-import { pressButton } from "testing/interactions";
+import { fillField, pressButton } from "testing/interactions";
 import { createPageProps } from "testing/page-props";
 import { renderWithProviders } from "testing/render";
 import { ContactDetailPage } from "./ContactDetailPage";
@@ -49,4 +49,12 @@ it("invites a contact without an account through the share sheet", async () => {
   await pressButton("Invite to Kithline");
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("Kithline"));
+});
+
+it("says that a pasted note is too long to save", async () => {
+  await renderContact("Dan");
+
+  await fillField("Private note", "a".repeat(4_001));
+
+  expect(screen.getByText(/This note is too long/)).toBeOnTheScreen();
 });
