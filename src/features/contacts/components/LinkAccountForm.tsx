@@ -74,10 +74,11 @@ export const LinkAccountForm = ({ contactKey }: { contactKey: string }) => {
               hint="The address they use to sign in to Kithline."
               inputMode="email"
               autoCapitalize="none"
+              autoComplete="off"
               autoCorrect={false}
               autoFocus
               enterKeyHint="search"
-              onSubmitEditing={submitForm}
+              onSubmitEditing={isSubmitting ? undefined : submitForm}
             />
             <Button label="Find account" isBusy={isSubmitting} onPress={submitForm} />
           </View>
