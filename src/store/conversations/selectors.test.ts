@@ -13,6 +13,7 @@ import { conversationListReceived } from "./actions";
 import { selectConversationPreview } from "./preview";
 import {
   selectArchivedIds,
+  selectArchivedUnreadCount,
   selectChatListIds,
   selectConversation,
   selectConversationAvatar,
@@ -72,6 +73,15 @@ describe("the chat list", () => {
     );
 
     expect(selectTotalUnreadCount(store.getState())).toBe(2);
+  });
+
+  it("counts the unread messages in the archive", async () => {
+    const { store } = await createStoreWith(
+      createChat("first", 2, { unread_count: 2 }),
+      createChat("archived", 5, { unread_count: 5, archived: true })
+    );
+
+    expect(selectArchivedUnreadCount(store.getState())).toBe(5);
   });
 });
 

@@ -59,9 +59,14 @@ const createIdsSelector = (isArchived: boolean) =>
 export const selectChatListIds = createIdsSelector(false);
 export const selectArchivedIds = createIdsSelector(true);
 
-/** Unread messages outside muted chats, as on the app icon. */
-export const selectTotalUnreadCount = createSelector([selectAllConversations], (conversations) =>
-  conversations.reduce((total, { muted, unread_count }) => total + (muted ? 0 : unread_count), 0)
+/** Muted chats are left out, as on the app icon. */
+const countUnread = (conversations: CachedConversation[]): number =>
+  conversations.reduce((total, { muted, unread_count }) => total + (muted ? 0 : unread_count), 0);
+
+export const selectTotalUnreadCount = createSelector([selectAllConversations], countUnread);
+
+export const selectArchivedUnreadCount = createSelector([selectAllConversations], (conversations) =>
+  countUnread(conversations.filter(({ archived }) => archived))
 );
 
 export const selectConversationTitle = (state: RootState, id: string): string => {

@@ -10,6 +10,7 @@ import { ListRow } from "shared/components/ListRow";
 import { SkeletonRows } from "shared/components/SkeletonRows";
 import {
   selectArchivedIds,
+  selectArchivedUnreadCount,
   selectChatListIds,
   selectConversationsStatus
 } from "store/conversations/selectors";
@@ -22,6 +23,7 @@ export const RecentChats = memo(function RecentChats() {
   const status = useAppSelector(selectConversationsStatus);
   const conversationIds = useAppSelector(selectChatListIds);
   const archivedCount = useAppSelector(selectArchivedIds).length;
+  const archivedUnreadCount = useAppSelector(selectArchivedUnreadCount);
   const synchronization = useSynchronization();
 
   if (status === "loading") return <SkeletonRows avatarSize={48} />;
@@ -46,7 +48,9 @@ export const RecentChats = memo(function RecentChats() {
             <ListRow
               icon={Archive}
               title="Archived"
-              value={String(archivedCount)}
+              value={
+                archivedUnreadCount > 0 ? `${archivedUnreadCount} unread` : String(archivedCount)
+              }
               hasChevron
               onPress={() => navigation.navigate("ArchivedChats")}
             />
