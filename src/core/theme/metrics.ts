@@ -18,3 +18,6 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Caps system text scaling inside shapes of a fixed size, such as badges and headers. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** The largest multiple of the system text size that any text follows. */
+export const MAX_FONT_SCALE = 2;

@@ -1,14 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import {
   fontFamily,
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant
 } from "core/theme";
-
-const MAX_FONT_SCALE = 2;
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;

@@ -2,7 +2,14 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { createThemedStyles, fontFamily, radius, spacing, useTheme } from "core/theme";
+import {
+  createThemedStyles,
+  fontFamily,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  useTheme
+} from "core/theme";
 import { countCodePoints } from "shared/utils/text";
 import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
@@ -52,6 +59,7 @@ export const TextField = ({
           aria-label={label}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

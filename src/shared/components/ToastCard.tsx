@@ -21,7 +21,11 @@ export const ToastCard = ({ message, tone, action }: ToastCardProps) => {
   return (
     <View style={styles.card}>
       <View role="alert" style={styles.content}>
-        {tone && <Icon icon={ICONS[tone]} size={18} color="onPrimary" />}
+        {tone && (
+          <View>
+            <Icon icon={ICONS[tone]} size={18} color="onPrimary" />
+          </View>
+        )}
         <Text variant="label" weight="medium" color="onPrimary" style={styles.message}>
           {message}
         </Text>

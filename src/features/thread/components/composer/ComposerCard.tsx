@@ -1,6 +1,13 @@
 import type { PropsWithChildren, ReactNode, Ref } from "react";
 import { TextInput, View } from "react-native";
-import { createThemedStyles, radius, spacing, typography, useTheme } from "core/theme";
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  typography,
+  useTheme
+} from "core/theme";
 import { Button, type ButtonProps } from "shared/components/Button";
 import { validateBody } from "../../utils/message-rules";
 import { LengthCounter } from "./LengthCounter";
@@ -42,7 +49,7 @@ export const ComposerCard = ({ inputRef, ...props }: Props) => {
         placeholder={props.placeholder}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {validation.isNearLimit && <LengthCounter {...validation} />}
