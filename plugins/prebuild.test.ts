@@ -120,7 +120,8 @@ describe("the Android manifest", () => {
     "FOREGROUND_SERVICE_CAMERA",
     "READ_CONTACTS",
     "RECORD_AUDIO",
-    "SCHEDULE_EXACT_ALARM"
+    "SCHEDULE_EXACT_ALARM",
+    "USE_EXACT_ALARM"
   ])("requests %s", (name) => {
     expect(readManifest()).toContain(
       `<uses-permission android:name="android.permission.${name}"/>`

@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { holdRequests } from "../calendar/held-requests";
 import { openContacts, pressRow } from "../contacts/contacts-page";
-import { captureScreen, createAccount, expect, pressButton, test, type Account } from "../support";
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  holdRequests,
+  pressButton,
+  test,
+  type Account
+} from "../support";
 
 const postBatch = (sender: Account, recipients: Account[], body: string) =>
   sender.api.post("/bulk", {

@@ -1,7 +1,6 @@
-import { holdRequests } from "../calendar/held-requests";
 import { MORNING, getTime, postMeeting } from "../calendar/calendar-page";
 import { createSampleCalendar } from "../calendar/sample-calendar";
-import { captureScreen, expect, openChat, test } from "../support";
+import { captureScreen, expect, holdRequests, openChat, test } from "../support";
 import {
   chooseMessageAction,
   createAcquaintances,

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { holdRequests } from "../calendar/held-requests";
 import {
   MORNING,
   chooseInDrawer,
@@ -12,7 +11,15 @@ import {
   setUnitedStatesLocale
 } from "../calendar/calendar-page";
 import { createSampleCalendar } from "../calendar/sample-calendar";
-import { captureScreen, createAccount, expect, pressButton, setAppState, test } from "../support";
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  holdRequests,
+  pressButton,
+  setAppState,
+  test
+} from "../support";
 
 test("meeting editor", async ({ openPhone }) => {
   const { ana } = await createSampleCalendar();

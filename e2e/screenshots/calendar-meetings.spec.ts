@@ -1,7 +1,6 @@
-import { holdRequests } from "../calendar/held-requests";
 import { MORNING, getRow, getTime, openCalendar, postMeeting } from "../calendar/calendar-page";
 import { createSampleCalendar } from "../calendar/sample-calendar";
-import { captureScreen, expect, pressButton, test } from "../support";
+import { captureScreen, expect, holdRequests, pressButton, test } from "../support";
 
 test("the organizer's meeting", async ({ openPhone }) => {
   const { ana } = await createSampleCalendar();

@@ -1,5 +1,4 @@
 import { DateTime } from "luxon";
-import { holdRequests } from "../calendar/held-requests";
 import {
   MORNING,
   chooseInDrawer,
@@ -17,6 +16,7 @@ import {
   createAccount,
   createGroupChat,
   expect,
+  holdRequests,
   postMessage,
   pressButton,
   pressLong,

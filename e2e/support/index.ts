@@ -5,4 +5,5 @@ export * from "./chats";
 export * from "./environment";
 export * from "./fixtures";
 export * from "./phone";
+export * from "./requests";
 export * from "./display";

@@ -5,7 +5,7 @@ export type ContactRoutes = {
   ContactGroup: { groupId: string };
   ContactGroupMembers: { groupId: string };
   BulkRecipients: undefined;
-  BulkComposer: { contactKeys?: string[]; userIds?: string[]; body?: string };
+  BulkComposer: { contactKeys?: string[]; userIds?: string[] };
   BulkSummary: { batchId: string };
   BulkHistory: undefined;
 };

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { createThemedStyles, radius, spacing } from "core/theme";
 import type { CallSession } from "store/calls/types";
 import { useCallControls } from "../hooks/use-call-controls";
-import { CallControlButton } from "./CallControlButton";
+import { RoundControl } from "./RoundControl";
 
 type Props = { session: CallSession; shape: "bar" | "round" };
 
@@ -15,7 +15,7 @@ export const CallControls = ({ session, shape }: Props) => {
   return (
     <View style={styles[shape]}>
       {controls.map((control) => (
-        <CallControlButton key={control.label} shape={shape} {...control} />
+        <RoundControl key={control.label} shape={shape} {...control} />
       ))}
     </View>
   );

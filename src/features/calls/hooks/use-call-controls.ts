@@ -9,7 +9,7 @@ import { sessionChanged } from "store/calls/slice";
 import { flipCamera, hangUp, setCameraOn, setMuted } from "store/calls/thunks";
 import type { CallSession } from "store/calls/types";
 import { useAppDispatch } from "store/hooks";
-import type { CallControl } from "../components/CallControlButton";
+import type { CallControl } from "../components/RoundControl";
 
 type ControlName = "mute" | "camera" | "flip" | "speaker" | "hangUp";
 

@@ -15,7 +15,7 @@ import { answerCall, hangUp } from "store/calls/thunks";
 import type { Call } from "store/calls/types";
 import { useAppDispatch, useAppSelector } from "store/hooks";
 import { selectDisplayName } from "store/profiles/selectors";
-import { CallControlButton } from "../components/CallControlButton";
+import { RoundControl } from "../components/RoundControl";
 import { CallIdentity } from "../components/CallIdentity";
 
 export const IncomingCallPage = ({ call }: { call: Call }) => {
@@ -47,14 +47,14 @@ export const IncomingCallPage = ({ call }: { call: Call }) => {
         />
       )}
       <View style={styles.actions}>
-        <CallControlButton
+        <RoundControl
           label="Decline"
           icon={PhoneOff}
           tone="end"
           shape="large"
           onPress={() => dispatch(hangUp())}
         />
-        <CallControlButton
+        <RoundControl
           label="Accept"
           icon={isVideo ? Video : Phone}
           tone="accept"

@@ -24,7 +24,7 @@ export type CallControl = {
 
 type Props = CallControl & { shape: "bar" | "round" | "large" };
 
-export const CallControlButton = ({ label, icon, onPress, isOn, tone, disabled, shape }: Props) => {
+export const RoundControl = ({ label, icon, onPress, isOn, tone, disabled, shape }: Props) => {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const { fill, content } = TONES[tone ?? "neutral"];
