@@ -1,4 +1,5 @@
-import { memo, useCallback } from "react";
+import { useMemoizedFn } from "ahooks";
+import { memo } from "react";
 import { View } from "react-native";
 import { createThemedStyles, spacing } from "core/theme";
 import { Touchable } from "shared/components/Touchable";
@@ -34,7 +35,8 @@ export const MessageRow = memo(function MessageRow(props: Props) {
   const [stored, entry] = isStored(message) ? [message, undefined] : [undefined, message];
   const senderId = stored ? stored.sender_id : accountId;
   const isDeleted = stored?.deleted ?? false;
-  const handleReply = useCallback(() => stored && replyTo(stored), [stored, replyTo]);
+  // A new callback would rebuild the swipe gesture whenever the row is recycled.
+  const handleReply = useMemoizedFn(() => stored && replyTo(stored));
 
   return (
     <SwipeToReply isEnabled={!!stored && !isDeleted && isWritable} onReply={handleReply}>
