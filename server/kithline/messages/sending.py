@@ -12,6 +12,7 @@ from kithline.database import run_after_commit
 from kithline.errors import ConflictError
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.events import MESSAGE_NEW, emit_message_after_commit
+from kithline.messages.insert_statement import INSERT_MESSAGES
 from kithline.messages.models import Message, MessageKind
 from kithline.messages.notifications import enqueue_push, push_after_commit
 from kithline.messages.queries import SELECT_MESSAGES, MessageNotFoundError, load_details
@@ -84,7 +85,8 @@ async def add_bulk_messages(
     A draft to a read-only conversation, or to a peer that the sender blocks, is left out.
     """
     await lock_conversations(session, (draft.conversation_id for draft in drafts))
-    results = await insert_messages(await session.connection(), drafts, context.clock.now())
+    execute = partial((await session.connection()).execute, INSERT_MESSAGES)
+    results = await insert_messages(execute, drafts, context.clock.now())
     accepted_count = len(drafts)
     for draft, written in zip(drafts, results, strict=True):
         if written:

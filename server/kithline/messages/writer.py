@@ -1,8 +1,10 @@
 import logging
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.exc import SQLAlchemyError
@@ -11,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from kithline.batching import Batcher
 from kithline.clock import Clock
 from kithline.database import Database
+from kithline.driver_statement import DRIVER_ERRORS, DriverStatement
 from kithline.messages.drafts import MessageDraft
 from kithline.messages.insert_statement import INSERT_MESSAGES
 from kithline.messages.models import MessageKind, generate_message_id
@@ -18,6 +21,10 @@ from kithline.messages.schemas import MessagePublic
 from kithline.search.index import build_search_vector
 
 MAX_BATCH_SIZE = 100
+# SQLAlchemy's work for each execution would add a fifth to a single message's latency.
+DRIVER_INSERT_MESSAGES = DriverStatement(INSERT_MESSAGES)
+
+ExecuteInsert = Callable[[dict[str, object]], Awaitable[Iterable[Any]]]
 
 logger = logging.getLogger(__name__)
 
@@ -36,11 +43,14 @@ def is_plain_text(draft: MessageDraft) -> bool:
 
 
 async def insert_messages(
-    connection: AsyncConnection, drafts: Sequence[MessageDraft], now: datetime
+    execute: ExecuteInsert, drafts: Sequence[MessageDraft], now: datetime
 ) -> list[WrittenMessage | None]:
-    """Store plain text drafts for distinct conversations. None marks a draft that was skipped."""
+    """Store plain text drafts for distinct conversations. None marks a draft that was skipped.
+
+    `execute` runs INSERT_MESSAGES with the given parameters.
+    """
     drafts_by_id = {generate_message_id(now): draft for draft in drafts}
-    parameters = {
+    parameters: dict[str, object] = {
         "draft_id": list(drafts_by_id),
         "draft_conversation_id": [draft.conversation_id for draft in drafts],
         "draft_sender_id": [draft.sender_id for draft in drafts],
@@ -53,7 +63,7 @@ async def insert_messages(
         "now": now,
     }
     results: dict[UUID, WrittenMessage | None] = dict.fromkeys(drafts_by_id)
-    rows = await connection.execute(INSERT_MESSAGES, parameters)
+    rows = await execute(parameters)
     for message_id, sequence, revision, member_ids, unmuted_ids, title, sender_name in rows:
         draft = drafts_by_id[message_id]
         message = MessagePublic(
@@ -102,9 +112,12 @@ class MessageWriter:
     async def _write_batch(self, drafts: Sequence[MessageDraft]) -> list[WrittenMessage | None]:
         try:
             self._connection = self._connection or await self._database.connect_autocommit()
-            return await insert_messages(self._connection, drafts, self._clock.now())
-        except (SQLAlchemyError, OSError) as error:
+            execute = partial(DRIVER_INSERT_MESSAGES.fetch_rows, self._connection)
+            return await insert_messages(execute, drafts, self._clock.now())
+        except (*DRIVER_ERRORS, SQLAlchemyError, OSError) as error:
             # One draft, such as that of an account being deleted, must not fail the others.
             logger.warning("Batch of %d messages failed: %s", len(drafts), type(error).__name__)
+            if self._connection:
+                await self._connection.invalidate()
             await self.release_connection()
             return [None] * len(drafts)

@@ -3,11 +3,13 @@
 import asyncio
 from contextlib import asynccontextmanager
 from pathlib import Path
+from unittest.mock import patch
 from urllib.parse import unquote, urlsplit
 from uuid import uuid4
 
 from sqlalchemy import event
 
+from kithline.driver_statement import DriverStatement
 from kithline.media.jobs import delete_scheduled_media
 from tests.support.images import encode_image
 from tests.support.responses import get_json
@@ -135,9 +137,14 @@ async def record_statements(context):
     def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
+    def record_driver_statement(statement, *arguments, fetch_rows=DriverStatement.fetch_rows):
+        statements.append(statement.sql)
+        return fetch_rows(statement, *arguments)
+
     engines = [context.database.engine.sync_engine, context.database.autocommit_engine.sync_engine]
     for engine in engines:
         event.listen(engine, "before_cursor_execute", record_statement)
-    yield statements
+    with patch.object(DriverStatement, "fetch_rows", record_driver_statement):
+        yield statements
     for engine in engines:
         event.remove(engine, "before_cursor_execute", record_statement)
