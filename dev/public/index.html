@@ -28,6 +28,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A browser would scroll a drawer's container to a focused field that is still sliding in. */
+      [role="dialog"] > div {
+        overflow: clip !important;
+      }
       /* A phone's multiline input grows with its text. */
       textarea {
         field-sizing: content;
