@@ -95,3 +95,11 @@ test("changed account and failed matching", async ({ openPhone }) => {
   await getPersonRow(page, LONG_NAME).click();
   await captureScreen(page, "contact-changed-account", { allLayouts: true });
 });
+
+test("a note that is too long", async ({ openPhone }) => {
+  const page = await openContacts(openPhone(DEMO_ACCOUNT, withAddressBook({})));
+  await getPersonRow(page, "Elena Novak").click();
+  await page.getByLabel("Private note").fill("We met at the spring fair. ".repeat(150));
+  await page.getByText("This note is too long").scrollIntoViewIfNeeded();
+  await captureScreen(page, "contact-note-too-long");
+});

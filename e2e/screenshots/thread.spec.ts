@@ -12,6 +12,8 @@ import {
   postMessage,
   pressButton,
   pressLong,
+  setDisplay,
+  SMALL_DISPLAY,
   test,
   type Account
 } from "../support";
@@ -60,7 +62,7 @@ test("group thread and its drawers", async ({ openPhone }) => {
   await captureScreen(page, "thread-group", { allLayouts: true });
 
   await pressLong(getMessage(page, "Can we go through it"));
-  await captureScreen(page, "thread-menu", { allLayouts: true });
+  await captureScreen(page, "thread-menu");
   await pressDrawerButton(page, "Message info");
   await expect(page.getByRole("group", { name: "Read by" })).toBeVisible();
   await captureScreen(page, "thread-message-info", { allLayouts: true });
@@ -72,6 +74,25 @@ test("group thread and its drawers", async ({ openPhone }) => {
 
   await chooseMessageAction(getMessage(page, "Final screens"), "More reactions");
   await captureScreen(page, "thread-all-reactions", { allLayouts: true });
+});
+
+test("message menu on a small display", async ({ openPhone }) => {
+  const { ana } = await createLaunchTeam();
+  const page = await openPhone(ana);
+  await setDisplay(page, SMALL_DISPLAY);
+  await openChat(page, "Launch team");
+  await pressLong(getMessage(page, "Can we go through it"));
+  await captureScreen(page, "thread-menu-small");
+});
+
+test("deleting a meeting card", async ({ openPhone }) => {
+  const { ana, chatId } = await createLaunchTeam();
+  const fields = { title: "Launch review", conversation_id: chatId, shared: true };
+  await postMeeting(ana, DateTime.now().plus({ hours: 2 }).startOf("hour"), fields);
+  const page = await openThread(openPhone(ana), "Launch team");
+  await pressLong(getMessage(page, "Launch review").getByText("Launch review"));
+  await pressDrawerButton(page, "Delete for everyone");
+  await captureScreen(page, "thread-delete-meeting-card");
 });
 
 test("composer", async ({ openPhone }) => {
