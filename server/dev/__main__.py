@@ -1,9 +1,11 @@
 """Runs the server for development, with stand-ins for mail and push: python -m dev"""
 
 import asyncio
+import signal
 from argparse import ArgumentParser, BooleanOptionalAction, Namespace
 from contextlib import suppress
 from pathlib import Path
+from types import FrameType
 
 import uvicorn
 from sqlalchemy import make_url
@@ -18,6 +20,13 @@ UNREACHABLE_MESSAGE = """\
 Cannot use PostgreSQL at {url}: {reason}
 Start your PostgreSQL server, or set DATABASE_URL to one whose role can create databases:
   DATABASE_URL=postgresql://USER:PASSWORD@127.0.0.1:5432/kithline_dev npm run dev"""
+
+
+class GracefulServer(uvicorn.Server):
+    """Ctrl-C arrives twice under `npm run dev`, and uvicorn aborts at a second SIGINT."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def parse_arguments() -> Namespace:
@@ -58,7 +67,7 @@ async def run_server(arguments: Namespace) -> None:
         access_log=False,
         timeout_graceful_shutdown=2,
     )
-    await uvicorn.Server(config).serve()
+    await GracefulServer(config).serve()
 
 
 if __name__ == "__main__":
