@@ -1,7 +1,6 @@
 """Runs the server for development, with stand-ins for mail and push: python -m dev"""
 
 import asyncio
-import signal
 from argparse import ArgumentParser, BooleanOptionalAction, Namespace
 from contextlib import suppress
 from pathlib import Path
@@ -26,7 +25,8 @@ class GracefulServer(uvicorn.Server):
     """Ctrl-C arrives twice under `npm run dev`, and uvicorn aborts at a second SIGINT."""
 
     def handle_exit(self, sig: int, frame: FrameType | None) -> None:
-        super().handle_exit(signal.SIGTERM, frame)
+        if not self.should_exit:
+            super().handle_exit(sig, frame)
 
 
 def parse_arguments() -> Namespace:
